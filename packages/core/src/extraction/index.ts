@@ -1,0 +1,2 @@
+export * from './extractionResult';
+export * from './imageEvidence';

@@ -1,0 +1,6 @@
+export * from './asset';
+export * from './attachment';
+export * from './categoryCorrection';
+export * from './labels';
+export * from './purchase';
+export * from './snapshot';

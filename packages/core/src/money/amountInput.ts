@@ -1,0 +1,43 @@
+import { getMinorUnitDigits } from './currencies';
+import { convertDecimalToMinor, convertMinorToDecimal, type Money } from './minorUnits';
+
+export type DecimalMark = '.' | ',';
+
+// The integer part is ungrouped, or grouped in threes (in twos above a thousand, in India).
+const AMOUNT_PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{2,3})*[,'’\s]\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{2,3})*[.'’\s]\d{3})(?:,(\d*))?$/,
+};
+
+export function getDecimalMark(locale: string): DecimalMark {
+  return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+}
+
+function parseWithDecimalMark(text: string, currency: string, mark: DecimalMark): number | null {
+  const [, integerPart = '', fraction = ''] = AMOUNT_PATTERN_BY_DECIMAL_MARK[mark].exec(text) ?? [];
+  if (fraction.length > getMinorUnitDigits(currency)) {
+    return null;
+  }
+  return convertDecimalToMinor(`${integerPart.replace(/\D/g, '')}.${fraction}`, currency);
+}
+
+/**
+ * Parses a non-negative amount typed in a form field. The other decimal mark is accepted where it
+ * cannot be the grouping separator of `locale`, because some keyboards offer only one mark.
+ * Returns null for unparseable input and for more decimals than `currency` has.
+ */
+export function parseAmountInput(input: string, currency: string, locale: string): number | null {
+  const text = input.replace(/^[\p{Sc}\s]+|[\p{Sc}\s]+$/gu, '');
+  const localeMark = getDecimalMark(locale);
+  const otherMark = localeMark === '.' ? ',' : '.';
+  const amountMinor = parseWithDecimalMark(text, currency, localeMark);
+  if (amountMinor === null && text.includes(otherMark)) {
+    return parseWithDecimalMark(text, currency, otherMark);
+  }
+  return amountMinor;
+}
+
+/** Formats an amount as the editable text that `parseAmountInput` converts back to it. */
+export function formatAmountInput({ amountMinor, currency }: Money, locale: string): string {
+  return convertMinorToDecimal(amountMinor, currency).replace('.', getDecimalMark(locale));
+}

@@ -1,0 +1,2 @@
+export * from './syncApi';
+export * from './syncedRows';

@@ -1,0 +1,53 @@
+import Joi from 'joi';
+import { isCalendarDate } from '../dates';
+import { isCurrencyCode, MAX_AMOUNT_MINOR, type Money } from '../money';
+import {
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MAX_QUANTITY,
+  MAX_SHORT_TEXT_LENGTH,
+  MIN_CALENDAR_DATE,
+  MIN_PASSWORD_LENGTH,
+} from './limits';
+
+// Only the canonical form, because the app and the server compare IDs as strings.
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export const uuidSchema = Joi.string().pattern(UUID_PATTERN, 'lowercase UUID');
+
+export const calendarDateSchema = Joi.string().custom((text: string, helpers) =>
+  isCalendarDate(text) && text >= MIN_CALENDAR_DATE ? text : helpers.error('any.invalid'),
+);
+
+export const timestampSchema = Joi.string().isoDate();
+
+export const timeZoneSchema = Joi.string().pattern(/^[\w+:/-]{1,64}$/, 'IANA time zone');
+
+export const currencySchema = Joi.string().custom((code: string, helpers) =>
+  isCurrencyCode(code) ? code : helpers.error('any.invalid'),
+);
+
+export const amountMinorSchema = Joi.number().integer().min(0).max(MAX_AMOUNT_MINOR);
+
+export const moneySchema = Joi.object<Money>({
+  amountMinor: amountMinorSchema.required(),
+  currency: currencySchema.required(),
+});
+
+export const quantitySchema = Joi.number().integer().min(1).max(MAX_QUANTITY);
+
+export const nameSchema = Joi.string().trim().max(MAX_NAME_LENGTH);
+
+export const notesSchema = Joi.string().trim().max(MAX_NOTES_LENGTH).allow(null);
+
+export const shortTextSchema = Joi.string().trim().max(MAX_SHORT_TEXT_LENGTH).allow(null);
+
+export const emailSchema = Joi.string()
+  .trim()
+  .lowercase()
+  .max(MAX_EMAIL_LENGTH)
+  .email({ tlds: false });
+
+export const passwordSchema = Joi.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

@@ -1,0 +1,4 @@
+export * from './dateRules';
+export * from './fieldSchemas';
+export * from './limits';
+export * from './validationError';

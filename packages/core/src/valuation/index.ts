@@ -1,0 +1,3 @@
+export * from './assetValue';
+export * from './categoryRules';
+export * from './valueHistory';
