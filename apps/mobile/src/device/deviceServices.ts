@@ -1,34 +1,32 @@
-export type Unsubscribe = () => void;
+import type { ChartBackend } from './types/chart';
+import type { DocumentPicker, Sharing } from './types/documents';
+import type {
+  Camera,
+  ImageEncoder,
+  ImageLabeler,
+  ImageLibrary,
+  TextRecognizer,
+} from './types/images';
+import type { Notifications } from './types/notifications';
+import type { DatabaseFiles, FileStore, SecureStore } from './types/storage';
+import type {
+  Clipboard,
+  ForegroundMonitor,
+  Haptics,
+  Links,
+  NetworkMonitor,
+  RegionalSettings,
+  SplashScreen,
+} from './types/system';
 
-export type SqlValue = string | number | null;
-
-/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
-export type SqlDatabase = {
-  execAsync: (sql: string) => Promise<void>;
-  runAsync: (sql: string, parameters: SqlValue[]) => Promise<unknown>;
-  getAllAsync: <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[]>;
-  closeAsync: () => Promise<void>;
-};
-
-export type DatabaseFiles = {
-  openDatabase: (fileName: string) => Promise<SqlDatabase>;
-  /** The database must be closed first. */
-  deleteDatabase: (fileName: string) => Promise<void>;
-};
-
-export type SecureStore = {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  deleteItem: (key: string) => Promise<void>;
-};
-
-export type NetworkMonitor = {
-  /** Calls `listener` with the current state, and again on each change. */
-  subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
-};
-
-/** `locale` is a BCP 47 tag, `currency` an ISO 4217 code and `timeZone` an IANA name. */
-export type RegionalSettings = { locale: string; currency: string; timeZone: string };
+export type * from './types/chart';
+export type * from './types/documents';
+export type * from './types/images';
+export type * from './types/notifications';
+export type * from './types/permission';
+export type * from './types/storage';
+export type * from './types/system';
+export type * from './types/unsubscribe';
 
 /** Everything that the app needs from its host. The entry point builds it and passes it to `App`. */
 export type DeviceServices = {
@@ -38,7 +36,25 @@ export type DeviceServices = {
   getCurrentTime: () => Date;
   getRegionalSettings: () => RegionalSettings;
   createUuid: () => string;
+
   databaseFiles: DatabaseFiles;
   secureStore: SecureStore;
+  openFileStore: (userId: string) => FileStore;
+
   network: NetworkMonitor;
+  foreground: ForegroundMonitor;
+  splashScreen: SplashScreen;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  links: Links;
+  notifications: Notifications;
+  chart: ChartBackend;
+
+  camera: Camera;
+  imageLibrary: ImageLibrary;
+  imageEncoder: ImageEncoder;
+  textRecognizer: TextRecognizer;
+  imageLabeler: ImageLabeler;
+  documentPicker: DocumentPicker;
+  sharing: Sharing;
 };
