@@ -1,1 +1,2 @@
+export * from './categorizeItem';
 export * from './category';
