@@ -1,0 +1,7 @@
+export { extractFromText } from './email/extractFromText';
+export {
+  createTextDocument,
+  type ExtractionOptions,
+  type Sender,
+  type TextDocument,
+} from './email/textDocument';
