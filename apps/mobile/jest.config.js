@@ -1,0 +1,50 @@
+// Name prefixes of the packages that publish ES modules, JSX or Flow.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@wuba',
+  'echarts',
+  'zrender',
+  'sonner-native',
+  'lucide-react-native',
+  'color',
+];
+
+/** Runs `*.test.tsx` with the React Native modules of `platform`. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/setup/environment.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/hermesIntl.js',
+      '<rootDir>/test/setup/nativeLibraries.js',
+    ],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+/** Runs `*.test.ts` once, without React Native, so those files must not import it. */
+const logicProject = {
+  displayName: 'logic',
+  testMatch: ['**/*.test.ts'],
+  testEnvironment: '<rootDir>/test/setup/environment.js',
+  setupFiles: ['<rootDir>/test/setup/hermesIntl.js'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+};

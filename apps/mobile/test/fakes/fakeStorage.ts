@@ -1,0 +1,36 @@
+import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
+
+const SECURE_STORE_KEY_PATTERN = /^[\w.-]+$/;
+
+function createFakeSecureStore() {
+  const valueByKey = new Map();
+  return {
+    getItem: async (key) => valueByKey.get(key) ?? null,
+    async setItem(key, value) {
+      if (!SECURE_STORE_KEY_PATTERN.test(key)) {
+        throw new Error(`Invalid secure store key: key=${key}`);
+      }
+      valueByKey.set(key, value);
+    },
+    async deleteItem(key) {
+      valueByKey.delete(key);
+    },
+  };
+}
+
+export function createFakeStorage(fileSystem) {
+  const databaseFiles = createFakeDatabaseFiles();
+  return {
+    services: {
+      databaseFiles,
+      secureStore: createFakeSecureStore(),
+      openFileStore: fileSystem.openFileStore,
+    },
+    controls: {
+      listDatabaseFileNames: databaseFiles.listFileNames,
+      listStoredFileNames: fileSystem.listFileNames,
+      /** While true, each write to a file store rejects. */
+      setIsDiskFull: fileSystem.setIsDiskFull,
+    },
+  };
+}
