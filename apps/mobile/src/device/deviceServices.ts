@@ -17,6 +17,7 @@ import type {
   NetworkMonitor,
   RegionalSettings,
   SplashScreen,
+  SystemAppearance,
 } from './types/system';
 
 export type * from './types/chart';
@@ -44,6 +45,7 @@ export type DeviceServices = {
   network: NetworkMonitor;
   foreground: ForegroundMonitor;
   splashScreen: SplashScreen;
+  systemAppearance: SystemAppearance;
   clipboard: Clipboard;
   haptics: Haptics;
   links: Links;

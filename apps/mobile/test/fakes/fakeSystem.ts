@@ -12,6 +12,7 @@ export function createFakeSystem({
   let fixedTime = currentTime;
   let regionalSettings = { locale, currency, timeZone };
   let clipboardText = null;
+  let systemAppearance = 'system';
   let isSplashScreenVisible = true;
 
   globalThis.setProcessTimeZone(timeZone);
@@ -25,6 +26,11 @@ export function createFakeSystem({
       splashScreen: {
         hide() {
           isSplashScreenVisible = false;
+        },
+      },
+      systemAppearance: {
+        setAppearance(appearance) {
+          systemAppearance = appearance;
         },
       },
       clipboard: {
@@ -50,6 +56,7 @@ export function createFakeSystem({
       },
       enterBackground: () => foregroundListeners.notify(false),
       enterForeground: () => foregroundListeners.notify(true),
+      getSystemAppearance: () => systemAppearance,
       getClipboardText: () => clipboardText,
       getHapticFeedbacks: () => hapticFeedbacks,
       isSplashScreenVisible: () => isSplashScreenVisible,

@@ -1,3 +1,4 @@
+import type { Appearance } from '@inventory/core';
 import type { Unsubscribe } from './unsubscribe';
 
 export type NetworkMonitor = {
@@ -21,6 +22,9 @@ export type Haptics = { playFeedback: (feedback: HapticFeedback) => void };
 
 /** The splash screen stays visible from launch until `hide` is called. */
 export type SplashScreen = { hide: () => void };
+
+/** Applies the user's choice to what the system draws, such as the keyboard and the share sheet. */
+export type SystemAppearance = { setAppearance: (appearance: Appearance) => void };
 
 export type Links = {
   /** Opens `url` in the browser, or in the app that handles it. */
