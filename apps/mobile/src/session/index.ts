@@ -1,0 +1,2 @@
+export { useApiClient, useSessionManager, useUserSession } from './sessionContexts';
+export { useToday } from './useToday';

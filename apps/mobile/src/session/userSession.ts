@@ -1,0 +1,77 @@
+import type { Account } from '@inventory/core';
+import { createApiClient, type ApiClient, type SessionErrorCode } from '../api';
+import { deleteLocalDatabase, openLocalDatabase } from '../database/localDatabase';
+import { findSyncState, initializeSyncState } from '../database/syncStateRepository';
+import type { DeviceServices, FileStore } from '../device/deviceServices';
+import { commitMutations } from '../sync/commitMutations';
+import { createReplica, type Replica } from '../sync/replica';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
+import type { Credentials } from './credentials';
+
+/** The resources of the signed-in user. */
+export type UserSession = {
+  userId: string;
+  apiClient: ApiClient;
+  fileStore: FileStore;
+  replica: Replica;
+  syncEngine: SyncEngine;
+  close: () => Promise<void>;
+};
+
+/** Opens the replica of `account`, and creates it if this device has none. */
+export async function openOrCreateReplica(
+  { databaseFiles }: DeviceServices,
+  account: Account,
+): Promise<Replica> {
+  const database = await openLocalDatabase(databaseFiles, account.userId);
+  await database.runTransaction((connection) => initializeSyncState(connection, account));
+  return createReplica(database);
+}
+
+/** Returns null when this device has no replica of `userId`. */
+export async function openExistingReplica(
+  { databaseFiles }: DeviceServices,
+  userId: string,
+): Promise<Replica | null> {
+  const database = await openLocalDatabase(databaseFiles, userId);
+  if (await database.runQuery(findSyncState)) {
+    return createReplica(database);
+  }
+  await database.close();
+  return null;
+}
+
+export function createUserSession(
+  services: DeviceServices,
+  { userId, token }: Credentials,
+  replica: Replica,
+  onSessionError: (code: SessionErrorCode) => void,
+): UserSession {
+  const apiClient = createApiClient(services, { token, onSessionError });
+  const syncEngine = createSyncEngine(replica, apiClient);
+  const fileStore = services.openFileStore(userId);
+
+  async function close(): Promise<void> {
+    await syncEngine.stop();
+    await replica.close();
+  }
+
+  return { userId, apiClient, fileStore, replica, syncEngine, close };
+}
+
+/** The server derives the user's "today" from `settings.timeZone`. */
+export async function saveDeviceTimeZone(
+  services: DeviceServices,
+  replica: Replica,
+): Promise<void> {
+  const { timeZone } = services.getRegionalSettings();
+  if (timeZone !== replica.stateStore.getState().account.settings.timeZone) {
+    await commitMutations(services, replica, [{ type: 'updateSettings', changes: { timeZone } }]);
+  }
+}
+
+/** The session of `userId` must be closed first. */
+export async function deleteUserData(services: DeviceServices, userId: string): Promise<void> {
+  await deleteLocalDatabase(services.databaseFiles, userId);
+  await services.openFileStore(userId).deleteAllFiles();
+}

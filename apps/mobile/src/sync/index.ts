@@ -1,0 +1,4 @@
+export * from './accountHooks';
+export * from './combineQueries';
+export * from './rowHooks';
+export * from './syncHooks';

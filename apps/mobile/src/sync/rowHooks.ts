@@ -1,0 +1,91 @@
+import {
+  groupBy,
+  type Asset,
+  type Attachment,
+  type Category,
+  type CategoryCorrection,
+  type Purchase,
+  type Recap,
+  type RowByTable,
+  type Snapshot,
+  type SyncedTable,
+} from '@inventory/core';
+import { useQuery } from '@tanstack/react-query';
+import { useUserSession } from '../session/sessionContexts';
+import type { QueryResult } from './combineQueries';
+import { createTableQuery, type RowById } from './rowCache';
+
+/** A component re-renders only when the result of `select` changes identity. */
+function useTable<Table extends SyncedTable, Data>(
+  table: Table,
+  select: (rowById: RowById<RowByTable[Table]>) => Data,
+): QueryResult<Data> {
+  const { replica } = useUserSession();
+  return useQuery({ ...createTableQuery(replica, table), select });
+}
+
+function selectRows<Row>(rowById: RowById<Row>): Row[] {
+  return [...rowById.values()];
+}
+
+function selectReviewCount(assetById: RowById<Asset>): number {
+  return selectRows(assetById).filter(({ status }) => status === 'pending_review').length;
+}
+
+function selectAttachmentsByParentId(
+  attachmentById: RowById<Attachment>,
+): Map<string, Attachment[]> {
+  const getSortKey = ({ createdAt, id }: Attachment): string => `${createdAt} ${id}`;
+  const attachments = selectRows(attachmentById).sort((first, second) =>
+    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  );
+  return groupBy(attachments, ({ parentId }) => parentId);
+}
+
+function selectCategoryByNameKey(
+  correctionById: RowById<CategoryCorrection>,
+): Map<string, Category> {
+  return new Map(selectRows(correctionById).map(({ id, category }) => [id, category]));
+}
+
+function selectRecapsNewestFirst(recapById: RowById<Recap>): Recap[] {
+  return selectRows(recapById).sort((first, second) => (first.weekEnd < second.weekEnd ? 1 : -1));
+}
+
+/** Returns the assets of every status, in no particular order. */
+export function useAssets(): QueryResult<readonly Asset[]> {
+  return useTable('assets', selectRows);
+}
+
+/** `data` is null when `assetId` does not exist, such as after a deletion on another device. */
+export function useAsset(assetId: string): QueryResult<Asset | null> {
+  return useTable('assets', (assetById) => assetById.get(assetId) ?? null);
+}
+
+/** Returns the number of assets in `pending_review`, or 0 until the assets have loaded. */
+export function useReviewCount(): number {
+  return useTable('assets', selectReviewCount).data ?? 0;
+}
+
+/** During a sync, an asset can arrive before its purchase. */
+export function usePurchaseById(): QueryResult<ReadonlyMap<string, Purchase>> {
+  return useTable('purchases', (purchaseById) => purchaseById);
+}
+
+export function useSnapshots(): QueryResult<readonly Snapshot[]> {
+  return useTable('snapshots', selectRows);
+}
+
+/** Maps an asset ID to its photos and a purchase ID to its receipts, oldest first. */
+export function useAttachmentsByParentId(): QueryResult<ReadonlyMap<string, Attachment[]>> {
+  return useTable('attachments', selectAttachmentsByParentId);
+}
+
+/** Returns the user's category corrections in the form that `suggestCategory` takes. */
+export function useCategoryByNameKey(): QueryResult<ReadonlyMap<string, Category>> {
+  return useTable('categoryCorrections', selectCategoryByNameKey);
+}
+
+export function useRecaps(): QueryResult<readonly Recap[]> {
+  return useTable('recaps', selectRecapsNewestFirst);
+}
