@@ -3,7 +3,7 @@ import {
   notifyManager,
   QueryClient,
   replaceEqualDeep,
-  type FetchQueryOptions,
+  type QueryExecuteOptions,
 } from '@tanstack/query-core';
 import type { LocalDatabase } from '../database/localDatabase';
 import { listRows } from '../database/rowRepository';
@@ -28,7 +28,7 @@ function getTableQueryKey(table: SyncedTable): readonly string[] {
 export function createTableQuery<Table extends SyncedTable>(
   { runQuery }: Pick<LocalDatabase, 'runQuery'>,
   table: Table,
-): FetchQueryOptions<RowById<RowByTable[Table]>> {
+): QueryExecuteOptions<RowById<RowByTable[Table]>> {
   return {
     queryKey: getTableQueryKey(table),
     queryFn: async () => {
