@@ -1,2 +1,4 @@
 export * from './categorizeItem';
 export * from './category';
+export * from './findBrand';
+export * from './isFoodName';

@@ -1,6 +1,45 @@
-import type { CategoryLexicon } from './categoryLexicon';
+import type { Lexicon } from './lexicon';
 
-export const JEWELRY_LEXICON: CategoryLexicon = {
-  products: `ring, necklace, earring, bracelet, watch`,
-  brands: `Seiko`,
+/** Jewelry and watches. Smartwatches are electronics. */
+export const JEWELRY_LEXICON: Lexicon = {
+  products: `
+    anklet, armlet, bangle, box chain, bracelet, bridal set, brooch, choker, chronograph, cuff link,
+    cufflink, curb chain, datejust, ear cuff, earring, eternity band, g-shock, gemstone, gold chain,
+    huggie, jewel set, jewellery, jewelry, jhumka, jhumki, kada, labret, lapel pin, link chain,
+    locket, loose diamond, maang tikka, mangalsutra, necklace, nose pin, nose stud, pendant,
+    piercing, plated chain, ring, rope chain, rosary, seamaster, septum, silver chain, speedmaster,
+    submariner, tiara, tie clip, tie pin, timepiece, watch, watch band, watch strap, watch winder,
+    wedding band, wristwatch
+  `,
+  genericProducts: `
+    chain, charm, cuff, diamond, hoop, jewel, pearl, solitaire, stud
+  `,
+  germanicProducts: `
+    armband, armbanduhr, armreif, automatikuhr, brosche, creolen, damenuhr, ehering, goldkette,
+    halskette, herrenuhr, horloge, ketting, manschettenknöpfe, ohrring, ohrringe, ohrstecker,
+    oorbellen, schmuck, sieraden, silberkette, uhr, verlobungsring
+  `,
+  romanceProducts: `
+    anello, anillo, aretes, bague, bijou, bijoux, boucles d'oreilles, bracciale, ciondolo, colgante,
+    collana, collier, gargantilla, gioielli, montre, orecchini, orologio, pendentif, pendientes,
+    pulsera, reloj
+  `,
+  hints: `
+    10k, 14k, 18k, 22k, 24k, 925, agate, alloy, amethyst, analog, analogue, aquamarine, beaded,
+    bezel, birthstone, carat, crystal, ct tw, cttw, cz, dangle, dial, emerald, engagement, garnet,
+    gold, karat, kundan, moissanite, moonstone, onyx, opal, peridot, plated, platinum, quartz,
+    rhinestone, rhodium, rose gold, ruby, sapphire, sterling, sterling silver, tanzanite, topaz,
+    tungsten, vermeil, white gold, yellow gold, zircon, zirconia
+  `,
+  brands: `
+    Alex and Ani, Audemars Piguet, Breitling, Bulgari, Bulova, Bvlgari, Cartier, Chopard,
+    Daniel Wellington, David Yurman, Fastrack, Festina, Fossil, Hublot, Invicta, IWC, Junghans,
+    Kendra Scott, Longines, Mejuri, Mikimoto, Monica Vinader, Movado, Oris, Pandora, Panerai,
+    Patek Philippe, Rado, Rolex, Seiko, Skagen, Swarovski, Swatch, TAG Heuer, Tanishq, Thomas Sabo,
+    Tiffany & Co, Timex, Tissot, Van Cleef & Arpels
+  `,
+  merchants: `
+    bijouterie, Blue Nile, Brilliant Earth, Chrono24, Ernest Jones, gioielleria, H Samuel, Helzberg,
+    James Allen, Jared, jeweler, jeweller, Jomashop, joyería, juwelier, Zales
+  `,
 };

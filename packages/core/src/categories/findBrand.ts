@@ -1,0 +1,7 @@
+import { matchTerms } from './matchTerms';
+
+/** Returns the first known brand in `text`, in its display spelling: "SONY" gives "Sony". */
+export function findBrand(text: string): string | null {
+  const terms = matchTerms(text).flatMap((clause) => clause.terms);
+  return terms.find(({ kind }) => kind === 'brands')?.spelling ?? null;
+}
