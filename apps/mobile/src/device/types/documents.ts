@@ -16,6 +16,7 @@ export type DocumentPicker = {
   pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
 };
 
+/** `name` has an extension and no slash. */
 export type SharedFile = { name: string; mimeType: string; bytes: Bytes };
 
 export type Sharing = {

@@ -45,6 +45,6 @@ export type ImageEncoder = {
 export type TextRecognizer = { recognizeText: (image: LocalImage) => Promise<OcrPage> };
 
 export type ImageLabeler = {
-  /** Resolves to labels in descending order of confidence. */
+  /** Resolves to lowercase labels, such as "mobile phone", in descending order of confidence. */
   labelImage: (image: LocalImage) => Promise<ImageLabel[]>;
 };

@@ -1,0 +1,72 @@
+import { useEffect, useImperativeHandle, useMemo, useState, type ReactElement } from 'react';
+import {
+  Camera as VisionCameraView,
+  getDefaultCameraDevice,
+  usePhotoOutput,
+  VisionCamera,
+  type CameraDevice,
+} from 'react-native-vision-camera';
+import type { Camera, CameraState, CameraViewProps, PermissionStatus } from '../deviceServices';
+
+const PERMISSION_STATUS_BY_NATIVE_STATUS = {
+  'not-determined': 'undetermined',
+  authorized: 'granted',
+  denied: 'denied',
+  restricted: 'denied',
+} as const;
+
+const UNAVAILABLE_STATE: CameraState = { status: 'unavailable' };
+
+function getPermissionStatus(): Promise<PermissionStatus> {
+  return Promise.resolve(PERMISSION_STATUS_BY_NATIVE_STATUS[VisionCamera.cameraPermissionStatus]);
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  await VisionCamera.requestCameraPermission();
+  return getPermissionStatus();
+}
+
+function CameraView({ ref, isActive, onStateChange, style }: CameraViewProps): ReactElement | null {
+  const [device, setDevice] = useState<CameraDevice>();
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const outputs = useMemo(() => [photoOutput], [photoOutput]);
+
+  // The library's useCameraDevice returns undefined both while loading and without a camera.
+  useEffect(() => {
+    getDefaultCameraDevice('back').then(
+      (backDevice) => (backDevice ? setDevice(backDevice) : onStateChange(UNAVAILABLE_STATE)),
+      () => onStateChange(UNAVAILABLE_STATE),
+    );
+  }, [onStateChange]);
+
+  useImperativeHandle(ref, () => ({
+    async capturePhoto({ isFlashOn }) {
+      const flashMode = isFlashOn && device?.hasFlash ? 'on' : 'off';
+      const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
+      return `file://${filePath}`;
+    },
+  }));
+
+  if (!device) {
+    return null;
+  }
+  return (
+    <VisionCameraView
+      style={style}
+      device={device}
+      outputs={outputs}
+      isActive={isActive}
+      // The default source, the accelerometer, is ambiguous when the phone is flat over a receipt.
+      orientationSource="interface"
+      enableNativeTapToFocusGesture
+      enableNativeZoomGesture
+      onStarted={() => onStateChange({ status: 'ready', hasFlash: device.hasFlash })}
+      onError={() => onStateChange(UNAVAILABLE_STATE)}
+    />
+  );
+}
+
+export const camera: Camera = {
+  permission: { getStatus: getPermissionStatus, request: requestPermission },
+  View: CameraView,
+};
