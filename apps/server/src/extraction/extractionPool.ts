@@ -20,6 +20,8 @@ export type ExtractionPoolOptions = {
   workerFileUrl: URL | string;
   /** `['--import', 'tsx']` for the TypeScript file; empty for the bundle. */
   execArgv: string[];
+  /** With 0, no thread starts before the first task. */
+  minThreads?: number;
   maxThreads?: number;
   timeoutMs?: number;
 };
@@ -53,13 +55,14 @@ async function runTask<Name extends TaskName>(
 export function createExtractionPool({
   workerFileUrl,
   execArgv,
+  minThreads = 1,
   maxThreads = DEFAULT_MAX_THREADS,
   timeoutMs = EXTRACTION_TIMEOUT_MS,
 }: ExtractionPoolOptions): ExtractionPool {
   const piscina = new Piscina({
     filename: String(workerFileUrl),
     execArgv,
-    minThreads: 1,
+    minThreads,
     maxThreads,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
   });

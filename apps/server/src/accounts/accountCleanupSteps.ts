@@ -1,0 +1,21 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Dependencies } from '../dependencies';
+import type { UserTransaction } from '../sync/userTransaction';
+import type { AccountCleanup } from './accountCleanupRepository';
+
+/** Removes what a deleted user has outside PostgreSQL. It is retried until it succeeds. */
+export type AccountCleanupStep = {
+  name: string;
+  /** Reads the `input` of `run`, in the transaction that deletes the user's rows. */
+  readInput?: (transaction: UserTransaction) => Promise<Buffer | null>;
+  run: (dependencies: Dependencies, cleanup: AccountCleanup) => Promise<void>;
+};
+
+const mediaCleanupStep: AccountCleanupStep = {
+  name: 'remove-media',
+  run: ({ config }, { userId }) =>
+    rm(join(config.mediaDirectory, userId), { recursive: true, force: true }),
+};
+
+export const ACCOUNT_CLEANUP_STEPS: AccountCleanupStep[] = [mediaCleanupStep];

@@ -1,0 +1,45 @@
+import type { Account } from '@inventory/core';
+import type { Dependencies } from '../dependencies';
+import { runUserTransaction } from '../sync/userTransaction';
+import { generateForwardingAlias } from './forwardingAlias';
+import { getUser, updateUser } from './userRepository';
+
+export type AccountDependencies = Pick<Dependencies, 'database' | 'config'>;
+
+export async function loadAccount(
+  { database, config }: AccountDependencies,
+  userId: string,
+): Promise<Account> {
+  const user = await getUser(database, userId);
+  const { homeCurrency, timeZone, appearance, isRecapEnabled, recapWeekday, minimumItemPrice } =
+    user;
+  return {
+    userId,
+    email: user.email,
+    hasPassword: user.passwordHash !== null,
+    forwardingAddress: `${user.forwardingAlias}@${config.forwardingDomain}`,
+    forwardingConfirmation: user.forwardingConfirmation,
+    gmail: { status: 'unavailable', mailboxAddress: null, lastSyncAt: null, progress: null },
+    settings: {
+      homeCurrency,
+      timeZone,
+      appearance,
+      isRecapEnabled,
+      recapWeekday,
+      minimumItemPrice,
+    },
+  };
+}
+
+/** Also clears the forwarding confirmation, which was for the previous address. */
+export function regenerateForwardingAddress(
+  { database }: AccountDependencies,
+  userId: string,
+): Promise<void> {
+  return runUserTransaction(database, userId, (transaction) =>
+    updateUser(transaction, {
+      forwardingAlias: generateForwardingAlias(),
+      forwardingConfirmation: null,
+    }),
+  );
+}

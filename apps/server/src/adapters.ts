@@ -1,0 +1,33 @@
+import { systemClock, type Clock } from './clock';
+import type { Config } from './config/config';
+import { createBundledRateTable, type RateTable } from './exchangeRates/rateTable';
+import type { ExtractionPool } from './extraction/extractionPool';
+import type { ItemExtractor } from './extraction/itemExtractor';
+import type { MessageParser } from './extraction/messageParser';
+import type { Logger } from './logging/logger';
+import { createSmtpMailer, type Mailer } from './mail/mailer';
+
+/** The dependencies that an entry point passes to `startServer`. */
+export type Adapters = {
+  logger: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  rateTable: RateTable;
+  itemExtractor: ItemExtractor;
+  messageParser: MessageParser;
+};
+
+export function createAdapters(
+  config: Config,
+  logger: Logger,
+  extractionPool: ExtractionPool,
+): Adapters {
+  return {
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    rateTable: createBundledRateTable(),
+    itemExtractor: extractionPool,
+    messageParser: extractionPool,
+  };
+}

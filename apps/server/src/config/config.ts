@@ -1,0 +1,93 @@
+import { resolve } from 'node:path';
+import Joi from 'joi';
+import { createListSchema, createVariableReader, type Environment } from './environment';
+
+const ROLES = ['api', 'worker', 'smtp'] as const;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const MIN_SECRET_LENGTH = 32;
+const PLACEHOLDER_SECRET_PATTERN = /change.?me|secret|example|default|development|^(.{1,8})\1+$/i;
+
+export type Role = (typeof ROLES)[number];
+
+/** The number of events that one key, such as an email address, may cause in an hour. */
+export type HourlyLimits = {
+  authRequestsPerIp: number;
+  codesPerEmail: number;
+  wrongCodesPerEmail: number;
+  wrongPasswordsPerEmail: number;
+};
+
+/** docs/operations.md describes the variable of each property. */
+export type Config = {
+  roles: Role[];
+  secret: string;
+  logLevel: string;
+  databaseUrl: string;
+  databasePoolSize: number;
+  redisUrl: string;
+  redisKeyPrefix: string;
+  isSchedulerEnabled: boolean;
+  httpHost: string;
+  httpPort: number;
+  trustedProxies: string[];
+  pullPageSize: number;
+  mediaDirectory: string;
+  forwardingDomain: string;
+  outgoingSmtpUrl: string;
+  mailFrom: string;
+  hourlyLimits: HourlyLimits;
+};
+
+const countSchema = Joi.number().integer().min(1);
+
+const secretSchema = Joi.string()
+  .min(MIN_SECRET_LENGTH)
+  .pattern(PLACEHOLDER_SECRET_PATTERN, { invert: true })
+  .message('must be random, such as the output of `openssl rand -hex 32`');
+
+function createUrlSchema(...schemes: string[]): Joi.StringSchema {
+  return Joi.string().uri({ scheme: schemes });
+}
+
+/** Throws a ConfigError that names the first missing or invalid variable. */
+export function loadConfig(environment: Environment): Config {
+  const readVariable = createVariableReader(environment);
+  return {
+    roles: readVariable('ROLES', createListSchema<Role>(Joi.valid(...ROLES)).default([...ROLES])),
+    secret: readVariable('SERVER_SECRET', secretSchema.required()),
+    logLevel: readVariable(
+      'LOG_LEVEL',
+      Joi.string()
+        .valid(...LOG_LEVELS)
+        .default('info'),
+    ),
+    databaseUrl: readVariable('DATABASE_URL', createUrlSchema('postgres', 'postgresql').required()),
+    databasePoolSize: readVariable('DATABASE_POOL_SIZE', countSchema.default(10)),
+    redisUrl: readVariable('REDIS_URL', createUrlSchema('redis', 'rediss').required()),
+    redisKeyPrefix: readVariable('REDIS_KEY_PREFIX', Joi.string().default('inventory')),
+    isSchedulerEnabled: readVariable('SCHEDULER_ENABLED', Joi.boolean().default(true)),
+    httpHost: readVariable('HTTP_HOST', Joi.string().hostname().default('127.0.0.1')),
+    httpPort: readVariable('HTTP_PORT', Joi.number().port().default(3000)),
+    trustedProxies: readVariable(
+      'TRUSTED_PROXIES',
+      createListSchema<string>(Joi.string().ip()).default([]),
+    ),
+    pullPageSize: readVariable('PULL_PAGE_SIZE', countSchema.default(4000)),
+    mediaDirectory: resolve(readVariable('MEDIA_DIRECTORY', Joi.string().required())),
+    forwardingDomain: readVariable(
+      'FORWARDING_DOMAIN',
+      Joi.string().hostname().lowercase().required(),
+    ),
+    outgoingSmtpUrl: readVariable('OUTGOING_SMTP_URL', createUrlSchema('smtp', 'smtps').required()),
+    mailFrom: readVariable('MAIL_FROM', Joi.string().required()),
+    hourlyLimits: {
+      authRequestsPerIp: readVariable('HOURLY_AUTH_REQUESTS_PER_IP', countSchema.default(200)),
+      codesPerEmail: readVariable('HOURLY_CODES_PER_EMAIL', countSchema.default(10)),
+      wrongCodesPerEmail: readVariable('HOURLY_WRONG_CODES_PER_EMAIL', countSchema.default(10)),
+      wrongPasswordsPerEmail: readVariable(
+        'HOURLY_WRONG_PASSWORDS_PER_EMAIL',
+        countSchema.default(10),
+      ),
+    },
+  };
+}

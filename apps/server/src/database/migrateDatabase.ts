@@ -1,0 +1,27 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './database';
+import { MIGRATIONS } from './migrations';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Applies pending migrations in one transaction. Kysely's lock serializes concurrent callers. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, statements]) => [name, createMigration(statements)]),
+  );
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+    allowUnorderedMigrations: true,
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error('Failed to migrate the database at DATABASE_URL', { cause: error });
+  }
+}

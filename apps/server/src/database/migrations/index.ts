@@ -1,0 +1,8 @@
+import { ACCOUNTS_MIGRATION } from './001_accounts';
+import { INVENTORY_MIGRATION } from './002_inventory';
+
+/** The SQL of each migration. They run in the order of their names. */
+export const MIGRATIONS: Record<string, string> = {
+  '001_accounts': ACCOUNTS_MIGRATION,
+  '002_inventory': INVENTORY_MIGRATION,
+};

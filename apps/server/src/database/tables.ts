@@ -1,0 +1,6 @@
+import type { AccountTables } from '../accounts/accountTables';
+import type { AuthTables } from '../auth/authTables';
+import type { SyncTables } from '../sync/syncTables';
+
+/** Every table, by name. Each feature declares its own next to its repository. */
+export type Tables = AccountTables & AuthTables & SyncTables;

@@ -1,0 +1,50 @@
+import type { Redis } from 'ioredis';
+import type { Adapters } from './adapters';
+import type { Config } from './config/config';
+import { createCipher, type Cipher } from './crypto/cipher';
+import { createDatabase, type Database } from './database/database';
+import { migrateDatabase } from './database/migrateDatabase';
+import { createJobQueue, type JobQueue } from './jobs/jobQueue';
+import { createRateLimiter, type RateLimiter } from './rateLimits/rateLimiter';
+import { connectToRedis } from './redis/redis';
+import type { ShutdownStack } from './shutdownStack';
+
+/** What routers and jobs receive. A service declares the part that it uses with `Pick`. */
+export type Dependencies = Adapters & {
+  config: Config;
+  database: Database;
+  redis: Redis;
+  cipher: Cipher;
+  jobQueue: JobQueue;
+  rateLimiter: RateLimiter;
+};
+
+/** Connects to PostgreSQL and Redis, and migrates the database. */
+export async function createDependencies(
+  config: Config,
+  adapters: Adapters,
+  shutdownStack: ShutdownStack,
+): Promise<Dependencies> {
+  const { logger } = adapters;
+
+  const database = createDatabase(config, logger);
+  shutdownStack.addStep(() => database.destroy());
+  await migrateDatabase(database);
+
+  const redis = await connectToRedis(config.redisUrl, logger);
+  shutdownStack.addStep(() => redis.disconnect());
+
+  const jobQueue = createJobQueue(redis, config.redisKeyPrefix, logger);
+  shutdownStack.addStep(jobQueue.close);
+
+  const cipher = createCipher(config.secret);
+  return {
+    ...adapters,
+    config,
+    database,
+    redis,
+    cipher,
+    jobQueue,
+    rateLimiter: createRateLimiter(config, redis, cipher),
+  };
+}

@@ -1,0 +1,18 @@
+import type { Router } from 'express';
+import { createAccountRouter } from '../accounts/accountRoutes';
+import { createSessionRouter } from '../auth/sessionRoutes';
+import { createSignInRouter } from '../auth/signInRoutes';
+import type { Dependencies } from '../dependencies';
+import { createHealthRouter } from '../health/healthRoutes';
+import { createSyncRouter } from '../sync/syncRoutes';
+
+type RouterFactory = (dependencies: Dependencies) => Router;
+
+export const PUBLIC_ROUTERS: RouterFactory[] = [createHealthRouter, createSignInRouter];
+
+/** A request reaches these routers only with a valid session. */
+export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
+  createSyncRouter,
+  createSessionRouter,
+  createAccountRouter,
+];

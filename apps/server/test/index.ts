@@ -1,0 +1,5 @@
+export * from './apiClient';
+export * from './testServer';
+export * from './testStorage';
+export * from './testUser';
+export * from './waitUntil';
