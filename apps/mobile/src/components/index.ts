@@ -1,0 +1,79 @@
+export type { Action } from './buttons/action';
+export { Button } from './buttons/Button';
+export { ButtonRow } from './buttons/ButtonRow';
+export { IconButton } from './buttons/IconButton';
+export { PressableOpacity } from './buttons/PressableOpacity';
+export { PressableSurface } from './buttons/PressableSurface';
+export { TextLink } from './buttons/TextLink';
+
+export { Chip } from './controls/Chip';
+export { ChipRow } from './controls/ChipRow';
+export { SearchField } from './controls/SearchField';
+export { SegmentedControl } from './controls/SegmentedControl';
+
+export { Badge } from './feedback/Badge';
+export { Banner } from './feedback/Banner';
+export { EmptyState } from './feedback/EmptyState';
+export { ErrorState } from './feedback/ErrorState';
+export { LoadingState } from './feedback/LoadingState';
+export { ProgressBar } from './feedback/ProgressBar';
+export { showErrorToast, showToast } from './feedback/showToast';
+export { SkeletonRows } from './feedback/SkeletonRows';
+export type { Tone } from './feedback/tone';
+
+export { AmountField } from './fields/AmountField';
+export { CategoryField } from './fields/CategoryField';
+export { CodeField } from './fields/CodeField';
+export { CurrencyField } from './fields/CurrencyField';
+export { DateField } from './fields/DateField';
+export { Field } from './fields/Field';
+export { FieldRow } from './fields/FieldRow';
+export { PickerField } from './fields/PickerField';
+export { QuantityStepper } from './fields/QuantityStepper';
+export { SelectField } from './fields/SelectField';
+export { TextField } from './fields/TextField';
+
+export { CategoryTile } from './icons/CategoryTile';
+export { Icon } from './icons/Icon';
+export { IconTile } from './icons/IconTile';
+export { TILE_SHAPES, type TileSize } from './icons/tileShapes';
+
+export { Card } from './layout/Card';
+export { CardHeader } from './layout/CardHeader';
+export { Divider } from './layout/Divider';
+export { Hero } from './layout/Hero';
+export { Screen } from './layout/Screen';
+export { useListContentStyle } from './layout/screenInsets';
+export { ScreenStatusBar } from './layout/ScreenStatusBar';
+export { useRefreshControl } from './layout/useRefreshControl';
+
+export { DetailRow } from './lists/DetailRow';
+export { ItemRow } from './lists/ItemRow';
+export { ListGroup } from './lists/ListGroup';
+export { ListRow } from './lists/ListRow';
+export { StatRow } from './lists/StatRow';
+
+export { LargeTitleHeader } from './navigation/LargeTitleHeader';
+export { NavigationHeader } from './navigation/NavigationHeader';
+export { TabBar } from './navigation/TabBar';
+
+export { BottomSheet, type SheetVisibilityProps } from './sheets/BottomSheet';
+export { CATEGORY_OPTIONS, CategorySheet } from './sheets/CategorySheet';
+export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { CurrencySheet } from './sheets/CurrencySheet';
+export { DateSheet } from './sheets/DateSheet';
+export { FormSheet } from './sheets/FormSheet';
+export type { Option } from './sheets/OptionList';
+export { MultiOptionSheet, OptionSheet } from './sheets/OptionSheet';
+export { runAfterSheetCloses } from './sheets/sheetScheduler';
+export { useDiscardConfirmation } from './sheets/useDiscardConfirmation';
+export { useSheet } from './sheets/useSheet';
+
+export { Footnote } from './text/Footnote';
+export { GroupLabel } from './text/GroupLabel';
+export { HeadlineAmount } from './text/HeadlineAmount';
+export { MoneyTotalNote } from './text/MoneyTotalNote';
+export { SectionHeader } from './text/SectionHeader';
+export { Text } from './text/Text';
+
+export { UiProvider } from './UiProvider';

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import type { Tone } from '../feedback/tone';
+import { IconTile } from '../icons/IconTile';
+import { Text } from '../text/Text';
+
+// The header does not scroll, so a short screen needs the icon's height for the content.
+const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
+
+export type SheetHeaderProps = {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+};
+
+export function SheetHeader({ title, subtitle, icon, iconTone }: SheetHeaderProps): ReactElement {
+  const styles = useStyles();
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  return (
+    <View style={styles.header}>
+      <View style={styles.grabber} />
+      {icon && hasRoomForIcon && <IconTile icon={icon} tone={iconTone} size="large" />}
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outlineStrong,
+    opacity: 0.5,
+  },
+  texts: { paddingHorizontal: spacing.xs },
+}));

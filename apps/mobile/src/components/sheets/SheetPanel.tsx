@@ -1,0 +1,88 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { useSheetMotion } from './useSheetMotion';
+
+// The owner of a sheet usually clears its data on closing, while the sheet is still visible.
+const FrozenWhileClosing = memo(
+  ({ children }: { isOpen: boolean; children: ReactNode }) => children,
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+type SheetPanelProps = {
+  isOpen: boolean;
+  isFullHeight: boolean;
+  onClose: () => void;
+  /** The area by which the user drags the sheet. */
+  header: ReactNode;
+  children: ReactNode;
+};
+
+export function SheetPanel({
+  isOpen,
+  isFullHeight,
+  onClose,
+  header,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { spacing } = useAppTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { scrimStyle, panelStyle, dragGesture, onPanelLayout } = useSheetMotion(isOpen, onClose);
+  const insetStyle = {
+    marginTop: insets.top + spacing.md,
+    paddingBottom: Math.max(insets.bottom, spacing.xs),
+  };
+
+  // On Android a Modal is a separate window, which needs its own GestureHandlerRootView.
+  return (
+    <GestureHandlerRootView>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <View aria-hidden={!isOpen} style={[styles.fill, !isOpen && styles.closing]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}
+        >
+          <Pressable
+            role="button"
+            aria-label="Close sheet"
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            onLayout={onPanelLayout}
+            style={[styles.panel, isFullHeight && styles.fill, insetStyle, panelStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <FrozenWhileClosing isOpen={isOpen}>{header}</FrozenWhileClosing>
+              </View>
+            </GestureDetector>
+            <FrozenWhileClosing isOpen={isOpen}>{children}</FrozenWhileClosing>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+    // Separates the sheet from the scrim in the dark theme.
+    boxShadow: `0 -1px 0 ${colors.outline}`,
+  },
+}));

@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { DiscardSheet } from './DiscardSheet';
+
+type DiscardConfirmation = {
+  /** Render it anywhere in the screen. */
+  discardSheet: ReactElement;
+  /** Call it after a successful save, before navigating away. */
+  allowLeaving: () => void;
+};
+
+/** Asks before any navigation removes the current screen while `isDirty` is true. */
+export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
+  const navigation = useNavigation();
+  const isLeavingAllowedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isLeavingAllowedRef.current) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  return {
+    discardSheet: (
+      <DiscardSheet
+        isOpen={blockedAction !== null}
+        onClose={() => setBlockedAction(null)}
+        onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
+      />
+    ),
+    allowLeaving: () => {
+      isLeavingAllowedRef.current = true;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export { ControlledField } from './ControlledField';
+export * from './formSchemas';
+export { useSaveHandler } from './useSaveHandler';
+export { useSchemaForm, type SchemaForm } from './useSchemaForm';
+export * from './validationMessages';
