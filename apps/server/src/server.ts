@@ -7,7 +7,7 @@ import { startHttpServer } from './http/httpServer';
 import { JOB_DEFINITIONS } from './jobs/jobDefinitions';
 import { startScheduler } from './jobs/scheduler';
 import { startWorkers } from './jobs/workers';
-import { createShutdownStack, type ShutdownStack } from './shutdownStack';
+import { startWithShutdownStack, type ShutdownStack } from './shutdownStack';
 
 type ServerOptions = {
   /** Lets the entry point handle a request before the API does. */
@@ -46,19 +46,15 @@ async function startRoles(
   return ports;
 }
 
-export async function startServer(
+export function startServer(
   config: Config,
   adapters: Adapters,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const shutdownStack = createShutdownStack();
-  try {
+  return startWithShutdownStack(async (shutdownStack) => {
     const dependencies = await createDependencies(config, adapters, shutdownStack);
     const ports = await startRoles(dependencies, options, shutdownStack);
     adapters.logger.info({ roles: config.roles, ...ports }, 'Server started');
     return { ...ports, dependencies, stop: shutdownStack.runSteps };
-  } catch (error) {
-    await shutdownStack.runSteps();
-    throw error;
-  }
+  });
 }

@@ -6,7 +6,7 @@ export type ShutdownStack = {
   runSteps: () => Promise<void>;
 };
 
-export function createShutdownStack(): ShutdownStack {
+function createShutdownStack(): ShutdownStack {
   const steps: ShutdownStep[] = [];
   return {
     addStep: (step) => steps.push(step),
@@ -16,4 +16,17 @@ export function createShutdownStack(): ShutdownStack {
       }
     },
   };
+}
+
+/** If `start` fails, closes the resources that it had opened, so that the process can exit. */
+export async function startWithShutdownStack<Result>(
+  start: (shutdownStack: ShutdownStack) => Promise<Result>,
+): Promise<Result> {
+  const shutdownStack = createShutdownStack();
+  try {
+    return await start(shutdownStack);
+  } catch (error) {
+    await shutdownStack.runSteps();
+    throw error;
+  }
 }

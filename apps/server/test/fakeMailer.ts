@@ -1,3 +1,4 @@
+import { findLatestSignInCode } from '@inventory/fakes/signInCode';
 import type { OutgoingMail } from '../src/mail/mailer';
 
 export function createFakeMailer() {
@@ -7,9 +8,6 @@ export function createFakeMailer() {
     async sendMail(mail: OutgoingMail) {
       sentMails.push(mail);
     },
-    /** Returns the sign-in code in the latest mail to `email`. */
-    getLatestCode(email: string) {
-      return sentMails.findLast(({ to }) => to === email)?.subject.match(/\d{6}/)?.[0];
-    },
+    getLatestCode: (email: string) => findLatestSignInCode(sentMails, email),
   };
 }

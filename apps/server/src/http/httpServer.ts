@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { ConfigError } from '../config/environment';
 
 // Longer than the 60 s of common proxies, which would otherwise reuse a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -18,7 +19,9 @@ export async function startHttpServer(
   port: number,
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host), 'listening').catch((error: unknown) => {
+    throw new ConfigError(`Cannot listen on HTTP_HOST and HTTP_PORT (${String(error)})`);
+  });
   return {
     port: (server.address() as AddressInfo).port,
     async close() {

@@ -1,0 +1,70 @@
+import type { Account } from '@inventory/core';
+import { startMailCaptureServer } from '@inventory/fakes/mailCaptureServer';
+import { findLatestSignInCode } from '@inventory/fakes/signInCode';
+import { createSourceExtractionPool } from '@inventory/fakes/sourceExtractionPool';
+import { createAdapters, type Adapters } from '@inventory/server/adapters';
+import { loadConfig } from '@inventory/server/config/config';
+import type { Environment } from '@inventory/server/config/environment';
+import { createLogger } from '@inventory/server/logging/logger';
+import type { OutgoingMail } from '@inventory/server/mail/mailer';
+import { startServer, type RunningServer } from '@inventory/server/server';
+import { startWithShutdownStack, type ShutdownStack } from '@inventory/server/shutdownStack';
+import createPrettyStream from 'pino-pretty';
+import { seedDemoAccount } from './demo/demoAccount';
+import { createDevApp } from './devApp';
+import { DEV_ENVIRONMENT } from './devEnvironment';
+import { prepareServices } from './prepareServices';
+
+type DevServerOptions = {
+  /** Overrides the variables of DEV_ENVIRONMENT. */
+  environment?: Environment;
+  adapters?: Partial<Adapters>;
+  onMail?: (mail: OutgoingMail) => void;
+};
+
+export type DevServer = RunningServer & {
+  apiUrl: string;
+  demoAccount: Account;
+  sentMails: OutgoingMail[];
+  getLatestCode: (email: string) => string | undefined;
+};
+
+async function startComponents(
+  options: DevServerOptions,
+  shutdownStack: ShutdownStack,
+): Promise<DevServer> {
+  const sentMails: OutgoingMail[] = [];
+  const mailServer = await startMailCaptureServer((mail) => {
+    sentMails.push(mail);
+    options.onMail?.(mail);
+  });
+  shutdownStack.addStep(mailServer.close);
+
+  const config = loadConfig({
+    ...DEV_ENVIRONMENT,
+    ...options.environment,
+    OUTGOING_SMTP_URL: mailServer.url,
+  });
+  await prepareServices(config);
+
+  const logger = createLogger(config.logLevel, createPrettyStream({ sync: true }));
+  const extractionPool = createSourceExtractionPool();
+  shutdownStack.addStep(extractionPool.close);
+  const adapters = { ...createAdapters(config, logger, extractionPool), ...options.adapters };
+
+  const server = await startServer(config, adapters, { wrapRequestListener: createDevApp });
+  shutdownStack.addStep(server.stop);
+  return {
+    ...server,
+    apiUrl: `http://127.0.0.1:${String(server.httpPort)}`,
+    demoAccount: await seedDemoAccount(server.dependencies),
+    sentMails,
+    getLatestCode: (email) => findLatestSignInCode(sentMails, email),
+    stop: shutdownStack.runSteps,
+  };
+}
+
+/** Starts the real server with the demo account and local replacements for external services. */
+export function startDevServer(options: DevServerOptions = {}): Promise<DevServer> {
+  return startWithShutdownStack((shutdownStack) => startComponents(options, shutdownStack));
+}
