@@ -46,5 +46,7 @@ const logicProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/server/globalSetup.js',
+  globalTeardown: '<rootDir>/test/server/globalTeardown.js',
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

@@ -99,7 +99,7 @@ export function createApiClient(
 
   return {
     requestJson: <ResponseBody>(request: ApiRequest) =>
-      fetchBody(request, (response) => response.json() as Promise<ResponseBody>),
+      fetchBody(request, async (response) => JSON.parse(await response.text()) as ResponseBody),
     requestBytes: (request) =>
       fetchBody(request, async (response) => new Uint8Array(await response.arrayBuffer())),
     sendRequest: (request) => fetchBody(request, () => Promise.resolve()),

@@ -15,9 +15,15 @@ export type RowById<Row = { id: string }> = ReadonlyMap<string, Row>;
 
 export function createQueryClient(): QueryClient {
   // The default network mode pauses every query while offline, including those that read SQLite.
-  // The cache lasts as long as the session, so that a table is read from SQLite at most once.
-  const options = { networkMode: 'always', retry: false, gcTime: Infinity } as const;
-  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({
+    defaultOptions: {
+      // A table is read from SQLite at most once per session.
+      queries: { ...options, gcTime: Infinity },
+      // The variables of a request can hold a password or a whole file.
+      mutations: { ...options, gcTime: 0 },
+    },
+  });
 }
 
 function getTableQueryKey(table: SyncedTable): readonly string[] {

@@ -1,5 +1,5 @@
 import type { MutationInput } from '@inventory/core';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { deleteRejectedMutations, type RejectedMutation } from '../database/rejectionRepository';
 import { useDeviceServices } from '../device/DeviceServicesContext';
@@ -62,17 +62,6 @@ export function useFirstSyncFraction(): number {
 
 export function useSyncNow(): SyncEngine['runSync'] {
   return useUserSession().syncEngine.runSync;
-}
-
-/** `isRefreshing` is true only during a sync that `onRefresh` started. */
-export function usePullToRefresh(): { isRefreshing: boolean; onRefresh: () => void } {
-  const syncNow = useSyncNow();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const onRefresh = useCallback(() => {
-    setIsRefreshing(true);
-    void syncNow().then(() => setIsRefreshing(false));
-  }, [syncNow]);
-  return { isRefreshing, onRefresh };
 }
 
 export function useRejectedMutations(): RejectedMutations {

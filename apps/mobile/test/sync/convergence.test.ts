@@ -1,0 +1,154 @@
+import { SYNCED_TABLES, ValidationError } from '@inventory/core';
+import { buildAsset } from '@inventory/core/test';
+import fc from 'fast-check';
+import { signInHeadlessClient } from '../headlessClient';
+import { callTestServer } from '../server/callTestServer';
+import { createTestUser } from '../testUser';
+import {
+  createInterceptedDevice,
+  loseRequest,
+  loseResponse,
+  PULL_PATH,
+  PUSH_PATH,
+  runBeforeResponse,
+} from './faultInjection';
+import { buildMutationInput, editArbitrary } from './mutationArbitraries';
+
+const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 10);
+const SEED = Number(process.env.SYNC_TEST_SEED ?? 1);
+const TIMEOUT_PER_RUN_MS = 20_000;
+const DEVICE_COUNT = 3;
+
+/** Returns the code of the ValidationError that refused `input`, or null if it was committed. */
+async function tryCommit(client, input) {
+  try {
+    await client.commitMutations(input);
+    return null;
+  } catch (error) {
+    if (error instanceof ValidationError) {
+      return error.code;
+    }
+    throw error;
+  }
+}
+
+async function commitEdit({ client, edit, committedIds }) {
+  await tryCommit(client, buildMutationInput(edit, await client.listRows('assets')));
+  (await client.listOutbox()).forEach(({ mutation }) => committedIds.add(mutation.id));
+}
+
+async function syncWithFault({ client }, path, intercept, skipCount) {
+  client.device.interceptRequest(path, intercept, skipCount);
+  await client.runSync();
+  client.device.clearInterceptors();
+}
+
+const ACTIONS = {
+  sync: ({ client }) => client.runSync(),
+  losePushRequest: (step) => syncWithFault(step, PUSH_PATH, loseRequest),
+  losePushResponse: (step) => syncWithFault(step, PUSH_PATH, loseResponse),
+  losePullResponse: (step) => syncWithFault(step, PULL_PATH, loseResponse, step.pageIndex),
+  editDuringPull(step) {
+    const intercept = runBeforeResponse(() => commitEdit(step));
+    return syncWithFault(step, PULL_PATH, intercept, step.pageIndex);
+  },
+  restart: ({ client }) => client.restart(),
+  resetEpoch: ({ user }) => callTestServer('resetSyncEpoch', user),
+  commitEdit,
+};
+
+const stepsArbitrary = fc.array(
+  fc.record({
+    actionName: fc.oneof(fc.constant('commitEdit'), fc.constantFrom(...Object.keys(ACTIONS))),
+    clientIndex: fc.nat(DEVICE_COUNT - 1),
+    pageIndex: fc.nat(1),
+    edit: editArbitrary,
+  }),
+  { minLength: 20, maxLength: 80, size: 'max' },
+);
+
+/** Reads through the row cache, so a call also makes later commits update that cache. */
+async function readContent(client) {
+  const content = { settings: client.getState().account.settings };
+  for (const table of SYNCED_TABLES) {
+    content[table] = Object.fromEntries(await client.getCachedTable(table));
+  }
+  return content;
+}
+
+/** Returns each pushed mutation once, in the order in which the server first received it. */
+function listReceivedMutations(exchanges) {
+  const mutations = exchanges.flatMap(({ request }) => request.mutations ?? []);
+  return [...new Map(mutations.map((mutation) => [mutation.id, mutation])).values()];
+}
+
+/** Applies each of `mutations` once, with no network, and returns the expected outcome. */
+async function replayMutations(modelClient, mutations) {
+  const rejectionCodeById = {};
+  for (const mutation of mutations) {
+    const code = await tryCommit(modelClient, mutation);
+    if (code) {
+      rejectionCodeById[mutation.id] = code;
+    }
+  }
+  return { content: await readContent(modelClient), rejectionCodeById };
+}
+
+function collectRejectionCodes(clients) {
+  const rejectedMutations = clients.flatMap((client) => client.getState().rejectedMutations);
+  return Object.fromEntries(
+    rejectedMutations.map(({ mutation, rejection }) => [mutation.id, rejection.code]),
+  );
+}
+
+async function runSteps(steps) {
+  const user = await createTestUser({
+    assets: [
+      buildAsset({ name: 'Chair', quantity: 4 }),
+      buildAsset({ name: 'Laptop' }),
+      buildAsset({ name: 'Tent', status: 'pending_review', reviewReason: 'low_confidence' }),
+    ],
+  });
+  const exchanges = [];
+  const committedIds = new Set();
+  const modelClient = await signInHeadlessClient(user, await createInterceptedDevice());
+  const clients = [];
+  while (clients.length < DEVICE_COUNT) {
+    clients.push(await signInHeadlessClient(user, await createInterceptedDevice(exchanges)));
+  }
+
+  for (const step of steps) {
+    const client = clients[step.clientIndex];
+    await readContent(client);
+    await ACTIONS[step.actionName]({ ...step, client, user, committedIds });
+  }
+  // The first round sends every outbox, and the second distributes the results.
+  for (const client of [...clients, ...clients]) {
+    await client.runSync();
+  }
+  return { clients, modelClient, committedIds, mutations: listReceivedMutations(exchanges) };
+}
+
+async function checkConvergence(steps) {
+  const { clients, modelClient, committedIds, mutations } = await runSteps(steps);
+
+  const expected = await replayMutations(modelClient, mutations);
+  expect(new Set(mutations.map(({ id }) => id))).toEqual(committedIds);
+  expect(collectRejectionCodes(clients)).toEqual(expected.rejectionCodeById);
+  for (const client of clients) {
+    expect(await readContent(client)).toEqual(expected.content);
+    await client.restart();
+    expect(await readContent(client)).toEqual(expected.content);
+  }
+}
+
+test(
+  'three devices with network faults converge on each mutation applied exactly once',
+  () =>
+    fc.assert(fc.asyncProperty(stepsArbitrary, checkConvergence), {
+      numRuns: RUN_COUNT,
+      seed: SEED,
+      endOnFailure: true,
+    }),
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);

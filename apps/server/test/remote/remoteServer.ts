@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { startTestServer } from '../testServer';
+
+/**
+ * Starts the server that all of the app's tests share. A test calls one of `commands` with
+ * `callTestServer`. Test files run in parallel, so a command must affect only one user.
+ */
+export async function startRemoteServer() {
+  const server = await startTestServer();
+  const smallPageServer = await startTestServer({
+    storage: server.storage,
+    environment: { ROLES: 'api', PULL_PAGE_SIZE: '3' },
+  });
+  const { database } = server;
+
+  const commands = {
+    getApiUrl: () => server.url,
+
+    /** Returns the address of an API on the same database whose pull pages have 3 rows. */
+    getSmallPageApiUrl: () => smallPageServer.url,
+
+    getSignInCode: ({ email }) => server.getLatestCode(email),
+
+    async signInUser(options) {
+      const { token, account } = await server.signInUser(options);
+      return { token, account };
+    },
+
+    writeRows: ({ userId, ...rowChanges }) => server.writeRows(userId, rowChanges),
+
+    /** As after restoring a backup, the epoch is new and deleted rows have no tombstones. */
+    async resetSyncEpoch({ userId }) {
+      await database.deleteFrom('tombstones').where('userId', '=', userId).execute();
+      await database
+        .updateTable('users')
+        .set({ syncEpoch: randomUUID() })
+        .where('id', '=', userId)
+        .execute();
+    },
+  };
+
+  async function stop() {
+    await smallPageServer.stop();
+    await server.stop();
+  }
+
+  return { commands, stop };
+}
