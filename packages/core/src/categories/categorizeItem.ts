@@ -1,6 +1,6 @@
 import { createNameKey } from '../text';
 import type { Category } from './category';
-import { findBestTopic } from './scoreTopics';
+import { findBestTopic } from './findBestTopic';
 
 export type CategorizableItem = { name: string; merchant?: string | null | undefined };
 

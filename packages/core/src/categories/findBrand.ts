@@ -1,7 +1,7 @@
-import { matchTerms } from './matchTerms';
+import { listDistinctTerms, matchTerms } from './matchTerms';
 
 /** Returns the first known brand in `text`, in its display spelling: "SONY" gives "Sony". */
 export function findBrand(text: string): string | null {
-  const terms = matchTerms(text).flatMap((clause) => clause.terms);
+  const terms = listDistinctTerms(matchTerms(text));
   return terms.find(({ kind }) => kind === 'brands')?.spelling ?? null;
 }

@@ -1,8 +1,8 @@
-import { findBestTopic } from './scoreTopics';
+import { findBestTopic } from './findBestTopic';
 import { findTerm } from './termIndex';
 import { tokenizeText } from './tokenizeText';
 
-// Callers skip food, so one word that is also a color or an attribute ("X200, Orange") is too little.
+// Callers skip food, so a lone hint or a noun that is also a color ("X200, Orange") must not count.
 const MIN_FOOD_SCORE = 2.5;
 
 /** Returns true for food and drink for people: groceries and restaurant dishes. */

@@ -13,6 +13,7 @@ const CLAUSE_SEPARATORS = new Set([
   ...[',', ';', ':', '|', '(', ')', '[', ']', ' - ', '–', '—'],
 ]);
 
+const MAX_COMPOUND_LENGTH = 40;
 const MIN_COMPOUND_PREFIX_LENGTH = 3;
 const MIN_COMPOUND_SUFFIX_LENGTH = 4;
 
@@ -30,7 +31,7 @@ export function matchTerms(text: string): Clause[] {
     } else if (CLAUSE_SEPARATORS.has(token)) {
       clause = { terms: [], isPurpose: PURPOSE_PREPOSITIONS.has(token) };
       clauses.push(clause);
-    } else {
+    } else if (token.length <= MAX_COMPOUND_LENGTH) {
       clause.terms.push(...matchCompound(token));
     }
     tokenIndex += match?.tokenCount ?? 1;
@@ -38,13 +39,24 @@ export function matchTerms(text: string): Clause[] {
   return clauses;
 }
 
+/** Returns each term of `clauses` once, in order, so that a repeated word adds no evidence. */
+export function listDistinctTerms(clauses: Clause[]): Term[] {
+  const terms = new Set<Term>();
+  for (const clause of clauses) {
+    clause.terms.forEach((term) => terms.add(term));
+  }
+  return [...terms];
+}
+
 function matchLongestPhrase(tokens: string[], startIndex: number): PhraseMatch | undefined {
   let longestMatch: PhraseMatch | undefined;
-  for (let tokenCount = 1; startIndex + tokenCount <= tokens.length; tokenCount += 1) {
-    const phrase = tokens.slice(startIndex, startIndex + tokenCount).join(' ');
+  let phrase = '';
+  for (let tokenIndex = startIndex; tokenIndex < tokens.length; tokenIndex += 1) {
+    const token = tokens[tokenIndex] ?? '';
+    phrase = phrase ? `${phrase} ${token}` : token;
     const term = findTerm(phrase);
     if (term) {
-      longestMatch = { term, tokenCount };
+      longestMatch = { term, tokenCount: tokenIndex - startIndex + 1 };
     }
     if (!isTermPrefix(phrase)) {
       break;

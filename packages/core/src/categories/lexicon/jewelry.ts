@@ -3,13 +3,17 @@ import type { Lexicon } from './lexicon';
 /** Jewelry and watches. Smartwatches are electronics. */
 export const JEWELRY_LEXICON: Lexicon = {
   products: `
-    anklet, armlet, bangle, box chain, bracelet, bridal set, brooch, choker, chronograph, cuff link,
-    cufflink, curb chain, datejust, ear cuff, earring, eternity band, g-shock, gemstone, gold chain,
-    huggie, jewel set, jewellery, jewelry, jhumka, jhumki, kada, labret, lapel pin, link chain,
-    locket, loose diamond, maang tikka, mangalsutra, necklace, nose pin, nose stud, pendant,
-    piercing, plated chain, ring, rope chain, rosary, seamaster, septum, silver chain, speedmaster,
-    submariner, tiara, tie clip, tie pin, timepiece, watch, watch band, watch strap, watch winder,
-    wedding band, wristwatch
+    anklet, armlet, bangle, body chain, box chain, bracelet, bridal set, brooch, charm bead, choker,
+    chronograph, chuda, cuban link, cuff link, cufflink, curb chain, dangle charm, datejust,
+    ear cuff, earing, earring, eternity band, figaro chain, g-shock, gemstone, gold band,
+    gold chain, huggie, jewel set, jewellery, jewellery box, jewelry, jewelry box, jhumka, jhumki,
+    kada, kamarband, labret, lapel pin, link chain, locket, loose diamond, maang tikka, mangalsutra,
+    medallion, necklace, necklace set, nose pin, nose ring, nose stud, oyster perpetual, pendant,
+    pendant set, piercing, plated chain, pocket watch, ring, rope chain, rosary, rudraksha,
+    seamaster, septum, signet, silver band, silver chain, snake chain, speedmaster, stud earring,
+    submariner, tennis bracelet, tennis necklace, tiara, tie bar, tie clip, tie pin, tie tack,
+    timepiece, toe ring, tungsten band, waist chain, watch, watch band, watch box, watch strap,
+    watch winder, wedding band, wristwatch
   `,
   genericProducts: `
     chain, charm, cuff, diamond, hoop, jewel, pearl, solitaire, stud
@@ -32,7 +36,7 @@ export const JEWELRY_LEXICON: Lexicon = {
     tungsten, vermeil, white gold, yellow gold, zircon, zirconia
   `,
   brands: `
-    Alex and Ani, Audemars Piguet, Breitling, Bulgari, Bulova, Bvlgari, Cartier, Chopard,
+    Alex and Ani, Audemars Piguet, Breitling, Bulgari, Bulova, Bvlgari, Cartier, Chopard, Citizen,
     Daniel Wellington, David Yurman, Fastrack, Festina, Fossil, Hublot, Invicta, IWC, Junghans,
     Kendra Scott, Longines, Mejuri, Mikimoto, Monica Vinader, Movado, Oris, Pandora, Panerai,
     Patek Philippe, Rado, Rolex, Seiko, Skagen, Swarovski, Swatch, TAG Heuer, Tanishq, Thomas Sabo,
