@@ -2,10 +2,16 @@ import { App } from '@inventory/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { forwardAppUrl, isAppUrl } from './src/browserLinks';
 import { createPreviewServices } from './src/createPreviewServices';
+import { storeInitialSession } from './src/initialSession';
+
+async function startApp(): Promise<void> {
+  const services = createPreviewServices();
+  await storeInitialSession(services);
+  registerRootComponent(() => <App services={services} />);
+}
 
 if (isAppUrl(location.href)) {
   forwardAppUrl(location.href);
 } else {
-  const services = createPreviewServices();
-  registerRootComponent(() => <App services={services} />);
+  void startApp();
 }

@@ -1,10 +1,12 @@
-import type { ImageLabel } from '@inventory/core';
+import type { ImageLabel, SignInResponse } from '@inventory/core';
 import type { PermissionStatus } from '@inventory/mobile/src/device/types/permission';
 
 /** The simulated phone. The fakes read it on each call, so a change applies without a reload. */
 export type DeviceState = {
   /** Replaces EXPO_PUBLIC_API_URL, so that one export can run against any server. */
   apiUrl: string | null;
+  /** Stored before the app starts, unless the browser is already signed in. */
+  initialSession: SignInResponse | null;
   currency: string;
   cameraPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
@@ -25,6 +27,7 @@ declare global {
 
 const DEFAULT_DEVICE_STATE: DeviceState = {
   apiUrl: null,
+  initialSession: null,
   currency: 'USD',
   cameraPermission: 'granted',
   notificationPermission: 'undetermined',

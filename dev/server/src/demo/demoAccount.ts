@@ -7,16 +7,21 @@ import { hashPassword } from '@inventory/server/auth/passwordHash';
 import type { Dependencies } from '@inventory/server/dependencies';
 import { runUserTransaction, type UserTransaction } from '@inventory/server/sync/userTransaction';
 import { writeRowChanges } from '@inventory/server/sync/writeRowChanges';
+import type { DemoOrder } from './demoOrder';
 import { createDemoRows } from './demoRows';
 
 const DEMO_EMAIL = 'demo@example.com';
 export const DEMO_PASSWORD = 'demo-password';
 const DEMO_GMAIL_THREAD_ID = '18c2f4a9d07b3e51';
 
-/** Adds the demo's purchases to the user of `transaction`, dated relative to `now`. */
-export async function writeDemoInventory(transaction: UserTransaction, now: Date): Promise<void> {
+/** Adds `orders`, by default the demo's, to the user of `transaction`, dated relative to `now`. */
+export async function writeDemoInventory(
+  transaction: UserTransaction,
+  now: Date,
+  orders?: DemoOrder[],
+): Promise<void> {
   const { database, user } = transaction;
-  await writeRowChanges(transaction, { upserts: createDemoRows(getUserDate(user, now)) });
+  await writeRowChanges(transaction, { upserts: createDemoRows(getUserDate(user, now), orders) });
   await database
     .updateTable('purchases')
     .set({ gmailMailboxAddress: user.email, gmailThreadId: DEMO_GMAIL_THREAD_ID })

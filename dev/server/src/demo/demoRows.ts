@@ -86,10 +86,11 @@ function createAsset(item: DemoItem, purchase: Purchase, today: CalendarDate): A
 
 export function createDemoRows(
   today: CalendarDate,
+  orders: DemoOrder[] = DEMO_ORDERS,
 ): Pick<SyncedRows, 'purchases' | 'assets' | 'snapshots'> {
   const purchases: Purchase[] = [];
   const assets: Asset[] = [];
-  for (const order of DEMO_ORDERS) {
+  for (const order of orders) {
     const { room = null, items } = order;
     const purchase = createPurchase(order, today);
     purchases.push(purchase);

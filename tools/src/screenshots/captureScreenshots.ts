@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { SMALL_PHONE, type PhonePage } from '../browser/phonePage';
+import { resolveRepositoryPath } from '../repositoryPath';
+import type { Scenario } from './scenario';
+
+export const OUTPUT_DIRECTORY = resolveRepositoryPath('screenshots');
+
+// A spinner mutates the document continuously, so the wait needs a limit.
+const DOCUMENT_IDLE_OPTIONS = { idleFrameCount: 8, maxFrameCount: 45 };
+
+/** Runs in the browser. Counts frames, not time, so that a slow machine waits longer. */
+async function waitUntilDocumentIsIdle(options: typeof DOCUMENT_IDLE_OPTIONS): Promise<void> {
+  let frameIndex = 0;
+  let lastMutationFrameIndex = 0;
+  const observer = new MutationObserver(() => {
+    lastMutationFrameIndex = frameIndex;
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (
+    frameIndex < Math.min(lastMutationFrameIndex + options.idleFrameCount, options.maxFrameCount)
+  ) {
+    await new Promise(requestAnimationFrame);
+    frameIndex += 1;
+  }
+  observer.disconnect();
+  await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
+}
+
+export async function captureScreenshot({ page }: PhonePage, imageName: string): Promise<void> {
+  await page.evaluate(waitUntilDocumentIsIdle, DOCUMENT_IDLE_OPTIONS);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${imageName}.png`),
+    animations: 'disabled',
+  });
+}
+
+async function captureBothThemes(phonePage: PhonePage, namePrefix: string): Promise<void> {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await phonePage.page.emulateMedia({ colorScheme });
+    await captureScreenshot(phonePage, `${namePrefix}-${colorScheme}`);
+  }
+}
+
+export async function captureScreenshots(phonePage: PhonePage, scenario: Scenario): Promise<void> {
+  await captureBothThemes(phonePage, scenario.name);
+  if (scenario.isMain) {
+    await phonePage.setSize(SMALL_PHONE);
+    await captureBothThemes(phonePage, `${scenario.name}-small`);
+  }
+}
