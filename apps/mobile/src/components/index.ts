@@ -6,6 +6,10 @@ export { PressableOpacity } from './buttons/PressableOpacity';
 export { PressableSurface } from './buttons/PressableSurface';
 export { TextLink } from './buttons/TextLink';
 
+export { BarChart } from './charts/BarChart';
+export { DonutChart } from './charts/DonutChart';
+export { LineChart } from './charts/LineChart';
+
 export { Chip } from './controls/Chip';
 export { ChipRow } from './controls/ChipRow';
 export { SearchField } from './controls/SearchField';

@@ -1,6 +1,5 @@
 import * as core from '@inventory/core';
 import type { CalendarDate, DateStyle, Money, Timestamp } from '@inventory/core';
-import type { RegionalSettings } from '../device/deviceServices';
 
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
@@ -32,14 +31,11 @@ export type Formatters = {
   formatPercent: (fraction: number) => string;
 };
 
-export function createFormatters(
-  { locale, timeZone }: Pick<RegionalSettings, 'locale' | 'timeZone'>,
-  getCurrentTime: () => Date,
-): Formatters {
+export function createFormatters(locale: string, getCurrentTime: () => Date): Formatters {
   const numberFormat = new Intl.NumberFormat(locale);
 
   function getToday(): CalendarDate {
-    return core.getCalendarDate(getCurrentTime(), timeZone);
+    return core.getCalendarDate(getCurrentTime(), 'system');
   }
 
   function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -76,7 +72,7 @@ export function createFormatters(
     if (ageMinutes < MINUTES_PER_WEEK) {
       return `${formatCount(Math.floor(ageMinutes / MINUTES_PER_DAY), 'day')} ago`;
     }
-    return core.formatDate(core.getCalendarDate(instant, timeZone), locale);
+    return core.formatDate(core.getCalendarDate(instant, 'system'), locale);
   }
 
   // Hermes on iOS has no Intl.NumberFormat.prototype.formatToParts.

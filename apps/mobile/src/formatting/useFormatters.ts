@@ -1,14 +1,16 @@
+import { useMemo } from 'react';
 import type { DeviceServices } from '../device/deviceServices';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { createFormatters, type Formatters } from './createFormatters';
 
-// Every list row calls the hook, and reading the regional settings is a native call.
+// Every list row calls the hook, and constructing an Intl.NumberFormat is slow.
 const formattersCache = new WeakMap<DeviceServices, Formatters>();
 
 function getFormatters(services: DeviceServices): Formatters {
+  const { locale } = services.getRegionalSettings();
   let formatters = formattersCache.get(services);
-  if (!formatters) {
-    formatters = createFormatters(services.getRegionalSettings(), services.getCurrentTime);
+  if (formatters?.locale !== locale) {
+    formatters = createFormatters(locale, services.getCurrentTime);
     formattersCache.set(services, formatters);
   }
   return formatters;
@@ -16,5 +18,6 @@ function getFormatters(services: DeviceServices): Formatters {
 
 /** Returns the formatters for the device's locale. Their identity is stable across renders. */
 export function useFormatters(): Formatters {
-  return getFormatters(useDeviceServices());
+  const services = useDeviceServices();
+  return useMemo(() => getFormatters(services), [services]);
 }

@@ -89,11 +89,12 @@ export const DARK_CATEGORY_COLORS: Record<Category, string> = {
 };
 
 /**
- * Returns `hexColor` with an alpha channel.
+ * Returns `hexColor` in rgba() form, the only translucent form that echarts splits into an SVG color
+ * and an opacity.
  * @param hexColor - An opaque color in the form #RRGGBB.
  * @param opacity - A fraction from 0 to 1.
  */
 export function applyOpacity(hexColor: string, opacity: number): string {
-  const alpha = Math.round(opacity * 255);
-  return hexColor + alpha.toString(16).padStart(2, '0');
+  const channels = [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
+  return `rgba(${channels.join(', ')}, ${opacity})`;
 }

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../theme';
@@ -6,7 +6,7 @@ import { useAppTheme } from '../../theme';
 /** Returns the height of the home indicator area, or 0 in a tab, where the tab bar covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const isInTab = use(TabBarLayoutContext) !== undefined;
   return isInTab ? 0 : bottom;
 }
 

@@ -8,8 +8,8 @@ import { createThemedStyles, useAppTheme } from '../../theme';
 import { useSheetMotion } from './useSheetMotion';
 
 // The owner of a sheet usually clears its data on closing, while the sheet is still visible.
-const FrozenWhileClosing = memo(
-  ({ children }: { isOpen: boolean; children: ReactNode }) => children,
+const FrozenWhileClosing = memo<{ isOpen: boolean; children: ReactNode }>(
+  ({ children }) => children,
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
