@@ -1,6 +1,6 @@
 import { categorizeItem, suggestCategory } from './categorizeItem';
 
-function getCategory(name, merchant = null) {
+function getCategory(name: string, merchant?: string) {
   return categorizeItem({ name, merchant }).category;
 }
 

@@ -16,14 +16,14 @@ const UNAFFECTED_TOPICS_BY_QUALIFIER_TOPIC: Partial<Record<Topic, Topic[]>> = {
  * qualifier ("dog bed", "bed for dogs") or the make of a vehicle ("thermostat for BMW").
  */
 export function findHeadTerm(clauses: Clause[]): Term | undefined {
+  const purposeTerms = listDistinctTerms(clauses.filter((clause) => clause.isPurpose));
   const headClause = clauses.find(({ terms }) => terms.some(isProduct));
   const headNoun = headClause && findHeadNoun(headClause);
   if (!headNoun) {
-    return undefined;
+    return purposeTerms.find(({ kind }) => kind === 'qualifiers');
   }
-  const purposeTerms = listDistinctTerms(clauses.filter((clause) => clause.isPurpose));
   return (
-    [...headClause.terms, ...purposeTerms].find((term) => isQualifierOf(term, headNoun)) ??
+    [...purposeTerms, ...headClause.terms].find((term) => isQualifierOf(term, headNoun)) ??
     purposeTerms.find(isVehicleMake) ??
     headNoun
   );

@@ -14,11 +14,11 @@ export const PETS_LEXICON: Lexicon = {
     lead rope, leash, lick mat, litter, litter box, litter mat, litter scoop, martingale, mealworm,
     muzzle, nesting box, no-pull harness, parrot toy, pee pad, pet carrier, pet costume, pet door,
     pet food, pet gate, pet stairs, pet toy, pig ear, pill pocket, poop bag, pooper scooper,
-    potty pad, protein skimmer, rabbit cage, rabbit food, rabbit hutch, rawhide, recovery cone,
-    salt lick, scratcher, scratching post, shock collar, slicker brush, slow feeder, snuffle mat,
-    sponge filter, squeaky toy, teaser wand, terrarium, tie out, timothy hay, training clicker,
-    training collar, training pad, training treat, tug toy, undercoat rake, vivarium, waste bag,
-    water conditioner, water dish, waterer, wet food
+    potty pad, protein skimmer, puzzle feeder, rabbit cage, rabbit food, rabbit hutch, rawhide,
+    recovery cone, salt lick, scratcher, scratching post, shock collar, slicker brush, slow feeder,
+    snuffle mat, sponge filter, squeaky toy, teaser wand, terrarium, tie out, timothy hay,
+    training clicker, training collar, training pad, training treat, tug toy, undercoat rake,
+    vivarium, waste bag, water conditioner, water dish, waterer, wet food
   `,
   genericProducts: `
     aquatic, cage, chew, crate, feeder, habitat, perch, treat
@@ -41,8 +41,8 @@ export const PETS_LEXICON: Lexicon = {
   `,
   hints: `
     bark, bird, breed, chewer, cichlid, clumping, equine, flea, freshwater, gecko, goldfish,
-    grain-free, grooming, hairball, horse, kitty, koi, parrot, paw, pellet, pond, poultry, rabbit,
-    squeaker, squeaky, substrate, tick, tortoise, vet, veterinary
+    grain-free, grooming, hairball, horse, kitty, koi, parrot, paw, pellet, pond, poultry, pup,
+    rabbit, squeaker, squeaky, substrate, tick, tortoise, vet, veterinary
   `,
   brands: `
     Acana, Advantix, Animonda, AquaClear, Aqueon, Benebone, Beneful, Blue Buffalo, Bravecto,
