@@ -1,0 +1,25 @@
+import { createCipher } from './cipher';
+
+const cipher = createCipher('first secret');
+const plaintext = Buffer.from('Order 1042');
+
+test('decrypts what it encrypted', () => {
+  expect(cipher.decrypt(cipher.encrypt(plaintext)).toString()).toBe('Order 1042');
+});
+
+test('encrypts equal plaintexts differently', () => {
+  expect(cipher.encrypt(plaintext)).not.toEqual(cipher.encrypt(plaintext));
+});
+
+test('refuses modified ciphertext', () => {
+  const encrypted = cipher.encrypt(plaintext);
+  encrypted[14] ^= 1;
+
+  expect(() => cipher.decrypt(encrypted)).toThrow('unable to authenticate data');
+});
+
+test('refuses ciphertext of another secret', () => {
+  const encrypted = createCipher('second secret').encrypt(plaintext);
+
+  expect(() => cipher.decrypt(encrypted)).toThrow('unable to authenticate data');
+});
