@@ -2,6 +2,6 @@ export { extractFromText } from './email/extractFromText';
 export {
   createTextDocument,
   type ExtractionOptions,
-  type Sender,
   type TextDocument,
 } from './email/textDocument';
+export type { Sender } from './fields/merchant';

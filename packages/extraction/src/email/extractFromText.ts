@@ -1,22 +1,72 @@
 import type { ExtractionResult } from '@inventory/core';
 
+import { classifyDocument, type DocumentKind } from '../classify/documentKind';
+import { createExtractedItems } from '../items/extractedItems';
+import { readOrderMarkup } from '../markup/orderMarkup';
+import type { Line } from '../normalize/line';
+import { selectBestOrders } from './bestOrders';
+import { listMessageParts } from './messageParts';
+import { convertMarkupToOrder, readOrders, type Order } from './orders';
 import type { ExtractionOptions, TextDocument } from './textDocument';
+import { restoreTruncatedNames } from './truncatedNames';
 
+/** A stated purchase needs one sign of an order. A document that states nothing needs two. */
+function isPurchase(kind: DocumentKind, order: Order): boolean {
+  const hasId = order.transactionId !== null;
+  const hasTotal = order.totals.totalMinor !== null;
+  if (kind === 'purchase') {
+    return hasId || hasTotal || order.items.length > 0;
+  }
+  return kind === 'unknown' && hasTotal && (hasId || order.agreement === 'exact');
+}
+
+function createResult(order: Order, kind: DocumentKind, lines: Line[]): ExtractionResult {
+  const { merchant, orderDate, transactionId, currency, totals, agreement } = order;
+  const items = restoreTruncatedNames(order.items, lines);
+  return {
+    isPurchase: kind !== 'reversal',
+    isReversal: kind === 'reversal',
+    merchant,
+    orderDate,
+    transactionId,
+    currency,
+    subtotalMinor: totals.subtotalMinor,
+    totalMinor: totals.totalMinor,
+    items: createExtractedItems({ items, agreement }, { merchant, lines }),
+  };
+}
+
+function createNonPurchaseResult(merchant: string | null, currency: string): ExtractionResult {
+  return {
+    isPurchase: false,
+    isReversal: false,
+    merchant,
+    orderDate: null,
+    transactionId: null,
+    currency,
+    subtotalMinor: null,
+    totalMinor: null,
+    items: [],
+  };
+}
+
+/** Returns one result per order. Any other document gives one result with `isPurchase: false`. */
 export function extractFromText(
   document: TextDocument,
   { homeCurrency }: ExtractionOptions,
 ): ExtractionResult[] {
-  return [
-    {
-      isPurchase: false,
-      isReversal: false,
-      merchant: document.sender?.name ?? null,
-      orderDate: document.sentDate,
-      transactionId: null,
-      currency: homeCurrency,
-      subtotalMinor: null,
-      totalMinor: null,
-      items: [],
-    },
-  ];
+  const parts = listMessageParts(document);
+  const ordersByPart = parts.map((part) => readOrders(part, homeCurrency));
+  const visibleOrder = ordersByPart[0]?.[0];
+  const markups = readOrderMarkup(document.html, visibleOrder?.currency ?? homeCurrency);
+  const markupOrders = markups.map((markup) => convertMarkupToOrder(markup, visibleOrder?.totals));
+  const orders = selectBestOrders(ordersByPart, markupOrders);
+
+  const lines = parts.flatMap((part) => part.lines);
+  const statedKind = classifyDocument(parts[0]?.subject ?? '', lines);
+  const kind = statedKind === 'unknown' ? (markups[0]?.kind ?? statedKind) : statedKind;
+  if (kind === 'reversal' || orders.some((order) => isPurchase(kind, order))) {
+    return orders.map((order) => createResult(order, kind, lines));
+  }
+  return [createNonPurchaseResult(orders[0]?.merchant ?? null, homeCurrency)];
 }

@@ -1,7 +1,6 @@
 import type { CalendarDate, OcrPage } from '@inventory/core';
 
-/** `name` is the display name. Either field is empty when the header lacks it. */
-export type Sender = { name: string; address: string };
+import type { Sender } from '../fields/merchant';
 
 /** One decoded email. A missing subject or body is an empty string. */
 export type TextDocument = {

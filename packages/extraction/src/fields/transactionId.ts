@@ -1,0 +1,59 @@
+import { findAmounts } from '../amounts/amounts';
+import { findDate } from '../dates/dates';
+import { compileLabels } from '../labels/labels';
+import { createKey, type PhraseSet } from '../labels/phraseSet';
+
+const ORDER_LABELS = compileLabels('orderId');
+const RECEIPT_LABELS = compileLabels('receiptId');
+const ID_QUALIFIERS = compileLabels('idQualifier');
+
+const ID_PATTERN = /(?<![\p{L}\d\p{Sc}])(?=[a-z_./-]{0,12}\d)[a-z\d][\w./-]{1,48}[a-z\d]/giu;
+const ABBREVIATED_QUALIFIER_PATTERN = /\b(n[or]\.)(?=\w)/gi;
+const UNLABELLED_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
+const MAX_LABEL_LENGTH = 50;
+
+function isDateOrAmount(text: string): boolean {
+  return (
+    findAmounts(text)[0]?.startIndex === 0 ||
+    findDate(text, { referenceDate: null, isMonthFirst: false })?.precedingKey === ''
+  );
+}
+
+function findLabelledId(rawText: string, previousText: string, labels: PhraseSet): string | null {
+  const text = rawText.replace(ABBREVIATED_QUALIFIER_PATTERN, '$1 ');
+  for (const { 0: id, index } of text.matchAll(ID_PATTERN)) {
+    const labelKey =
+      createKey(text.slice(0, index).slice(-MAX_LABEL_LENGTH)) ||
+      createKey(previousText.slice(-MAX_LABEL_LENGTH));
+    const isLabelled =
+      labels.matchesEnd(labelKey) || labels.matchesEnd(ID_QUALIFIERS.removePhrases(labelKey));
+    if (isLabelled && !isDateOrAmount(text.slice(index))) {
+      return id;
+    }
+  }
+  return null;
+}
+
+/** Finds an order number in `text`, whose label may be the end of `previousText`. */
+export function findOrderId(text: string, previousText: string): string | null {
+  return findLabelledId(text, previousText, ORDER_LABELS);
+}
+
+/**
+ * Returns the number that the issuer's later emails repeat: a shop's order number, or a payment
+ * service's transaction number.
+ * @param texts - The subject, followed by the document's lines.
+ */
+export function findTransactionId(texts: string[], isFromPaymentService = false): string | null {
+  const labelSets = [ORDER_LABELS, RECEIPT_LABELS];
+  for (const labels of isFromPaymentService ? labelSets.toReversed() : labelSets) {
+    for (const [index, text] of texts.entries()) {
+      const id = findLabelledId(text, texts[index - 1] ?? '', labels);
+      if (id !== null) {
+        return id;
+      }
+    }
+  }
+  const unlabelledTexts = texts.filter((text, index) => index === 0 || text.startsWith('#'));
+  return unlabelledTexts.map((text) => UNLABELLED_ID_PATTERN.exec(text)?.[1]).find(Boolean) ?? null;
+}

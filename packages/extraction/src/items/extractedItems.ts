@@ -1,0 +1,60 @@
+import { categorizeItem, type ExtractedItem } from '@inventory/core';
+
+import { compileLabels } from '../labels/labels';
+import { createKey, hasLetter } from '../labels/phraseSet';
+import { findOrderId } from '../fields/transactionId';
+import { findChargeKind } from '../labels/summaryLabel';
+import type { Line } from '../normalize/line';
+import type { Agreement, PricedItem, Reconciliation } from '../reconcile/reconcile';
+import { findOrderNature, isPhysicalItem } from './physicalItems';
+
+type Assessment = Pick<ExtractedItem, 'confidence' | 'reviewReason'>;
+
+const ASSESSMENT_BY_AGREEMENT: Record<Agreement, Assessment> = {
+  exact: { confidence: 0.95 },
+  plausible: { confidence: 0.8 },
+  unverified: { confidence: 0.6, reviewReason: 'low_confidence' },
+  mismatch: { confidence: 0.4, reviewReason: 'total_mismatch' },
+};
+const MISSING_PRICE: Assessment = { confidence: 0.4, reviewReason: 'missing_price' };
+const UNKNOWN_CATEGORY: Assessment = { confidence: 0.65, reviewReason: 'unknown_category' };
+
+const PLACEHOLDER_WORDS = compileLabels('orderId', 'receiptId', 'payment', 'summaryQualifier');
+const ORDER_WORDS = compileLabels('orderId', 'receiptId', 'payment');
+
+/** Payment services list a whole order as one row, named "Order 1042" or "Purchase amount". */
+function isOrderPlaceholder(name: string): boolean {
+  const key = createKey(name);
+  return (
+    ORDER_WORDS.matchesPart(key) &&
+    (!hasLetter(PLACEHOLDER_WORDS.removePhrases(key)) || findOrderId(name, '') !== null)
+  );
+}
+
+function assessItem(item: PricedItem, agreement: Agreement, hasCategory: boolean): Assessment {
+  if (item.unitPriceMinor === null) {
+    return MISSING_PRICE;
+  }
+  const assessment = ASSESSMENT_BY_AGREEMENT[agreement];
+  return assessment.reviewReason || hasCategory ? assessment : UNKNOWN_CATEGORY;
+}
+
+/** Gives each reconciled item its category and confidence, and decides whether it is physical. */
+export function createExtractedItems(
+  { items, agreement }: Reconciliation,
+  { merchant, lines }: { merchant: string | null; lines: Line[] },
+): ExtractedItem[] {
+  const namedItems = items.filter(({ name }) => name !== '' && !isOrderPlaceholder(name));
+  const itemNames = namedItems.map(({ name }) => name);
+  const orderNature = findOrderNature({ merchant, lines, itemNames });
+  return namedItems.map((item) => {
+    const { name } = item;
+    const { category, isMatched } = categorizeItem({ name, merchant: merchant ?? undefined });
+    return {
+      ...item,
+      category,
+      isPhysical: findChargeKind(name) === undefined && isPhysicalItem(name, orderNature),
+      ...assessItem(item, agreement, isMatched),
+    };
+  });
+}

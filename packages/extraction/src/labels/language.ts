@@ -1,0 +1,90 @@
+/**
+ * The words of one language. Each value is a comma-separated list of phrases, which match whole
+ * words and ignore case, accents and punctuation. `*` stands for the rest of a word.
+ */
+export type Language = {
+  /** Twelve entries from January to December, each with its space-separated spellings. */
+  months: string;
+
+  // Forwarded messages
+  forwardPrefix: string;
+  fromHeader: string;
+  dateHeader: string;
+  subjectHeader: string;
+  recipientHeader: string;
+
+  // Classification
+  purchaseStatement: string;
+  reversalStatement: string;
+  /** Shipping, delivery, review, marketing and account mail. */
+  otherStatement: string;
+  /** The `...Subject` phrases decide only in a subject. In a body they also name links and steps. */
+  purchaseSubject: string;
+  reversalSubject: string;
+  otherSubject: string;
+  /** Words that make a statement hypothetical, future or negated. */
+  condition: string;
+
+  // Fields
+  orderId: string;
+  receiptId: string;
+  /** Words between an ID's label and its value, as in "order number is". */
+  idQualifier: string;
+  orderDate: string;
+  otherDate: string;
+  payee: string;
+  /** Precedes a shop's name in a sentence. */
+  merchantIntroduction: string;
+  /** Words of a sender's name that are not the shop's name. */
+  senderRole: string;
+
+  // Totals
+  subtotal: string;
+  grandTotal: string;
+  total: string;
+  payment: string;
+  tax: string;
+  shipping: string;
+  fee: string;
+  discount: string;
+  /** Starts a remark, as in "Total including VAT". */
+  inclusion: string;
+  /** Words that do not change the meaning of a totals label. */
+  summaryQualifier: string;
+
+  // Item lists
+  nameLabel: string;
+  quantityLabel: string;
+  quantityUnit: string;
+  priceLabel: string;
+  unitPriceLabel: string;
+  lineTotalLabel: string;
+  /** Precedes an amount that was not paid. */
+  formerPriceLabel: string;
+  priceQualifier: string;
+  free: string;
+  /** Labels of an item's properties. */
+  attribute: string;
+  /** Starts a line that is not a product name: a seller, a delivery estimate or a button. */
+  remark: string;
+  /** Starts a salutation. */
+  greeting: string;
+  /** Words that are frequent in sentences and rare in product names. */
+  pronoun: string;
+  sectionHeading: string;
+  recommendationHeading: string;
+
+  // Physical or not
+  /** Marks an item as digital anywhere in its name. */
+  digitalFormat: string;
+  nonPhysicalProduct: string;
+  /** Words for services that also occur in the names of goods. */
+  serviceWord: string;
+  /** Makes a good of a non-physical product, as in "gift card holder". */
+  container: string;
+  /** Ends the part of a name that says what the item is. */
+  preposition: string;
+  /** Occurs in receipts for rides, meals, travel, tickets and subscriptions. */
+  serviceContext: string;
+  parcelContext: string;
+};

@@ -1,0 +1,131 @@
+import { Parser, type Handler } from 'htmlparser2';
+
+import {
+  isBlockElement,
+  isEmphasizedElement,
+  isOmittedElement,
+  listOmittedClasses,
+} from './htmlStyles';
+import { cleanText, createLine, hasContent, type Line, type LinePosition } from './line';
+
+export type HtmlContent = { title: string; lines: Line[] };
+
+type OpenElement = LinePosition & {
+  tagName: string;
+  isBlock: boolean;
+  isOmitted: boolean;
+  isEmphasized: boolean;
+  isPreformatted: boolean;
+};
+
+const ROOT_ELEMENT: OpenElement = {
+  tagName: '',
+  rowIndex: 0,
+  cellIndex: 0,
+  isBlock: true,
+  isOmitted: false,
+  isEmphasized: false,
+  isPreformatted: false,
+};
+
+/** Smaller images are spacers, icons and tracking pixels. */
+const MIN_IMAGE_SIZE_PX = 20;
+const WHOLE_AMOUNT_END_PATTERN = /(?<![.,]\d?)\d$/;
+
+/** Collects lines from parser events. It builds no tree, so deep nesting needs no recursion. */
+class LineCollector implements Partial<Handler> {
+  readonly lines: Line[] = [];
+  title = '';
+  private readonly openElements: OpenElement[] = [];
+  private readonly omittedClasses = new Set<string>();
+  private elementCount = 0;
+  private fragments: string[] = [];
+  private firstTextElement: OpenElement | null = null;
+
+  private get element(): OpenElement {
+    return this.openElements.at(-1) ?? ROOT_ELEMENT;
+  }
+
+  onopentag(tagName: string, attributes: Record<string, string>): void {
+    const parent = this.element;
+    const isOmitted =
+      parent.isOmitted || isOmittedElement(tagName, attributes, this.omittedClasses);
+    this.elementCount += 1;
+    this.openElements.push({
+      tagName,
+      rowIndex: tagName === 'tr' ? this.elementCount : parent.rowIndex,
+      cellIndex: tagName === 'td' || tagName === 'th' ? this.elementCount : parent.cellIndex,
+      isBlock: !isOmitted && isBlockElement(tagName, attributes),
+      isOmitted,
+      isEmphasized: isEmphasizedElement(tagName, attributes, parent.isEmphasized),
+      isPreformatted: parent.isPreformatted || tagName === 'pre',
+    });
+    if (this.element.isBlock) {
+      this.endLine();
+    }
+    if (tagName === 'img' && !isOmitted) {
+      this.addImage(attributes);
+    }
+  }
+
+  ontext(text: string): void {
+    const { tagName, isOmitted, isPreformatted } = this.element;
+    if (tagName === 'title') {
+      this.title += text;
+    } else if (tagName === 'style') {
+      listOmittedClasses(text).forEach((className) => this.omittedClasses.add(className));
+    } else if (!isOmitted) {
+      const [firstLine = '', ...otherLines] = isPreformatted ? text.split('\n') : [text];
+      this.addText(firstLine);
+      for (const otherLine of otherLines) {
+        this.endLine();
+        this.addText(otherLine);
+      }
+    }
+  }
+
+  onclosetag(): void {
+    if (this.openElements.pop()?.isBlock) {
+      this.endLine();
+    }
+  }
+
+  onend(): void {
+    this.endLine();
+  }
+
+  private addImage({ alt = '', width = '', height = '' }: Partial<Record<string, string>>): void {
+    const isSmall = [width, height].some((size) => parseInt(size, 10) < MIN_IMAGE_SIZE_PX);
+    if (!isSmall) {
+      this.lines.push(createLine(alt, this.element, 'image'));
+    }
+  }
+
+  private addText(text: string): void {
+    const isSuperscriptCents =
+      this.element.tagName === 'sup' &&
+      /^\d\d$/.test(text.trim()) &&
+      WHOLE_AMOUNT_END_PATTERN.test(this.fragments.at(-1) ?? '');
+    this.fragments.push(isSuperscriptCents ? `.${text.trim()}` : text);
+    if (this.firstTextElement === null && hasContent(text)) {
+      this.firstTextElement = this.element;
+    }
+  }
+
+  private endLine(): void {
+    const element = this.firstTextElement;
+    if (element) {
+      const style = element.isEmphasized ? 'emphasized' : 'plain';
+      this.lines.push(createLine(this.fragments.join(''), element, style));
+    }
+    this.fragments = [];
+    this.firstTextElement = null;
+  }
+}
+
+/** Returns the visible text of `html`, without struck-through prices. */
+export function readHtml(html: string): HtmlContent {
+  const collector = new LineCollector();
+  new Parser(collector).end(html);
+  return { title: cleanText(collector.title), lines: collector.lines };
+}

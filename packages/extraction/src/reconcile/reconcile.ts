@@ -1,0 +1,81 @@
+import { findMaximum, sumValues } from '../collections';
+import type { Totals } from '../fields/totals';
+import type { ItemRow } from '../layouts/itemRow';
+import {
+  countQuantities,
+  findExactMatch,
+  listInterpretations,
+  type Interpretation,
+} from './exactMatch';
+import { calculateLineTotal } from './priceReadings';
+
+/**
+ * - `exact`: the items add up to a printed amount.
+ * - `plausible`: only a total is printed, and unlisted tax or a coupon explains the difference.
+ * - `unverified`: there is no amount to compare with.
+ * - `mismatch`: the items contradict the printed amounts.
+ */
+export type Agreement = 'exact' | 'plausible' | 'unverified' | 'mismatch';
+
+export type PricedItem = { name: string; quantity: number; unitPriceMinor: number | null };
+
+export type Reconciliation = { agreement: Agreement; items: PricedItem[] };
+
+/** The range of total / sum of items that a coupon, or sales tax and shipping, can explain. */
+const PLAUSIBLE_RATIO = { min: 0.85, max: 1.25 };
+
+function listItems({ rows, reading }: Interpretation): PricedItem[] {
+  return rows.map((row) => {
+    const quantity = row.quantity ?? 1;
+    const lineTotalMinor = calculateLineTotal(row, reading);
+    const unitPriceMinor = lineTotalMinor === null ? null : Math.round(lineTotalMinor / quantity);
+    return { name: row.name, quantity, unitPriceMinor };
+  });
+}
+
+function calculateSum({ rows, reading }: Interpretation): number {
+  return sumValues(rows.map((row) => calculateLineTotal(row, reading) ?? 0));
+}
+
+function isCompleteRow({ quantity, prices }: ItemRow): boolean {
+  return quantity !== null && prices.length > 0;
+}
+
+/** Without a matching sum, a row is evidence of an item only if it has a quantity. */
+function scoreList(rows: ItemRow[]): number {
+  const quantityCount = countQuantities(rows);
+  return rows.filter(isCompleteRow).length + quantityCount / rows.length;
+}
+
+function judgeAgreement(interpretation: Interpretation, totals: Totals): Agreement {
+  const [expectedSumMinor] = totals.expectedSumsMinor;
+  if (expectedSumMinor === undefined) {
+    return 'unverified';
+  }
+  const ratio = expectedSumMinor / calculateSum(interpretation);
+  const isPlausible =
+    totals.subtotalMinor === null &&
+    interpretation.rows.every(isCompleteRow) &&
+    ratio >= PLAUSIBLE_RATIO.min &&
+    ratio <= PLAUSIBLE_RATIO.max;
+  return isPlausible ? 'plausible' : 'mismatch';
+}
+
+/**
+ * Selects the proposed list, and the reading of its amounts, that agrees best with `totals`.
+ * @param itemLists - Non-empty lists. Of two equally good lists, the first is selected.
+ */
+export function reconcileItems(itemLists: ItemRow[][], totals: Totals): Reconciliation {
+  const exactMatch = findExactMatch(itemLists, totals.expectedSumsMinor);
+  if (exactMatch) {
+    return { agreement: 'exact', items: listItems(exactMatch) };
+  }
+  const [expectedSumMinor] = totals.expectedSumsMinor;
+  const rows = findMaximum(itemLists, scoreList);
+  const nearest = findMaximum(listInterpretations(rows ? [rows] : []), (interpretation) =>
+    expectedSumMinor === undefined ? 0 : -Math.abs(calculateSum(interpretation) - expectedSumMinor),
+  );
+  return nearest
+    ? { agreement: judgeAgreement(nearest, totals), items: listItems(nearest) }
+    : { agreement: 'unverified', items: [] };
+}

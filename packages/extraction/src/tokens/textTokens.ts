@@ -1,0 +1,58 @@
+import { findColumnKind } from '../labels/columnLabel';
+import { compileLabels } from '../labels/labels';
+import { createKey, hasLetter } from '../labels/phraseSet';
+import { findSummaryKind } from '../labels/summaryLabel';
+import type { Line } from '../normalize/line';
+import { isPriceWording } from './priceTokens';
+import { parseCount, parseMultipliedName } from './quantities';
+import type { Token } from './token';
+
+const NAME_LABELS = compileLabels('nameLabel');
+const ATTRIBUTE_LABELS = compileLabels('attribute', 'sectionHeading', 'orderDate');
+const REMARKS = compileLabels('remark');
+const NON_PHYSICAL_PRODUCTS = compileLabels('nonPhysicalProduct');
+const PRICE_CONNECTORS = compileLabels('priceQualifier', 'priceLabel', 'unitPriceLabel');
+
+const LABELLED_TEXT_PATTERN = /^(?<label>[^:#]{1,30})(?<separator>[:#]) ?(?<value>.*)$/;
+const EMAIL_ADDRESS_PATTERN = /\w@[\w-]+\.\w/;
+
+function isNeverName(text: string): boolean {
+  const key = createKey(text);
+  const isLabel = findColumnKind(key) !== undefined || findSummaryKind(text) !== undefined;
+  return (
+    // "Gift card" is both a product and a label of the totals block.
+    (isLabel && !NON_PHYSICAL_PRODUCTS.matchesPart(key)) ||
+    isPriceWording(text) ||
+    REMARKS.matchesStart(key) ||
+    EMAIL_ADDRESS_PATTERN.test(text) ||
+    /^\([^()]*\)$|^\+ /.test(text)
+  );
+}
+
+/** Removes the word that led to the price in "Mug × 2 for" or "Mug, Price:". */
+function removePriceConnector(text: string): string {
+  const [connector = ''] = /(?<=[\d,;-] )\p{L}+:?$/u.exec(text) ?? [];
+  const isConnector = connector.length > 1 && PRICE_CONNECTORS.matchesWhole(createKey(connector));
+  return isConnector ? text.slice(0, -connector.length).trim() : text;
+}
+
+function createNameToken(text: string, line: Line, isLabelled: boolean): Token {
+  const name = (line.amounts.length > 0 ? removePriceConnector(text) : text).replace(/ [-–]$/, '');
+  return { kind: 'name', name, isLabelled, multiplied: parseMultipliedName(name), line };
+}
+
+/** Interprets what remains of a line without its prices: a count, a possible name, or nothing. */
+export function tokenizeText(text: string, line: Line): Token[] {
+  const count = parseCount(text);
+  if (count) {
+    return [{ kind: count.isMarked ? 'quantity' : 'number', quantity: count.quantity, line }];
+  }
+  const { label = '', separator, value = '' } = LABELLED_TEXT_PATTERN.exec(text)?.groups ?? {};
+  const labelKey = createKey(label);
+  if (NAME_LABELS.matchesWhole(labelKey)) {
+    const isName = separator === ':' && /\p{L}{3}/u.test(value) && !/^\S*\d\S*$/.test(value);
+    return isName ? [createNameToken(value, line, true)] : [];
+  }
+  const isName = hasLetter(text) && !ATTRIBUTE_LABELS.matchesEnd(labelKey) && !isNeverName(text);
+  return isName ? [createNameToken(text, line, false)] : [];
+}
