@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 // Name prefixes of the packages that publish ES modules, JSX or Flow.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -46,6 +50,10 @@ const logicProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default, one less than the core count, would run the suites serially on 2 cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A worker's heap grows with each test file that loads React Native.
+  workerIdleMemoryLimit: '1GB',
   globalSetup: '<rootDir>/test/server/globalSetup.js',
   globalTeardown: '<rootDir>/test/server/globalTeardown.js',
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],

@@ -1,7 +1,6 @@
 import { useEffect, useImperativeHandle, useMemo, useState, type ReactElement } from 'react';
 import {
   Camera as VisionCameraView,
-  getDefaultCameraDevice,
   usePhotoOutput,
   VisionCamera,
   type CameraDevice,
@@ -26,6 +25,11 @@ async function requestPermission(): Promise<PermissionStatus> {
   return getPermissionStatus();
 }
 
+async function findBackDevice(): Promise<CameraDevice | undefined> {
+  const deviceFactory = await VisionCamera.createDeviceFactory();
+  return deviceFactory.getDefaultCamera('back');
+}
+
 function CameraView({ ref, isActive, onStateChange, style }: CameraViewProps): ReactElement | null {
   const [device, setDevice] = useState<CameraDevice>();
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
@@ -33,7 +37,7 @@ function CameraView({ ref, isActive, onStateChange, style }: CameraViewProps): R
 
   // The library's useCameraDevice returns undefined both while loading and without a camera.
   useEffect(() => {
-    getDefaultCameraDevice('back').then(
+    findBackDevice().then(
       (backDevice) => (backDevice ? setDevice(backDevice) : onStateChange(UNAVAILABLE_STATE)),
       () => onStateChange(UNAVAILABLE_STATE),
     );
