@@ -33,7 +33,7 @@ const PREFIX_PATTERN = new RegExp(
   'u',
 );
 const SUFFIX_PATTERN = new RegExp(
-  String.raw`^(?<noCents>[.,]--?)?(?: ?(?<symbol>${SYMBOL})(?![\p{L}\d]))?(?: ?(?<code>${CODE})(?![\p{L}\d]))?`,
+  String.raw`^(?<noCents>[.,:]--?(?![\d\p{Sc}]))?(?: ?(?<symbol>${SYMBOL})(?![\p{L}\d]))?(?: ?(?<code>${CODE})(?![\p{L}\d]))?`,
   'u',
 );
 const MAX_AFFIX_LENGTH = 12;

@@ -1,3 +1,4 @@
+import { hasTrackingId } from '../fields/transactionId';
 import { compileLabels } from '../labels/labels';
 import { createKey, type PhraseSet } from '../labels/phraseSet';
 import { isTextLine, type Line } from '../normalize/line';
@@ -24,21 +25,33 @@ const CONDITIONS = compileLabels('condition');
 
 /** A message states its purpose at the top; policies and links further down mention every kind. */
 const OPENING_LINE_COUNT = 40;
+const STATEMENT_LINE_COUNT = 3;
 const QUOTED_NAME_PATTERN = /["“„«][^"“”»]*["“”»]/g;
+
+function isStated(clause: string, { kind, phrases }: Rule): boolean {
+  const [textBefore = '', textAfter] = phrases.splitKey(clause);
+  // "We will write when it has shipped" is part of a confirmation.
+  return textAfter !== undefined && (kind === 'purchase' || !CONDITIONS.matchesPart(textBefore));
+}
 
 function listStatedKinds(text: string, rules: Rule[]): DocumentKind[] {
   return text
     .split(/[.!?:] /)
     .map(createKey)
-    .flatMap((clause) => {
-      const isConditional = CONDITIONS.matchesPart(clause);
-      // "We will write when it has shipped" is part of a confirmation.
-      const rule = rules.find(
-        ({ kind, phrases }) =>
-          (kind === 'purchase' || !isConditional) && phrases.matchesPart(clause),
-      );
-      return rule?.kind ?? [];
-    });
+    .flatMap((clause) => rules.find((rule) => isStated(clause, rule))?.kind ?? []);
+}
+
+function classifyBody(texts: string[]): DocumentKind {
+  const kindsByLine = texts
+    .slice(0, OPENING_LINE_COUNT)
+    .map((text) => listStatedKinds(text, BODY_RULES));
+  const firstIndex = kindsByLine.findIndex((kinds) => kinds.length > 0);
+  if (firstIndex === -1) {
+    return 'unknown';
+  }
+  // A shipping notice may thank for the order before it says that the order has shipped.
+  const kinds = kindsByLine.slice(firstIndex, firstIndex + STATEMENT_LINE_COUNT).flat();
+  return kinds.find((kind) => kind !== 'purchase') ?? 'purchase';
 }
 
 /** Classifies by the first statement in the subject or, failing that, in the opening lines. */
@@ -47,7 +60,7 @@ export function classifyDocument(subject: string, lines: Line[]): DocumentKind {
   if (subjectKind) {
     return subjectKind;
   }
-  const openingLines = lines.filter(isTextLine).slice(0, OPENING_LINE_COUNT);
-  const [bodyKind] = openingLines.flatMap(({ text }) => listStatedKinds(text, BODY_RULES));
-  return bodyKind ?? 'unknown';
+  const texts = lines.filter(isTextLine).map(({ text }) => text);
+  const bodyKind = classifyBody(texts);
+  return bodyKind !== 'reversal' && hasTrackingId(texts) ? 'other' : bodyKind;
 }

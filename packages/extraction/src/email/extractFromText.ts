@@ -17,7 +17,7 @@ function isPurchase(kind: DocumentKind, order: Order): boolean {
   if (kind === 'purchase') {
     return hasId || hasTotal || order.items.length > 0;
   }
-  return kind === 'unknown' && hasTotal && (hasId || order.agreement === 'exact');
+  return kind === 'unknown' && hasTotal && (hasId || order.totals.hasPayment);
 }
 
 function createResult(order: Order, kind: DocumentKind, lines: Line[]): ExtractionResult {

@@ -56,6 +56,7 @@ export function convertMarkupToOrder(markup: OrderMarkup, visibleTotals?: Totals
   const totals = {
     subtotalMinor: visibleTotals?.subtotalMinor ?? null,
     totalMinor: totalMinor ?? visibleTotals?.totalMinor ?? null,
+    hasPayment: false,
     expectedSumsMinor: [
       ...(visibleTotals?.expectedSumsMinor ?? []),
       ...(totalMinor ? [totalMinor] : []),

@@ -5,12 +5,15 @@ import { createKey, type PhraseSet } from '../labels/phraseSet';
 
 const ORDER_LABELS = compileLabels('orderId');
 const RECEIPT_LABELS = compileLabels('receiptId');
+const TRACKING_LABELS = compileLabels('trackingId');
 const ID_QUALIFIERS = compileLabels('idQualifier');
 
-const ID_PATTERN = /(?<![\p{L}\d\p{Sc}])(?=[a-z_./-]{0,12}\d)[a-z\d][\w./-]{1,48}[a-z\d]/giu;
+const ID_PATTERN = /(?<![\p{L}\d\p{Sc}])(?=[a-z_./-]{0,12}\d)[a-z\d](?:[\w./-]{0,48}[a-z\d])?/giu;
 const ABBREVIATED_QUALIFIER_PATTERN = /\b(n[or]\.)(?=\w)/gi;
 const UNLABELLED_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
 const MAX_LABEL_LENGTH = 50;
+/** A shorter ID needs a colon or a number sign, unlike the count in "Order 1 of 2". */
+const MIN_UNMARKED_ID_LENGTH = 3;
 
 function isDateOrAmount(text: string): boolean {
   return (
@@ -27,7 +30,9 @@ function findLabelledId(rawText: string, previousText: string, labels: PhraseSet
       createKey(previousText.slice(-MAX_LABEL_LENGTH));
     const isLabelled =
       labels.matchesEnd(labelKey) || labels.matchesEnd(ID_QUALIFIERS.removePhrases(labelKey));
-    if (isLabelled && !isDateOrAmount(text.slice(index))) {
+    const isId =
+      id.length >= MIN_UNMARKED_ID_LENGTH || text.endsWith(`: ${id}`) || text[index - 1] === '#';
+    if (isLabelled && isId && !isDateOrAmount(text.slice(index))) {
       return id;
     }
   }
@@ -39,21 +44,37 @@ export function findOrderId(text: string, previousText: string): string | null {
   return findLabelledId(text, previousText, ORDER_LABELS);
 }
 
+function findFirstId(texts: string[], labels: PhraseSet): string | null {
+  for (const [index, text] of texts.entries()) {
+    const id = findLabelledId(text, texts[index - 1] ?? '', labels);
+    if (id !== null) {
+      return id;
+    }
+  }
+  return null;
+}
+
+function findUnlabelledId(texts: string[]): string | null {
+  const candidates = texts.filter((text, index) => index === 0 || text.startsWith('#'));
+  return candidates.map((text) => UNLABELLED_ID_PATTERN.exec(text)?.[1]).find(Boolean) ?? null;
+}
+
+export function hasTrackingId(texts: string[]): boolean {
+  return findFirstId(texts, TRACKING_LABELS) !== null;
+}
+
 /**
  * Returns the number that the issuer's later emails repeat: a shop's order number, or a payment
  * service's transaction number.
  * @param texts - The subject, followed by the document's lines.
  */
 export function findTransactionId(texts: string[], isFromPaymentService = false): string | null {
-  const labelSets = [ORDER_LABELS, RECEIPT_LABELS];
-  for (const labels of isFromPaymentService ? labelSets.toReversed() : labelSets) {
-    for (const [index, text] of texts.entries()) {
-      const id = findLabelledId(text, texts[index - 1] ?? '', labels);
-      if (id !== null) {
-        return id;
-      }
-    }
-  }
-  const unlabelledTexts = texts.filter((text, index) => index === 0 || text.startsWith('#'));
-  return unlabelledTexts.map((text) => UNLABELLED_ID_PATTERN.exec(text)?.[1]).find(Boolean) ?? null;
+  const [preferredLabels, otherLabels] = isFromPaymentService
+    ? [RECEIPT_LABELS, ORDER_LABELS]
+    : [ORDER_LABELS, RECEIPT_LABELS];
+  return (
+    findFirstId(texts, preferredLabels) ??
+    findFirstId(texts, otherLabels) ??
+    findUnlabelledId(texts)
+  );
 }

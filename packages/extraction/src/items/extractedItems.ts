@@ -6,14 +6,18 @@ import { findOrderId } from '../fields/transactionId';
 import { findChargeKind } from '../labels/summaryLabel';
 import type { Line } from '../normalize/line';
 import type { Agreement, PricedItem, Reconciliation } from '../reconcile/reconcile';
-import { findOrderNature, isPhysicalItem } from './physicalItems';
+import { findOrderNature, type OrderContext } from './orderNature';
+import { isPhysicalItem } from './physicalItems';
 
 type Assessment = Pick<ExtractedItem, 'confidence' | 'reviewReason'>;
 
+type ItemDoubts = { hasCategory: boolean; mayBeService: boolean };
+
+const LOW_CONFIDENCE: Assessment = { confidence: 0.6, reviewReason: 'low_confidence' };
 const ASSESSMENT_BY_AGREEMENT: Record<Agreement, Assessment> = {
   exact: { confidence: 0.95 },
   plausible: { confidence: 0.8 },
-  unverified: { confidence: 0.6, reviewReason: 'low_confidence' },
+  unverified: LOW_CONFIDENCE,
   mismatch: { confidence: 0.4, reviewReason: 'total_mismatch' },
 };
 const MISSING_PRICE: Assessment = { confidence: 0.4, reviewReason: 'missing_price' };
@@ -31,30 +35,52 @@ function isOrderPlaceholder(name: string): boolean {
   );
 }
 
-function assessItem(item: PricedItem, agreement: Agreement, hasCategory: boolean): Assessment {
+function assessItem(
+  item: PricedItem,
+  agreement: Agreement,
+  { hasCategory, mayBeService }: ItemDoubts,
+): Assessment {
   if (item.unitPriceMinor === null) {
     return MISSING_PRICE;
   }
   const assessment = ASSESSMENT_BY_AGREEMENT[agreement];
-  return assessment.reviewReason || hasCategory ? assessment : UNKNOWN_CATEGORY;
+  if (assessment.reviewReason) {
+    return assessment;
+  }
+  if (mayBeService) {
+    return LOW_CONFIDENCE;
+  }
+  return hasCategory ? assessment : UNKNOWN_CATEGORY;
+}
+
+function isCharge({ name, isLikelyCharge }: PricedItem): boolean {
+  return (
+    findChargeKind(name) !== undefined || (isLikelyCharge && !categorizeItem({ name }).isMatched)
+  );
 }
 
 /** Gives each reconciled item its category and confidence, and decides whether it is physical. */
 export function createExtractedItems(
   { items, agreement }: Reconciliation,
-  { merchant, lines }: { merchant: string | null; lines: Line[] },
+  context: OrderContext,
 ): ExtractedItem[] {
   const namedItems = items.filter(({ name }) => name !== '' && !isOrderPlaceholder(name));
   const itemNames = namedItems.map(({ name }) => name);
-  const orderNature = findOrderNature({ merchant, lines, itemNames });
+  const orderNature = findOrderNature(itemNames, context);
   return namedItems.map((item) => {
-    const { name } = item;
-    const { category, isMatched } = categorizeItem({ name, merchant: merchant ?? undefined });
+    const { name, unitPriceMinor, quantity } = item;
+    const { category, isMatched } = categorizeItem({
+      name,
+      merchant: context.merchant ?? undefined,
+    });
+    const mayBeService = item.isLikelyCharge || orderNature === 'likelyServices';
     return {
-      ...item,
+      name,
       category,
-      isPhysical: findChargeKind(name) === undefined && isPhysicalItem(name, orderNature),
-      ...assessItem(item, agreement, isMatched),
+      unitPriceMinor,
+      quantity,
+      isPhysical: !isCharge(item) && isPhysicalItem(name, orderNature),
+      ...assessItem(item, agreement, { hasCategory: isMatched, mayBeService }),
     };
   });
 }

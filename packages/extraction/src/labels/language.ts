@@ -28,6 +28,7 @@ export type Language = {
   // Fields
   orderId: string;
   receiptId: string;
+  trackingId: string;
   /** Words between an ID's label and its value, as in "order number is". */
   idQualifier: string;
   orderDate: string;
@@ -78,6 +79,8 @@ export type Language = {
   /** Marks an item as digital anywhere in its name. */
   digitalFormat: string;
   nonPhysicalProduct: string;
+  /** Names a service when it ends a short name, as in "laptop warranty". */
+  serviceNoun: string;
   /** Words for services that also occur in the names of goods. */
   serviceWord: string;
   /** Makes a good of a non-physical product, as in "gift card holder". */

@@ -5,13 +5,23 @@ import { groupConsecutive } from '../collections';
 import { findColumnKind, type ColumnKind } from '../labels/columnLabel';
 import { isTextLine, type Line } from '../normalize/line';
 import { parseCount } from '../tokens/quantities';
-import { filterTokens, type Price, type PriceBasis, type Token } from '../tokens/token';
-import { cleanName, selectName } from './itemName';
+import {
+  filterTokens,
+  type Price,
+  type PriceBasis,
+  type Token,
+  type TokenOfKind,
+} from '../tokens/token';
+import { appendDescription, cleanName, selectName } from './itemName';
 import type { ItemRow } from './itemRow';
 
 type Cell = Line[];
 type Header = (ColumnKind | undefined)[];
-type TableContext = { header: Header; currency: string; tokensByCell: Map<number, Token[]> };
+type TableContext = {
+  header: Header;
+  currency: string;
+  tokensByCell: Map<number, TokenOfKind<'name'>[]>;
+};
 
 /** A name cell starts with the name, or with a brand and the name. Options follow. */
 const NAME_TOKEN_COUNT = 2;
@@ -34,7 +44,7 @@ function readRow(cells: Cell[], { header, currency, tokensByCell }: TableContext
   const nameTokens = [...nameCellIndexes].flatMap(
     (index) => tokensByCell.get(index)?.slice(0, NAME_TOKEN_COUNT) ?? [],
   );
-  const nameToken = selectName(filterTokens(nameTokens, 'name'), nameTokens);
+  const nameToken = selectName(nameTokens, nameTokens);
   const count = parseCount(getLines('quantityLabel')[0]?.text ?? '');
   if (!nameToken || !count) {
     return null;
@@ -44,7 +54,12 @@ function readRow(cells: Cell[], { header, currency, tokensByCell }: TableContext
     ...getPrices('priceLabel', null),
     ...getPrices('lineTotalLabel', 'lineTotal'),
   ];
-  return { name: cleanName(nameToken.name), quantity: count.quantity, prices, discountMinor: 0 };
+  return {
+    name: cleanName(appendDescription(nameToken, nameTokens)),
+    quantity: count.quantity,
+    prices,
+    discountMinor: 0,
+  };
 }
 
 /** Reads the rows that have the same cells as a header row with a name and a quantity column. */

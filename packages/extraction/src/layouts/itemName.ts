@@ -14,6 +14,7 @@ const PRONOUNS = compileLabels('pronoun');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'nameLabel');
 
 const COMPARED_PREFIX_LENGTH = 20;
+const MAX_BRAND_WORD_COUNT = 2;
 const WEIGHT_PER_WORD = 0.4;
 const MAX_WEIGHTED_WORD_COUNT = 5;
 const WEIGHT_PER_LATER_CANDIDATE = -0.3;
@@ -87,10 +88,21 @@ export function selectName(candidates: NameToken[], card: Token[]): NameToken | 
   });
 }
 
-/** Removes a leading unit price, enclosing quotes and separators that led to other fields. */
+/** Completes a brand or a model name, such as "BILLY", with the product line below it. */
+export function appendDescription(selected: NameToken, candidates: NameToken[]): string {
+  const next = candidates[candidates.indexOf(selected) + 1];
+  const isDescribed =
+    next !== undefined &&
+    countWords(selected.name) <= MAX_BRAND_WORD_COUNT &&
+    ![isVariant, isSentence, isCodeOrAddress].some((isOtherText) => isOtherText(next)) &&
+    categorizeItem({ name: next.name }).isMatched;
+  return isDescribed ? `${selected.name} ${next.name}` : selected.name;
+}
+
+/** Removes a leading unit price or barcode, enclosing quotes and separators that led to other fields. */
 export function cleanName(name: string): string {
   return name
-    .replace(/^\(\p{Sc}[\d.,]+\) /u, '')
+    .replace(/^\(\p{Sc}[\d.,]+\) |^\d{8,14} /u, '')
     .replace(/^[\s•·*|:,–-]+|[\s•·*|:;,=@(–—-]+$/g, '')
     .replace(/^["“„]([^"“”]+)["“”]$/, '$1');
 }

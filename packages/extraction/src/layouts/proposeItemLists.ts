@@ -1,11 +1,14 @@
 import { groupConsecutive } from '../collections';
 import { findColumnKind } from '../labels/columnLabel';
+import { compileLabels } from '../labels/labels';
 import { createKey } from '../labels/phraseSet';
 import type { Line } from '../normalize/line';
 import { isSubtotalToken, isTotalToken, type Token } from '../tokens/token';
 import { readColumnTable } from './columnTable';
 import type { ItemRow } from './itemRow';
 import { hasPrice, hasPriceAndQuantity, hasQuantity, readStackedCards } from './stackedCards';
+
+const QUANTITY_LABELS = compileLabels('quantityLabel');
 
 /** Reads "Total: $18.00" as an item's price wherever it directly follows the item's other fields. */
 function convertItemTotalsToPrices(tokens: Token[]): Token[] {
@@ -30,19 +33,38 @@ function removeRepeatedRows(rows: ItemRow[]): ItemRow[] {
   );
 }
 
-function listVariants(rows: ItemRow[]): ItemRow[][] {
-  const shorterLists = [rows.filter(({ quantity }) => quantity !== null), removeRepeatedRows(rows)];
-  return [rows, ...shorterLists.filter((list) => list.length < rows.length)];
+/** Reorders cards that show the price between the image and the name. */
+function movePricesAfterNames(tokens: Token[]): Token[] {
+  const groups = groupConsecutive(tokens, ({ kind }) => kind);
+  const getKind = (index: number): string | undefined => groups[index]?.[0]?.kind;
+  const isEarlyPrice = (index: number): boolean =>
+    getKind(index - 1) === 'image' && getKind(index) === 'price' && getKind(index + 1) === 'name';
+  return groups.flatMap((group, index) => {
+    if (isEarlyPrice(index)) {
+      return [];
+    }
+    return isEarlyPrice(index - 1) ? [...group, ...(groups[index - 1] ?? [])] : group;
+  });
+}
+
+function listShorterVariants(rows: ItemRow[]): ItemRow[][] {
+  const variants = [rows.filter(({ quantity }) => quantity !== null), removeRepeatedRows(rows)];
+  return variants.filter((variant) => variant.length < rows.length);
+}
+
+function isQuantityHeader({ key }: Line): boolean {
+  return QUANTITY_LABELS.matchesPart(key) && findColumnKind(key) !== undefined;
 }
 
 /** Returns each general layout's reading of the items, the most specific layout first. */
 export function proposeItemLists(lines: Line[], tokens: Token[], currency: string): ItemRow[][] {
-  const hasQuantityColumn = lines.some(({ key }) => findColumnKind(key) === 'quantityLabel');
-  const cardTokens = convertItemTotalsToPrices(tokens);
-  const cardLists = [hasPrice, hasPriceAndQuantity, hasQuantity].map((isComplete) =>
-    readStackedCards(cardTokens, isComplete, hasQuantityColumn),
-  );
-  return [readColumnTable(lines, tokens, currency), ...cardLists]
-    .flatMap(listVariants)
-    .filter((rows) => rows.length > 0);
+  const hasQuantityColumn = lines.some(isQuantityHeader);
+  const cardTokens = movePricesAfterNames(convertItemTotalsToPrices(tokens));
+  const lists = [
+    readColumnTable(lines, tokens, currency),
+    ...[hasPrice, hasPriceAndQuantity, hasQuantity].map((isComplete) =>
+      readStackedCards(cardTokens, isComplete, hasQuantityColumn),
+    ),
+  ];
+  return [...lists, ...lists.flatMap(listShorterVariants)].filter((rows) => rows.length > 0);
 }

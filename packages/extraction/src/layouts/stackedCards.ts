@@ -21,8 +21,9 @@ export function hasPriceAndQuantity(card: Token[]): boolean {
 }
 
 /** Matches the count in the first cell of a row such as "2 | Mug | $9.00". */
-function isLeadingCount({ line }: Token, card: Token[], nextToken: Token | undefined): boolean {
+function isLeadingCount({ kind, line }: Token, card: Token[], nextToken?: Token): boolean {
   return (
+    (kind === 'quantity' || kind === 'number') &&
     card.at(-1)?.line.rowIndex !== line.rowIndex &&
     nextToken?.line.rowIndex === line.rowIndex &&
     nextToken.line.cellIndex !== line.cellIndex &&
@@ -30,30 +31,23 @@ function isLeadingCount({ line }: Token, card: Token[], nextToken: Token | undef
   );
 }
 
-function startsNextCard(token: Token, card: Token[], nextToken: Token | undefined): boolean {
-  switch (token.kind) {
-    case 'name':
-    case 'image':
-      return true;
-    case 'quantity':
-      return (
-        isLeadingCount(token, card, nextToken) || (hasQuantity(card) && nextToken?.kind === 'name')
-      );
-    case 'number':
-      return isLeadingCount(token, card, nextToken);
-    default:
-      return false;
-  }
+function startsNextCard({ kind }: Token, card: Token[], nextToken?: Token): boolean {
+  const isNextQuantity = kind === 'quantity' && hasQuantity(card) && nextToken?.kind === 'name';
+  return kind === 'name' || kind === 'image' || isNextQuantity;
 }
 
 function splitIntoCards(tokens: Token[], isComplete: CompletionRule): Token[][] {
   const cards: Token[][] = [];
   let card: Token[] = [];
   for (const [index, token] of tokens.entries()) {
+    const nextToken = tokens[index + 1];
     if (token.kind === 'boundary' || isSubtotalToken(token) || isTotalToken(token)) {
       cards.push(card);
       card = [];
-    } else if (isComplete(card) && startsNextCard(token, card, tokens[index + 1])) {
+    } else if (
+      isLeadingCount(token, card, nextToken) ||
+      (isComplete(card) && startsNextCard(token, card, nextToken))
+    ) {
       cards.push(card);
       card = [token];
     } else {

@@ -9,6 +9,7 @@ type JoinRule = (first: Line, second: Line, lineBefore: Line | undefined) => str
 
 const CURRENCY_MARKS = new Set([...Object.keys(CURRENCIES_BY_SYMBOL), ...CURRENCY_CODES]);
 const FREE_WORDS = compileLabels('free');
+const ATTRIBUTE_LABELS = compileLabels('attribute');
 const INCLUSIONS = compileLabels('inclusion');
 const NUMBER_PATTERN = /^-?\d[\d., ]*$/;
 const MULTIPLIER_PATTERN = /[x×] ?\d+$|^\d+ ?[x×] /;
@@ -47,7 +48,7 @@ function isValueOf(label: Line, value: Line, lineBefore: Line | undefined): bool
     const kind = columnKind ?? findSummaryKind(label.text) ?? findChargeKind(label.text);
     return kind !== undefined && !isLastLineOfCell && !MULTIPLIER_PATTERN.test(label.text);
   }
-  if (columnKind !== 'quantityLabel' && columnKind !== 'attribute') {
+  if (columnKind !== 'quantityLabel' && !ATTRIBUTE_LABELS.matchesWhole(label.key)) {
     return false;
   }
   const isInHeaderRow = [lineBefore, value].some((line) => line && findColumnKind(line.key));

@@ -23,6 +23,9 @@ const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}|[^\P{Cc}\s]/gu;
 const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
 const MINUS_SIGN_PATTERN = /−|–(?=\p{Sc}|\d+[.,]\d)|(?<=\d,)–/gu;
 
+/** French shops write 39,98 € as 39€98. */
+const EURO_DECIMAL_MARK_PATTERN = /(?<=\d)€(\d\d)(?![.,]?\d)/g;
+
 export function cleanText(text: string): string {
   return text
     .replace(INVISIBLE_PATTERN, '')
@@ -30,7 +33,8 @@ export function cleanText(text: string): string {
     .trim()
     .slice(0, MAX_LINE_LENGTH)
     .replace(LONE_SURROGATE_PATTERN, '')
-    .replace(MINUS_SIGN_PATTERN, '-');
+    .replace(MINUS_SIGN_PATTERN, '-')
+    .replace(EURO_DECIMAL_MARK_PATTERN, ',$1 €');
 }
 
 export function createLine(

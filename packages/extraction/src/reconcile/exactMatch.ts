@@ -46,10 +46,16 @@ export function countQuantities(rows: ItemRow[]): number {
   return rows.filter(({ quantity }) => quantity !== null).length;
 }
 
+/** When the sums agree both with and without an item's discount, the lower price was paid. */
+function subtractsDiscounts({ rows, reading }: Interpretation): boolean {
+  return reading.isDiscountSubtracted && rows.some(({ discountMinor }) => discountMinor > 0);
+}
+
 function compareMatches(first: Match, second: Match): number {
   return (
     countQuantities(second.rows) - countQuantities(first.rows) ||
     second.rows.length - first.rows.length ||
+    Number(subtractsDiscounts(second)) - Number(subtractsDiscounts(first)) ||
     first.sumRank - second.sumRank
   );
 }
