@@ -2,8 +2,8 @@ import type { Appearance } from '@inventory/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Toaster } from 'sonner-native';
 import { AppThemeProvider } from '../theme';
+import { ToastHost } from './feedback/ToastHost';
 import { createSheetScheduler, SheetSchedulerContext } from './sheets/sheetScheduler';
 
 type UiProviderProps = { appearance: Appearance; children: ReactNode };
@@ -19,7 +19,7 @@ export function UiProvider({ appearance, children }: UiProviderProps): ReactElem
       <KeyboardProvider>
         <AppThemeProvider appearance={appearance}>
           <SheetSchedulerContext value={sheetScheduler}>{children}</SheetSchedulerContext>
-          <Toaster position="top-center" visibleToasts={1} />
+          <ToastHost />
         </AppThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

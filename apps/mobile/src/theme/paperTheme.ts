@@ -34,7 +34,8 @@ export function createPaperTheme({ isDark, colors }: AppTheme): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.surfaceMuted,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar draws this color at 70% opacity, where textSecondary has too little contrast.
+      onSurfaceVariant: colors.text,
       surfaceDisabled: applyOpacity(colors.text, 0.12),
       onSurfaceDisabled: applyOpacity(colors.text, 0.38),
       outline: colors.outlineStrong,

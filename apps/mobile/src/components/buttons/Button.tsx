@@ -71,6 +71,6 @@ const useStyles = createThemedStyles(({ spacing, radius }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  compactContent: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
+  compactContent: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

@@ -2,13 +2,13 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 
-// Leaves 20% of the row for the gaps and for a label that is longer than the others.
-const TOTAL_MIN_WIDTH_PERCENT = 80;
+// The share of the row that each button leaves for the gaps and for a longer label beside it.
+const SLACK_PERCENT = 3;
 
 /** Lays buttons out side by side, and wraps a button whose label does not fit to the next line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const minWidth = `${TOTAL_MIN_WIDTH_PERCENT / Children.toArray(children).length}%` as const;
+  const minWidth = `${100 / Children.toArray(children).length - SLACK_PERCENT}%` as const;
   return (
     <View style={styles.row}>
       {Children.map(

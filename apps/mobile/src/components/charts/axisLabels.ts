@@ -4,7 +4,7 @@ import type { PlottedPoint } from './chartGeometry';
 // `minGap` is the least distance between the centers of two labels of that style, in points.
 const DAY_SCALE = { style: 'monthDay', fractions: [0, 0.5, 1], minGap: 68 } as const;
 const MONTH_SCALE = { style: 'month', fractions: [0, 0.25, 0.5, 0.75, 1], minGap: 56 } as const;
-const YEAR_SCALE = { style: 'shortMonthYear', fractions: [0, 0.5, 1], minGap: 84 } as const;
+const YEAR_SCALE = { style: 'shortMonthYear', fractions: [0, 0.5, 1], minGap: 80 } as const;
 const MAX_DAY_SCALE_SPAN_DAYS = 150;
 const MAX_MONTH_SCALE_SPAN_DAYS = 380;
 

@@ -15,8 +15,8 @@ export function ToastPill({ message, isError, action }: ToastPillProps): ReactEl
   const color = isError ? 'onNegative' : 'background';
   return (
     <View style={[styles.pill, isError && styles.errorPill]}>
-      <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color={color} />
-      <Text variant="bodyStrong" color={color} numberOfLines={4} style={styles.message}>
+      {!action && <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color={color} />}
+      <Text variant="bodyStrong" color={color} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '92%',
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 18,
     borderRadius: MIN_TOUCH_SIZE / 2,

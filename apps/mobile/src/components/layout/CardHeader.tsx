@@ -1,38 +1,51 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, useHasLargeText } from '../../theme';
+import { useWindowDimensions, View } from 'react-native';
+import { createThemedStyles } from '../../theme';
 import { Text } from '../text/Text';
+
+const MIN_TEXTS_WIDTH = 104;
 
 type CardHeaderProps = {
   leading: ReactNode;
   title: string;
   subtitle?: string;
+  /** Wraps under the texts when it would leave them too little width. */
   trailing?: ReactNode;
 };
 
 export function CardHeader({ leading, title, subtitle, trailing }: CardHeaderProps): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {title}
           </Text>
-        )}
-        {hasLargeText && trailing}
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!hasLargeText && trailing && <View>{trailing}</View>}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: '100%' },
 }));

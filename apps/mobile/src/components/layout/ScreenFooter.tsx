@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useAppTheme } from '../../theme';
 import { useBottomInset } from './screenInsets';
 
 type ScreenFooterProps = {
@@ -11,8 +11,10 @@ type ScreenFooterProps = {
 };
 
 export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): ReactElement {
+  const { spacing } = useAppTheme();
   const styles = useStyles();
-  const bottomInset = useBottomInset();
+  // The content's own padding counts toward the inset.
+  const bottomInset = Math.max(useBottomInset() - spacing.md, 0);
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}

@@ -8,6 +8,9 @@ import { Text } from '../text/Text';
 import { RowContainer } from './RowContainer';
 import { useRowStyles } from './useRowStyles';
 
+// The largest scale at which a nine-digit price fits one line of a 320 pt screen.
+const MAX_AMOUNT_FONT_SCALE = 1.5;
+
 type ItemRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   /** A CategoryTile or a photo. */
   leading: ReactNode;
@@ -81,7 +84,11 @@ export function ItemRow({
               </View>
               <View style={!hasLargeText && styles.amounts}>
                 {amount !== undefined && (
-                  <Text variant="bodyStrong" isTabular>
+                  <Text
+                    variant="bodyStrong"
+                    isTabular
+                    maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+                  >
                     {amount}
                   </Text>
                 )}
@@ -104,7 +111,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   surface: { flexDirection: 'row', backgroundColor: colors.surface, overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  checkbox: { justifyContent: 'center', paddingLeft: 6 },
+  checkbox: { justifyContent: 'center', paddingLeft: 6, paddingRight: 1 },
   container: { flex: 1 },
   rowAfterCheckbox: { paddingLeft: 0 },
   body: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', rowGap: 6 },

@@ -5,6 +5,7 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useFormatters } from '../../formatting/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../buttons/Button';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { BottomSheet, type SheetVisibilityProps } from './BottomSheet';
 import { convertFromPickerDate, convertToPickerDate } from './pickerDate';
 
@@ -34,7 +35,8 @@ export function DateSheet({
   const styles = useStyles();
   const { locale, getToday } = useFormatters();
   const today = getToday();
-  const isTodayAllowed = minDate <= today && today <= maxDate;
+  const isShortWindow = useIsShortWindow();
+  const hasTodayButton = !isShortWindow && minDate <= today && today <= maxDate;
   const startDate = convertToPickerDate(minDate);
   const endDate = convertToPickerDate(maxDate);
 
@@ -48,7 +50,7 @@ export function DateSheet({
       {...sheetProps}
       isScrollable={false}
       footer={
-        isTodayAllowed && (
+        hasTodayButton && (
           <Button label="Today" variant="tonal" isCompact onPress={() => selectDate(today)} />
         )
       }
@@ -72,7 +74,7 @@ export function DateSheet({
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   // The calendar fills its parent. This height fits its header and six weeks.
   calendar: {
-    height: 424,
+    height: 436,
     flexShrink: 1,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

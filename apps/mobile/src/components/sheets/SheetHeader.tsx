@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import type { Tone } from '../feedback/tone';
 import { IconTile } from '../icons/IconTile';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Text } from '../text/Text';
-
-// The header does not scroll, so a short screen needs the icon's height for the content.
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 export type SheetHeaderProps = {
   title: string;
@@ -18,11 +16,11 @@ export type SheetHeaderProps = {
 
 export function SheetHeader({ title, subtitle, icon, iconTone }: SheetHeaderProps): ReactElement {
   const styles = useStyles();
-  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.header}>
       <View style={styles.grabber} />
-      {icon && hasRoomForIcon && <IconTile icon={icon} tone={iconTone} size="large" />}
+      {icon && !isShortWindow && <IconTile icon={icon} tone={iconTone} size="large" />}
       <View style={styles.texts}>
         <Text variant="title" role="heading" numberOfLines={3}>
           {title}

@@ -35,7 +35,8 @@ export function SheetPanel({
   const { scrimStyle, panelStyle, dragGesture, onPanelLayout } = useSheetMotion(isOpen, onClose);
   const insetStyle = {
     marginTop: insets.top + spacing.md,
-    paddingBottom: Math.max(insets.bottom, spacing.xs),
+    // The content's own padding counts toward the inset.
+    paddingBottom: Math.max(insets.bottom - spacing.md, spacing.xs),
   };
 
   // On Android a Modal is a separate window, which needs its own GestureHandlerRootView.
@@ -45,7 +46,7 @@ export function SheetPanel({
       <View aria-hidden={!isOpen} style={[styles.fill, !isOpen && styles.closing]}>
         <KeyboardAvoidingView
           behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
+          keyboardVerticalOffset={-insetStyle.paddingBottom}
           style={styles.container}
         >
           <Pressable

@@ -31,7 +31,7 @@ export function MoneyTotalNote({
   }
   return (
     <Text {...textProps} variant="caption" color={color}>
-      {notes.join(' · ')}
+      {notes.join('\n')}
     </Text>
   );
 }

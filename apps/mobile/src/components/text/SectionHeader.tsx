@@ -22,12 +22,14 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.xs,
     // Cancels the gap between the children of Screen, so that the title stays near its card.
     marginBottom: -spacing.md,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 }));
