@@ -9,9 +9,11 @@ export type CurrencyHints = { homeCurrency: string; senderAddress?: string };
 // A code elsewhere in the text may be part of a product name, such as "CAD workstation".
 const STATED_CODE_PATTERN = /(?:\b[ie]n |\(|: |^)([A-Z]{3})(?:[).]|$)/;
 
+const CANADIAN_TAX_PATTERN = /^(?:GST\/)?(?:HST|QST|TVQ)\b.*\$/;
+
 /**
  * Returns the currency of the most frequent mark. A symbol of several currencies is resolved by a
- * code in the document, then the sender's country domain, then `homeCurrency`.
+ * code or tax in the document, then the sender's country domain, then `homeCurrency`.
  */
 export function resolveCurrency(lines: Line[], hints: CurrencyHints): string {
   const marks = lines.flatMap((line) => line.amounts.flatMap(({ mark }) => mark ?? []));
@@ -21,6 +23,7 @@ export function resolveCurrency(lines: Line[], hints: CurrencyHints): string {
   const evidence = [
     ...marks.map(listCurrencies).flatMap((codes) => (codes.length === 1 ? codes : [])),
     ...lines.map((line) => STATED_CODE_PATTERN.exec(line.text)?.[1]),
+    lines.some(({ text }) => CANADIAN_TAX_PATTERN.test(text)) ? 'CAD' : undefined,
     CURRENCY_BY_TOP_LEVEL_DOMAIN.get(hints.senderAddress?.split('.').at(-1) ?? ''),
     hints.homeCurrency,
   ];

@@ -36,7 +36,7 @@ function isStated(clause: string, { kind, phrases }: Rule): boolean {
 
 function listStatedKinds(text: string, rules: Rule[]): DocumentKind[] {
   return text
-    .split(/[.!?:] /)
+    .split(/[.!?:,;] /)
     .map(createKey)
     .flatMap((clause) => rules.find((rule) => isStated(clause, rule))?.kind ?? []);
 }

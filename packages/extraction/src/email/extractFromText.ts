@@ -17,12 +17,12 @@ function isPurchase(kind: DocumentKind, order: Order): boolean {
   if (kind === 'purchase') {
     return hasId || hasTotal || order.items.length > 0;
   }
-  return kind === 'unknown' && hasTotal && (hasId || order.totals.hasPayment);
+  return kind === 'unknown' && hasTotal && (hasId || order.totals.isCheckedOut);
 }
 
-function createResult(order: Order, kind: DocumentKind, lines: Line[]): ExtractionResult {
+function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): ExtractionResult {
   const { merchant, orderDate, transactionId, currency, totals, agreement } = order;
-  const items = restoreTruncatedNames(order.items, lines);
+  const items = restoreTruncatedNames(order.items, documentLines);
   return {
     isPurchase: kind !== 'reversal',
     isReversal: kind === 'reversal',
@@ -32,7 +32,7 @@ function createResult(order: Order, kind: DocumentKind, lines: Line[]): Extracti
     currency,
     subtotalMinor: totals.subtotalMinor,
     totalMinor: totals.totalMinor,
-    items: createExtractedItems({ items, agreement }, { merchant, lines }),
+    items: createExtractedItems({ items, agreement }, { merchant, lines: order.lines }),
   };
 }
 
@@ -59,7 +59,7 @@ export function extractFromText(
   const ordersByPart = parts.map((part) => readOrders(part, homeCurrency));
   const visibleOrder = ordersByPart[0]?.[0];
   const markups = readOrderMarkup(document.html, visibleOrder?.currency ?? homeCurrency);
-  const markupOrders = markups.map((markup) => convertMarkupToOrder(markup, visibleOrder?.totals));
+  const markupOrders = markups.map((markup) => convertMarkupToOrder(markup, visibleOrder));
   const orders = selectBestOrders(ordersByPart, markupOrders);
 
   const lines = parts.flatMap((part) => part.lines);

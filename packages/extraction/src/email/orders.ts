@@ -6,20 +6,35 @@ import { findOrderDate } from '../fields/orderDate';
 import { findTotals, type Totals } from '../fields/totals';
 import { findTransactionId } from '../fields/transactionId';
 import { proposeItemLists } from '../layouts/proposeItemLists';
-import { readSubjectItem } from '../layouts/subjectItem';
+import { findUnpricedItem } from '../layouts/unpricedItem';
 import type { OrderMarkup } from '../markup/orderMarkup';
-import { isTextLine } from '../normalize/line';
+import { isTextLine, type Line } from '../normalize/line';
 import { reconcileItems, type Reconciliation } from '../reconcile/reconcile';
 import { tokenizeLines } from '../tokens/tokenize';
 import type { Message } from './forwardedMessage';
-import { splitIntoOrders } from './orderSections';
+import { splitIntoOrders, type OrderSection } from './orderSections';
 
 /** An order as one part of a message shows it. */
 export type Order = Pick<
   ExtractionResult,
   'merchant' | 'orderDate' | 'transactionId' | 'currency'
 > &
-  Reconciliation & { totals: Totals };
+  Reconciliation & { totals: Totals; lines: Line[] };
+
+function readItems(
+  section: OrderSection,
+  subject: string,
+  currency: string,
+): Reconciliation & { totals: Totals } {
+  const totals = findTotals(section.tokens);
+  const reconciliation = reconcileItems(
+    proposeItemLists(section.lines, section.tokens, currency),
+    totals,
+  );
+  const unpricedItem =
+    reconciliation.items.length === 0 && findUnpricedItem(subject, section.tokens);
+  return { totals, ...(unpricedItem ? reconcileItems([[unpricedItem]], totals) : reconciliation) };
+}
 
 /** Returns at least one order, whose fields are null and whose items are empty if none is found. */
 export function readOrders(message: Message, homeCurrency: string): Order[] {
@@ -27,40 +42,43 @@ export function readOrders(message: Message, homeCurrency: string): Order[] {
   const textLines = lines.filter(isTextLine);
   const currency = resolveCurrency(lines, { homeCurrency, senderAddress: sender?.address });
   const merchant = findMerchant(message);
-  const dateHints = { referenceDate: sentDate, isMonthFirst: currency === 'USD' };
-  const orderDate = findOrderDate(textLines, dateHints);
-  const subjectItem = readSubjectItem(subject);
-
-  return splitIntoOrders(lines, tokenizeLines(lines, currency)).map((section, index) => {
-    const transactionId =
-      section.orderId ??
-      findTransactionId([subject, ...textLines.map(({ text }) => text)], merchant?.isPayee);
-    const totals = findTotals(section.tokens);
-    const bodyLists = proposeItemLists(section.lines, section.tokens, currency);
-    const isSubjectUsed = bodyLists.length === 0 && index === 0 && subjectItem !== null;
-    const reconciliation = reconcileItems(isSubjectUsed ? [[subjectItem]] : bodyLists, totals);
-    return {
-      merchant: merchant?.name ?? null,
-      orderDate,
-      transactionId,
-      currency,
-      totals,
-      ...reconciliation,
-    };
+  const orderDate = findOrderDate(textLines, {
+    referenceDate: sentDate,
+    isMonthFirst: currency === 'USD',
   });
+  const transactionId = findTransactionId(
+    [subject, ...textLines.map(({ text }) => text)],
+    merchant?.isPayee,
+  );
+
+  return splitIntoOrders(lines, tokenizeLines(lines, currency)).map((section, index) => ({
+    merchant: merchant?.name ?? null,
+    orderDate,
+    transactionId: section.orderId ?? transactionId,
+    currency,
+    lines: section.lines,
+    // A subject names one item, so it can describe only one of the orders.
+    ...readItems(section, index === 0 ? subject : '', currency),
+  }));
 }
 
 /** Markup has no subtotal or charges, so it is also checked against the visible order's amounts. */
-export function convertMarkupToOrder(markup: OrderMarkup, visibleTotals?: Totals): Order {
+export function convertMarkupToOrder(markup: OrderMarkup, visibleOrder?: Order): Order {
+  const visibleTotals = visibleOrder?.totals;
   const { kind, rows, totalMinor, ...fields } = markup;
   const totals = {
     subtotalMinor: visibleTotals?.subtotalMinor ?? null,
     totalMinor: totalMinor ?? visibleTotals?.totalMinor ?? null,
-    hasPayment: false,
+    isCheckedOut: false,
     expectedSumsMinor: [
       ...(visibleTotals?.expectedSumsMinor ?? []),
       ...(totalMinor ? [totalMinor] : []),
     ],
   };
-  return { ...fields, totals, ...reconcileItems(rows.length > 0 ? [rows] : [], totals) };
+  return {
+    ...fields,
+    totals,
+    lines: visibleOrder?.lines ?? [],
+    ...reconcileItems(rows.length > 0 ? [rows] : [], totals),
+  };
 }

@@ -4,6 +4,7 @@ import type { Line } from '../normalize/line';
 
 const RECOMMENDATION_HEADINGS = compileLabels('recommendationHeading');
 const ORDER_CONTENT = compileLabels(
+  'itemsHeading',
   'sectionHeading',
   'orderId',
   'quantityLabel',

@@ -28,7 +28,8 @@ const NON_NAME_WORDS = compileLabels('pronoun', 'greeting', 'orderId', 'receiptI
 
 const MAX_NAME_WORD_COUNT = 5;
 const LETTERHEAD_LINE_COUNT = 4;
-const PROPER_NAME_PATTERN = /^[\p{Lu}\d][^\s!:]*(?:(?<!\w{4}\.) (?:& )?\p{Lu}[^\s!:]*){0,4}/u;
+const PROPER_NAME_PATTERN =
+  /^\p{Ll}?[\p{Lu}\d][^\s!:]*(?:(?<!\w{4}\.) (?:& )?\p{Lu}[^\s!:]*){0,4}/u;
 const COPYRIGHT_PATTERN = /(?:©|\(c\)|copyright)[\s©\d,–-]*(.*)/i;
 const LEGAL_NAME_PATTERN =
   /^(?:[\p{Lu}&][^\s]* ){1,4}(?:Inc|LLC|Ltd|Limited|GmbH|AG|B\.?V|SAS)\b\.?/u;

@@ -43,5 +43,8 @@ export function findOrderDate(lines: Line[], hints: DateHints): CalendarDate | n
   const labelledDate =
     labelledDates.find(({ precedingKey }) => ORDER_DATE_LABELS.matchesPart(precedingKey)) ??
     labelledDates.find(({ precedingKey }) => ID_LABELS.matchesPart(precedingKey));
-  return labelledDate?.date ?? hints.referenceDate ?? dates[0]?.date ?? null;
+  const firstDate = dates[0]?.date ?? null;
+  // A receipt for an evening's purchase can be sent after midnight.
+  const isSentNextDay = firstDate !== null && addDays(firstDate, 1) === hints.referenceDate;
+  return labelledDate?.date ?? (isSentNextDay ? firstDate : (hints.referenceDate ?? firstDate));
 }

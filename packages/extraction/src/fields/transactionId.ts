@@ -6,9 +6,13 @@ import { createKey, type PhraseSet } from '../labels/phraseSet';
 const ORDER_LABELS = compileLabels('orderId');
 const RECEIPT_LABELS = compileLabels('receiptId');
 const TRACKING_LABELS = compileLabels('trackingId');
+const STATUS_WORDS = compileLabels('purchaseSubject', 'reversalSubject', 'otherSubject');
 const ID_QUALIFIERS = compileLabels('idQualifier');
 
-const ID_PATTERN = /(?<![\p{L}\d\p{Sc}])(?=[a-z_./-]{0,12}\d)[a-z\d](?:[\w./-]{0,48}[a-z\d])?/giu;
+const ID_WITH_DIGIT = String.raw`(?<![\p{L}\d\p{Sc}])(?=[A-Za-z_./-]{0,12}\d)[^\W_](?:[\w./-]{0,48}[^\W_])?`;
+// Capital letters alone are an ID only where they cannot be the next word of a heading.
+const ID_OF_CAPITALS = String.raw`(?<=#|# |\p{Ll} ?: )[A-Z]{6,12}\b`;
+const ID_PATTERN = new RegExp(`${ID_WITH_DIGIT}|${ID_OF_CAPITALS}`, 'gu');
 const ABBREVIATED_QUALIFIER_PATTERN = /\b(n[or]\.)(?=\w)/gi;
 const UNLABELLED_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
 const MAX_LABEL_LENGTH = 50;
@@ -32,7 +36,12 @@ function findLabelledId(rawText: string, previousText: string, labels: PhraseSet
       labels.matchesEnd(labelKey) || labels.matchesEnd(ID_QUALIFIERS.removePhrases(labelKey));
     const isId =
       id.length >= MIN_UNMARKED_ID_LENGTH || text.endsWith(`: ${id}`) || text[index - 1] === '#';
-    if (isLabelled && isId && !isDateOrAmount(text.slice(index))) {
+    if (
+      isLabelled &&
+      isId &&
+      !STATUS_WORDS.matchesWhole(createKey(id)) &&
+      !isDateOrAmount(text.slice(index))
+    ) {
       return id;
     }
   }

@@ -1,4 +1,4 @@
-import { categorizeItem, type ExtractedItem } from '@inventory/core';
+import { categorizeItem, findBrand, type ExtractedItem } from '@inventory/core';
 
 import { compileLabels } from '../labels/labels';
 import { createKey, hasLetter } from '../labels/phraseSet';
@@ -59,6 +59,12 @@ function isCharge({ name, isLikelyCharge }: PricedItem): boolean {
   );
 }
 
+/** A brand later in a name is often not the maker, as in "Case for Apple iPad". */
+function findLeadingBrand(name: string): Pick<ExtractedItem, 'brand'> {
+  const brand = findBrand(name);
+  return brand !== null && createKey(name).startsWith(createKey(brand)) ? { brand } : {};
+}
+
 /** Gives each reconciled item its category and confidence, and decides whether it is physical. */
 export function createExtractedItems(
   { items, agreement }: Reconciliation,
@@ -79,6 +85,7 @@ export function createExtractedItems(
       category,
       unitPriceMinor,
       quantity,
+      ...findLeadingBrand(name),
       isPhysical: !isCharge(item) && isPhysicalItem(name, orderNature),
       ...assessItem(item, agreement, { hasCategory: isMatched, mayBeService }),
     };

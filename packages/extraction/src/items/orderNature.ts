@@ -9,8 +9,14 @@ import { SERVICE_MERCHANTS } from './serviceMerchants';
 export type OrderContext = { merchant: string | null; lines: Line[] };
 
 const SERVICE_CONTEXT = compileLabels('serviceContext');
-const PARCEL_CONTEXT = compileLabels('parcelContext');
+const GOODS_CONTEXT = compileLabels('goodsContext');
 const MERCHANT_SUFFIXES = createPhraseSet('com, co, uk, de, fr, es, it, nl, inc, ltd, store');
+
+// One mention proves nothing, because any footer can link to a newsletter subscription.
+const LIKELY_MENTION_MARGIN = 2;
+const CERTAIN_MENTION_COUNT = 3;
+/** Only meals are promised within one hour, as in "between 18:15 and 18:30". */
+const MEAL_DELIVERY_TIME_PATTERN = /\b(\d{1,2}):\d\d\D{1,10}\1:\d\d/;
 
 function isServiceMerchant(merchant: string): boolean {
   const key = createKey(merchant);
@@ -20,26 +26,35 @@ function isServiceMerchant(merchant: string): boolean {
   );
 }
 
+/** A line with an amount, such as "Tip $2.00", counts twice. */
 function countMentions(lines: Line[], phrases: PhraseSet): number {
-  return lines.filter(({ key }) => phrases.matchesPart(key)).length;
+  const mentions = lines.filter(({ key }) => phrases.matchesPart(key));
+  return mentions.length + mentions.filter(({ amounts }) => amounts.length > 0).length;
 }
 
-export function findOrderNature(
-  itemNames: string[],
-  { merchant, lines }: OrderContext,
-): OrderNature {
-  if (isServiceMerchant(merchant ?? '')) {
+function isMealOrMostlyServices(itemNames: string[], { merchant, lines }: OrderContext): boolean {
+  const nonPhysicalCount = itemNames.filter((name) => !isPhysicalItem(name, 'unknown')).length;
+  return (
+    nonPhysicalCount > itemNames.length / 2 ||
+    isFoodName(merchant ?? '') ||
+    lines.some(({ text }) => MEAL_DELIVERY_TIME_PATTERN.test(text))
+  );
+}
+
+export function findOrderNature(itemNames: string[], context: OrderContext): OrderNature {
+  const goodsCount = countMentions(context.lines, GOODS_CONTEXT);
+  const serviceCount = countMentions(context.lines, SERVICE_CONTEXT);
+  if (
+    isServiceMerchant(context.merchant ?? '') ||
+    (goodsCount === 0 && serviceCount >= CERTAIN_MENTION_COUNT)
+  ) {
     return 'services';
   }
-  const parcelMentionCount = countMentions(lines, PARCEL_CONTEXT);
-  if (countMentions(lines, SERVICE_CONTEXT) > parcelMentionCount) {
+  if (serviceCount >= goodsCount + LIKELY_MENTION_MARGIN) {
     return 'likelyServices';
   }
-  if (parcelMentionCount > 0) {
+  if (goodsCount > 0) {
     return 'shippedGoods';
   }
-  const nonPhysicalCount = itemNames.filter((name) => !isPhysicalItem(name, 'unknown')).length;
-  return nonPhysicalCount > itemNames.length / 2 || isFoodName(merchant ?? '')
-    ? 'likelyServices'
-    : 'unknown';
+  return isMealOrMostlyServices(itemNames, context) ? 'likelyServices' : 'unknown';
 }

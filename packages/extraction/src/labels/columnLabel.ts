@@ -2,12 +2,13 @@ import { CURRENCY_CODES } from '../amounts/currencyMarks';
 import { compileLabels } from './labels';
 import { createPhraseSet } from './phraseSet';
 
-/** In order of precedence: "item total" is a line total, and "item number" an attribute. */
+/** In order of precedence: "item total" is a line total, and "item number" a product code. */
 const COLUMN_KINDS = [
   'unitPriceLabel',
   'lineTotalLabel',
   'priceLabel',
   'quantityLabel',
+  'productCode',
   'attribute',
   'nameLabel',
   'tax',

@@ -44,6 +44,8 @@ export type Language = {
   grandTotal: string;
   total: string;
   payment: string;
+  /** Marks the amount in a sentence as the amount paid. */
+  paymentStatement: string;
   tax: string;
   shipping: string;
   fee: string;
@@ -66,12 +68,15 @@ export type Language = {
   free: string;
   /** Labels of an item's properties. */
   attribute: string;
+  productCode: string;
   /** Starts a line that is not a product name: a seller, a delivery estimate or a button. */
   remark: string;
   /** Starts a salutation. */
   greeting: string;
   /** Words that are frequent in sentences and rare in product names. */
   pronoun: string;
+  /** Headings that are directly followed by the first item. */
+  itemsHeading: string;
   sectionHeading: string;
   recommendationHeading: string;
 
@@ -89,5 +94,6 @@ export type Language = {
   preposition: string;
   /** Occurs in receipts for rides, meals, travel, tickets and subscriptions. */
   serviceContext: string;
-  parcelContext: string;
+  /** Occurs in orders of goods that are shipped or can be returned. */
+  goodsContext: string;
 };

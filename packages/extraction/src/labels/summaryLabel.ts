@@ -20,15 +20,22 @@ export type SummaryKind = (typeof SUMMARY_KINDS)[number];
 
 const CHARGE_KINDS: readonly SummaryKind[] = ['discount', 'tax', 'shipping', 'fee', 'payment'];
 const MAX_LABEL_WORD_COUNT = 8;
+const MASKED_CARD_PATTERN = /(?:[*•·x]{2}[ -]?|\bx ?-)\d{4}\)?:?$/i;
 
 const LABELS_BY_KIND = SUMMARY_KINDS.map((kind) => ({ kind, labels: compileLabels(kind) }));
 const SUMMARY_VOCABULARY = compileLabels(...SUMMARY_KINDS, 'summaryQualifier');
+const TOTAL_LABELS = compileLabels('grandTotal', 'total');
+const SUBTOTAL_LABELS = compileLabels('subtotal');
 const INCLUSIONS = compileLabels('inclusion');
 const CURRENCY_WORDS = createPhraseSet(...CURRENCY_CODES);
 
-/** Drops remarks: "Total (2 items)", "Total incl. VAT" and "Total: by card" all give "total". */
+/** Drops the remarks in "Total (2 items)" and "Total incl. VAT", but not in "Total (net)". */
 function createLabelKey(text: string): string {
-  const [label = ''] = text.replace(/\([^()]{2,}\)/g, ' ').split(':');
+  const [label = ''] = text
+    .replace(/\([^()]{2,}\)/g, (remark) =>
+      SUBTOTAL_LABELS.matchesWhole(createKey(remark)) ? remark : ' ',
+    )
+    .split(':');
   return INCLUSIONS.splitKey(createKey(label)).find(hasLetter) ?? '';
 }
 
@@ -46,13 +53,27 @@ export function findSummaryKind(text: string): SummaryKind | undefined {
   return hasLetter(unknownWords) ? undefined : findKind(key);
 }
 
-/** Recognizes a charge that has a name, such as "UPS Ground shipping", unless it is a product. */
+export function isMaskedCardNumber(text: string): boolean {
+  return MASKED_CARD_PATTERN.test(text);
+}
+
+function findLooseKind(text: string, key: string): SummaryKind | undefined {
+  const kind = findKind(key);
+  if (kind !== undefined && CHARGE_KINDS.includes(kind)) {
+    return kind;
+  }
+  // A qualified total, such as "Total debited from account", is as weak as a payment line.
+  return isMaskedCardNumber(text) || TOTAL_LABELS.matchesStart(key) ? 'payment' : undefined;
+}
+
+/** Recognizes a charge or payment with unknown words ("UPS shipping"), unless they name a product. */
 export function findChargeKind(text: string): SummaryKind | undefined {
   const key = createLabelKey(text);
-  const kind = findKind(key);
-  if (kind === undefined || !CHARGE_KINDS.includes(kind)) {
+  const kind = findLooseKind(text, key);
+  if (kind === undefined) {
     return undefined;
   }
-  const isProduct = categorizeItem({ name: SUMMARY_VOCABULARY.removePhrases(key) }).isMatched;
-  return isProduct ? undefined : kind;
+  const unknownWords = SUMMARY_VOCABULARY.removePhrases(key).split(' ');
+  const name = unknownWords.filter((word) => word.length > 1 && !/\d/.test(word)).join(' ');
+  return categorizeItem({ name }).isMatched ? undefined : kind;
 }

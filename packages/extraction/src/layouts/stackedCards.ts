@@ -16,6 +16,10 @@ export function hasQuantity(card: Token[]): boolean {
   return card.some(isQuantityToken);
 }
 
+export function hasProductCode(card: Token[]): boolean {
+  return card.some(({ kind }) => kind === 'productCode');
+}
+
 export function hasPriceAndQuantity(card: Token[]): boolean {
   return hasPrice(card) && hasQuantity(card);
 }

@@ -1,7 +1,7 @@
 import { CURRENCIES_BY_SYMBOL, CURRENCY_CODES } from '../amounts/currencyMarks';
 import { findColumnKind } from '../labels/columnLabel';
 import { compileLabels } from '../labels/labels';
-import { findChargeKind, findSummaryKind } from '../labels/summaryLabel';
+import { findChargeKind, findSummaryKind, isMaskedCardNumber } from '../labels/summaryLabel';
 import { createLine, isTextLine, type Line } from './line';
 
 /** Returns the text of `first` and `second` as one line, or null to keep them apart. */
@@ -9,7 +9,7 @@ type JoinRule = (first: Line, second: Line, lineBefore: Line | undefined) => str
 
 const CURRENCY_MARKS = new Set([...Object.keys(CURRENCIES_BY_SYMBOL), ...CURRENCY_CODES]);
 const FREE_WORDS = compileLabels('free');
-const ATTRIBUTE_LABELS = compileLabels('attribute');
+const ATTRIBUTE_LABELS = compileLabels('attribute', 'productCode');
 const INCLUSIONS = compileLabels('inclusion');
 const NUMBER_PATTERN = /^-?\d[\d., ]*$/;
 const MULTIPLIER_PATTERN = /[x×] ?\d+$|^\d+ ?[x×] /;
@@ -28,11 +28,17 @@ function joinNumberAndSign(number: Line, sign: Line): string | null {
   return joinSignAndNumber(sign, number);
 }
 
-/** Drops a remark such as "(2 items)" that separates a totals label from its amount. */
+/** Drops a remark such as "(2 items)" or "****1234" that separates a totals label from its amount. */
 function dropLabelRemark(label: Line, remark: Line): string | null {
-  const isRemark = remark.text.startsWith('(') || INCLUSIONS.matchesStart(remark.key);
+  const isRemark =
+    remark.text.startsWith('(') ||
+    INCLUSIONS.matchesStart(remark.key) ||
+    isMaskedCardNumber(remark.text);
   const isDropped =
-    isRemark && !isAmountLine(remark) && label.amounts.length === 0 && findSummaryKind(label.text);
+    isRemark &&
+    !isAmountLine(remark) &&
+    label.amounts.length === 0 &&
+    (findSummaryKind(label.text) ?? findChargeKind(label.text));
   return isDropped ? label.text : null;
 }
 
@@ -52,7 +58,7 @@ function isValueOf(label: Line, value: Line, lineBefore: Line | undefined): bool
     return false;
   }
   const isInHeaderRow = [lineBefore, value].some((line) => line && findColumnKind(line.key));
-  return !isInHeaderRow && (columnKind === 'attribute' || NUMBER_PATTERN.test(value.text));
+  return !isInHeaderRow && (columnKind !== 'quantityLabel' || NUMBER_PATTERN.test(value.text));
 }
 
 function joinLabelAndValue(label: Line, value: Line, lineBefore: Line | undefined): string | null {

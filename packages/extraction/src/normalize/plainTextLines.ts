@@ -8,9 +8,11 @@ const BOLD_MARKER_PATTERN = /(?<!\S)\*([^*]+)\*/g;
 const CELL_SEPARATOR_PATTERN = /\t| {2,}|\.{5,}|[-_=]{4,}/;
 const IMAGE_PATTERN = /^\[(?:image: )?([^\]]*)\]$/;
 
-/** Mail programs wrap text at 72 to 78 characters, so a line in this range may continue. */
-const WRAPPED_LENGTH = { min: 62, max: 80 };
+/** Text is wrapped at a word boundary before 80 characters, so a line in this range may continue. */
+const WRAPPED_LENGTH = { min: 45, max: 80 };
 const QUANTITY_SUFFIX_PATTERN = /× ?\d+$/;
+
+const COMPLETE_LINE_PATTERN = /(?:× ?\d+|[.,]\d\d|[.:!=]|--)$/;
 
 /** Rejoins a product name that was wrapped before its closing "× 2". */
 function unwrapNames(textLines: string[]): string[] {
@@ -20,7 +22,7 @@ function unwrapNames(textLines: string[]): string[] {
     const isContinuation =
       previousText.length >= WRAPPED_LENGTH.min &&
       previousText.length <= WRAPPED_LENGTH.max &&
-      !QUANTITY_SUFFIX_PATTERN.test(previousText) &&
+      !COMPLETE_LINE_PATTERN.test(previousText) &&
       QUANTITY_SUFFIX_PATTERN.test(`${previousText} ${text}`);
     unwrappedLines.push(isContinuation ? `${unwrappedLines.pop() ?? ''} ${text}` : text);
   }

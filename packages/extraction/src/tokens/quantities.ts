@@ -11,7 +11,7 @@ const LABELLED_PATTERNS = [
   new RegExp(String.raw`\(?(?<!\p{L})(?<label>\p{L}{3,12})\.? ?[:=]? ?${COUNT}\)?`, 'gu'),
 ];
 const STANDALONE_PATTERN = new RegExp(
-  String.raw`^\(?(?<signBefore>[x×] ?)?${COUNT} ?(?<signAfter>[x×@*])?(?<unit>[\p{L}. ]*)[@×)]?$`,
+  String.raw`^\(?(?<signBefore>[x×] ?)?${COUNT} ?(?<signAfter>[x×@*])?(?<unit>[\p{L}. ]*)[@×)/|]?$`,
   'iu',
 );
 const MULTIPLIED_NAME_PATTERNS = [
@@ -19,8 +19,9 @@ const MULTIPLIED_NAME_PATTERNS = [
   /^(?<count>[1-9]\d{0,2})(?: ?[x×] | ?×| of: | (?="))(?!\d+ )(?<name>.+)$/i,
   /^(?<name>.+?) ?× ?(?<count>[1-9]\d{0,2})$/,
   // "Mug x 2", but not the dimensions in "Rug 5 x 8".
-  /^(?<name>.*[^\d"'”]) \(?x ?(?<count>[1-9]\d{0,2})\)?$/,
+  /^(?<name>.*[^\d"'”]) x ?(?<count>[1-9]\d{0,2})$/,
   /^(?<name>.+) x ?(?<count>1)$/,
+  /^(?<name>.+) \([x×] ?(?<count>[1-9]\d{0,2})\)$/,
   /^(?<name>.+) x ?(?<count>[1-9]\d{0,2}) ?=$/i,
   /^(?<name>.+) (?<count>[1-9]\d{0,2}) [x×@]$/,
 ];

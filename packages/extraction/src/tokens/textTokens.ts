@@ -1,6 +1,6 @@
 import { findColumnKind } from '../labels/columnLabel';
 import { compileLabels } from '../labels/labels';
-import { createKey, hasLetter } from '../labels/phraseSet';
+import { countWords, createKey, hasLetter } from '../labels/phraseSet';
 import { findSummaryKind } from '../labels/summaryLabel';
 import type { Line } from '../normalize/line';
 import { isPriceWording } from './priceTokens';
@@ -8,12 +8,15 @@ import { parseCount, parseMultipliedName } from './quantities';
 import type { Token } from './token';
 
 const NAME_LABELS = compileLabels('nameLabel');
-const ATTRIBUTE_LABELS = compileLabels('attribute', 'sectionHeading', 'orderDate');
+const ATTRIBUTE_LABELS = compileLabels('attribute', 'productCode', 'sectionHeading', 'orderDate');
+const PRODUCT_CODE_LABELS = compileLabels('productCode', 'nameLabel');
 const REMARKS = compileLabels('remark');
 const NON_PHYSICAL_PRODUCTS = compileLabels('nonPhysicalProduct');
 const PRICE_CONNECTORS = compileLabels('priceQualifier', 'priceLabel', 'unitPriceLabel');
 
 const LABELLED_TEXT_PATTERN = /^(?<label>[^:#]{1,30})(?<separator>[:#]) ?(?<value>.*)$/;
+const MAX_ATTRIBUTE_WORD_COUNT = 2;
+const CODE_PATTERN = /^[^\s\d]*\d\S*$/;
 const EMAIL_ADDRESS_PATTERN = /\w@[\w-]+\.\w/;
 
 function isNeverName(text: string): boolean {
@@ -49,10 +52,17 @@ export function tokenizeText(text: string, line: Line): Token[] {
   }
   const { label = '', separator, value = '' } = LABELLED_TEXT_PATTERN.exec(text)?.groups ?? {};
   const labelKey = createKey(label);
-  if (NAME_LABELS.matchesWhole(labelKey)) {
-    const isName = separator === ':' && /\p{L}{3}/u.test(value) && !/^\S*\d\S*$/.test(value);
-    return isName ? [createNameToken(value, line, true)] : [];
+  if (NAME_LABELS.matchesWhole(labelKey) && separator === ':' && !CODE_PATTERN.test(value)) {
+    return hasLetter(value) ? [createNameToken(value, line, true)] : [];
   }
-  const isName = hasLetter(text) && !ATTRIBUTE_LABELS.matchesEnd(labelKey) && !isNeverName(text);
-  return isName ? [createNameToken(text, line, false)] : [];
+  if (PRODUCT_CODE_LABELS.matchesWhole(labelKey)) {
+    return [{ kind: 'productCode', line }];
+  }
+  const isAttribute =
+    ATTRIBUTE_LABELS.matchesEnd(labelKey) &&
+    countWords(labelKey) <= MAX_ATTRIBUTE_WORD_COUNT &&
+    !label.includes(' - ');
+  return hasLetter(text) && !isAttribute && !isNeverName(text)
+    ? [createNameToken(text, line, false)]
+    : [];
 }

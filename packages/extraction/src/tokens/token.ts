@@ -19,9 +19,10 @@ type TokenContent =
   | { kind: 'number'; quantity: number }
   | ({ kind: 'price' } & Price)
   | { kind: 'summary'; summaryKind: SummaryKind; amountMinor: number }
+  | { kind: 'productCode' }
   | { kind: 'image' }
-  /** A heading, salutation or order field, which no item extends across. */
-  | { kind: 'boundary' };
+  /** A heading or salutation ends an item. A weak one, such as an order number, can be inside one. */
+  | { kind: 'boundary'; isWeak: boolean };
 
 /** The meaning of a line or of a part of it. */
 export type Token = TokenContent & { line: Line };

@@ -1,62 +1,32 @@
-import { convertToMinor } from '../amounts/amounts';
 import { findColumnKind } from '../labels/columnLabel';
 import { compileLabels } from '../labels/labels';
-import { createKey } from '../labels/phraseSet';
-import { findChargeKind, findSummaryKind } from '../labels/summaryLabel';
+import { countWords } from '../labels/phraseSet';
 import type { Line } from '../normalize/line';
-import { isPriceWording, splitTrailingPrices, type AmountFormat } from './priceTokens';
-import { findLabelledQuantity, parseMultipliedName } from './quantities';
+import { splitTrailingPrices, type AmountFormat } from './priceTokens';
+import { findLabelledQuantity } from './quantities';
+import { findSummaryToken } from './summaryToken';
 import { tokenizeText } from './textTokens';
 import type { Token } from './token';
 import { convertUnknownCharges } from './unknownCharges';
 
 const MIN_BARE_AMOUNT_FRACTION = 1 / 3;
+const MAX_FIELD_LABEL_WORD_COUNT = 2;
 
 const FREE_WORDS = compileLabels('free');
-const HEADINGS = compileLabels('sectionHeading', 'nameLabel');
+const HEADINGS = compileLabels('itemsHeading', 'sectionHeading', 'nameLabel');
 const GREETINGS = compileLabels('greeting');
 const ORDER_LABELS = compileLabels('orderId');
 
-function isInParentheses(text: string, index: number): boolean {
-  const openingIndex = text.lastIndexOf('(', index);
-  return openingIndex > text.lastIndexOf(')', index);
+function isHeadingOrSalutation({ text, key }: Line): boolean {
+  return HEADINGS.matchesWhole(key) || (GREETINGS.matchesStart(key) && /[,.!:]$/.test(text));
 }
 
-function findSummaryToken(line: Line, currency: string): Token | null {
-  const { text, amounts } = line;
-  const amount = amounts.find(({ startIndex }) => !isInParentheses(text, startIndex)) ?? amounts[0];
-  if (!amount) {
-    return null;
-  }
-  const label = text.slice(0, amount.startIndex).replace(/\($/, '').trim();
-  const isNamedCharge =
-    isPriceWording(text.slice(amount.endIndex)) &&
-    !parseMultipliedName(label) &&
-    !findLabelledQuantity(label);
-  const summaryKind = findSummaryKind(label) ?? (isNamedCharge ? findChargeKind(label) : undefined);
-  const amountMinor = convertToMinor(amount, currency);
-  if (summaryKind === undefined || amountMinor === null) {
-    return null;
-  }
-  // "Shipping: $5.00 Free" shows the waived charge.
-  const isWaived = FREE_WORDS.matchesWhole(createKey(text.slice(amount.endIndex)));
-  return {
-    kind: 'summary',
-    summaryKind: amount.isNegative ? 'discount' : summaryKind,
-    amountMinor: isWaived ? 0 : amountMinor,
-    line,
-  };
-}
-
-function isBoundary({ text, key, amounts }: Line): boolean {
-  const isSalutation = GREETINGS.matchesStart(key) && /[,.!:]$/.test(text);
-  const isOrderField = ORDER_LABELS.matchesStart(key) && amounts.length === 0;
-  return (
-    isSalutation ||
-    isOrderField ||
-    HEADINGS.matchesWhole(key) ||
-    findColumnKind(key) === 'lineTotalLabel'
-  );
+function isOrderFieldOrColumnHeader({ text, key, amounts }: Line): boolean {
+  const isOrderField =
+    ORDER_LABELS.matchesStart(key) &&
+    amounts.length === 0 &&
+    (countWords(key) <= MAX_FIELD_LABEL_WORD_COUNT || /[:#]|\d{3}/.test(text));
+  return isOrderField || findColumnKind(key) === 'lineTotalLabel';
 }
 
 function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
@@ -75,8 +45,11 @@ function tokenizeLine(line: Line, amountFormat: AmountFormat): Token[] {
   if (line.style === 'image') {
     return [{ kind: 'image', line }];
   }
-  if (isBoundary(line)) {
-    return [{ kind: 'boundary', line }];
+  if (isHeadingOrSalutation(line)) {
+    return [{ kind: 'boundary', isWeak: false, line }];
+  }
+  if (isOrderFieldOrColumnHeader(line)) {
+    return [{ kind: 'boundary', isWeak: true, line }];
   }
   const summaryToken = findSummaryToken(line, amountFormat.currency);
   return summaryToken ? [summaryToken] : tokenizeItemLine(line, amountFormat);
