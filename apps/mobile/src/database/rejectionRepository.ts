@@ -19,12 +19,6 @@ export function listRejectedMutations(connection: SqlDatabase): Promise<Rejected
   return selectDocuments(connection, 'select document from rejectedMutations order by sequence');
 }
 
-export async function deleteRejectedMutations(
-  connection: SqlDatabase,
-  mutationIds: readonly string[],
-): Promise<void> {
-  await connection.runAsync(
-    'delete from rejectedMutations where mutationId in (select value from json_each(?))',
-    [JSON.stringify(mutationIds)],
-  );
+export async function deleteRejectedMutation(connection: SqlDatabase, mutationId: string): Promise<void> {
+  await connection.runAsync('delete from rejectedMutations where mutationId = ?', [mutationId]);
 }

@@ -1,7 +1,7 @@
 import type { MutationInput } from '@inventory/core';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { deleteRejectedMutations, type RejectedMutation } from '../database/rejectionRepository';
+import { deleteRejectedMutation, type RejectedMutation } from '../database/rejectionRepository';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useUserSession } from '../session/sessionContexts';
 import { commitMutations } from './commitMutations';
@@ -19,7 +19,7 @@ type SyncStatus = {
 
 type RejectedMutations = {
   rejectedMutations: readonly RejectedMutation[];
-  dismissRejections: (mutationIds: readonly string[]) => Promise<void>;
+  dismissRejection: (mutationId: string) => Promise<void>;
 };
 
 /**
@@ -68,9 +68,9 @@ export function useRejectedMutations(): RejectedMutations {
   const { replica } = useUserSession();
   return {
     rejectedMutations: useStore(replica.stateStore, (state) => state.rejectedMutations),
-    dismissRejections: (mutationIds) =>
+    dismissRejection: (mutationId) =>
       replica.runTransaction(async (connection) => {
-        await deleteRejectedMutations(connection, mutationIds);
+        await deleteRejectedMutation(connection, mutationId);
         return [];
       }),
   };

@@ -1,0 +1,42 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { Button, NavigationHeader, Screen } from '../../components';
+import { useSchemaForm } from '../../forms';
+import { AuthErrorBanner } from './AuthErrorBanner';
+import { AuthHeading } from './AuthHeading';
+import { useSendCode } from './authRequests';
+import type { AuthScreenProps } from './authRoutes';
+import { CredentialFields, newCredentialsSchema, type CredentialValues } from './CredentialFields';
+
+export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>): ReactElement {
+  const initialValues = { email: route.params.email, password: '' };
+  const form = useSchemaForm<CredentialValues>(newCredentialsSchema, initialValues);
+  const sendCode = useSendCode();
+
+  const submitForm = form.handleSubmit(({ email, password }) => {
+    if (!sendCode.isPending) {
+      sendCode.mutate({ email, purpose: 'reset_password', newPassword: password });
+    }
+  });
+
+  return (
+    <Screen
+      header={<NavigationHeader />}
+      footer={
+        <Button label="Send code" isLoading={sendCode.isPending} onPress={() => void submitForm()} />
+      }
+    >
+      <AuthHeading icon={KeyRound} title="Reset your password">
+        Choose a new one, and we’ll email you a code to confirm it. Your other devices will be
+        signed out.
+      </AuthHeading>
+      <CredentialFields
+        form={form}
+        passwordLabel="New password"
+        isNewPassword
+        onSubmit={() => void submitForm()}
+      />
+      {sendCode.error && <AuthErrorBanner error={sendCode.error} />}
+    </Screen>
+  );
+}

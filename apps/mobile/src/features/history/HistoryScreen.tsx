@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { LargeTitleHeader, Screen } from '../../components';
+import { useSyncNow } from '../../sync';
+import { SyncBanners } from '../sync/SyncBanners';
+
+export function HistoryScreen(): ReactElement {
+  const syncNow = useSyncNow();
+  return (
+    <Screen header={<LargeTitleHeader title="History" />} onRefresh={syncNow}>
+      <SyncBanners />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './rootNavigation';
+export type * from './routes';
