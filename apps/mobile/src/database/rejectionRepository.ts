@@ -19,6 +19,9 @@ export function listRejectedMutations(connection: SqlDatabase): Promise<Rejected
   return selectDocuments(connection, 'select document from rejectedMutations order by sequence');
 }
 
-export async function deleteRejectedMutation(connection: SqlDatabase, mutationId: string): Promise<void> {
+export async function deleteRejectedMutation(
+  connection: SqlDatabase,
+  mutationId: string,
+): Promise<void> {
   await connection.runAsync('delete from rejectedMutations where mutationId = ?', [mutationId]);
 }

@@ -34,7 +34,13 @@ export function CredentialFields({
         form={form}
         name="email"
         render={(field) => (
-          <TextField {...field} label="Email" type="email" placeholder="name@example.com" onNext={() => form.setFocus('password')} />
+          <TextField
+            {...field}
+            label="Email"
+            type="email"
+            placeholder="name@example.com"
+            onNext={() => form.setFocus('password')}
+          />
         )}
       />
       <ControlledField

@@ -1,5 +1,4 @@
 import { SIGN_IN_CODE_RESEND_SECONDS } from '@inventory/core';
-import { Duration } from 'luxon';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Text } from '../../components';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
@@ -36,7 +35,7 @@ export function ResendCodeButton(buttonProps: ResendCodeButtonProps): ReactEleme
   }
   return (
     <Text color="textSecondary" align="center" isTabular style={styles.countdown}>
-      Send a new code in {Duration.fromObject({ seconds }).toFormat('m:ss')}
+      Send a new code in 0:{String(seconds).padStart(2, '0')}
     </Text>
   );
 }

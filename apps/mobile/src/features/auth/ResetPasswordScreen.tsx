@@ -23,7 +23,11 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
     <Screen
       header={<NavigationHeader />}
       footer={
-        <Button label="Send code" isLoading={sendCode.isPending} onPress={() => void submitForm()} />
+        <Button
+          label="Send code"
+          isLoading={sendCode.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <AuthHeading icon={KeyRound} title="Reset your password">

@@ -73,8 +73,9 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
   return (
     <Screen header={<NavigationHeader />}>
       <AuthHeading icon={MailCheck} title="Check your email">
-        Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to <Text variant="bodyStrong">{email}</Text>.
-        It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+        Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{' '}
+        <Text variant="bodyStrong">{email}</Text>. It works for {SIGN_IN_CODE_LIFETIME_MINUTES}{' '}
+        minutes.
       </AuthHeading>
       {/* A new challenge resets the field, its error and the countdown. */}
       <CodeForm key={challengeId} {...route.params} />

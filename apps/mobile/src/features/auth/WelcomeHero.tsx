@@ -56,7 +56,9 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   card: {
     width: '90%',
     borderRadius: radius.card,
-    boxShadow: [{ offsetX: 0, offsetY: 8, blurRadius: 20, spreadDistance: -4, color: colors.scrim }],
+    boxShadow: [
+      { offsetX: 0, offsetY: 8, blurRadius: 20, spreadDistance: -4, color: colors.scrim },
+    ],
   },
   firstCard: { transform: [{ rotate: '-2.5deg' }] },
   secondCard: { alignSelf: 'flex-end', marginTop: spacing.xs, transform: [{ rotate: '2deg' }] },
