@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
-import { Text } from '../text/Text';
+import { RowTitle } from '../text/RowTitle';
 
 const MIN_TEXTS_WIDTH = 104;
 
@@ -21,14 +21,7 @@ export function CardHeader({ leading, title, subtitle, trailing }: CardHeaderPro
       {leading}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
+          <RowTitle title={title} subtitle={subtitle} />
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>

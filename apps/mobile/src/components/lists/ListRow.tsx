@@ -6,6 +6,7 @@ import { DISABLED_STYLE } from '../buttons/PressableSurface';
 import type { Tone } from '../feedback/tone';
 import { IconTile } from '../icons/IconTile';
 import { joinLabels } from '../text/joinLabels';
+import { RowTitle } from '../text/RowTitle';
 import { Text } from '../text/Text';
 import { RowAccessory, type AccessoryType } from './RowAccessory';
 import { RowContainer } from './RowContainer';
@@ -69,14 +70,7 @@ export function ListRow({
         {leading}
         <View style={[rowStyles.body, isLarge && rowStyles.tallBody]}>
           <View style={rowStyles.texts}>
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
+            <RowTitle title={title} titleColor={titleColor} subtitle={subtitle} />
             {hasLargeText && valueText}
           </View>
           {!hasLargeText && valueText}
