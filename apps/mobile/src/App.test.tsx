@@ -84,6 +84,17 @@ describe('sync', () => {
     expect(await screen.findByLabelText('Inventory, 1 to review')).toBeOnTheScreen();
   });
 
+  test('applies the appearance that another device selected', async () => {
+    const { account, device } = await renderSignedInApp();
+    const otherClient = await signInHeadlessClient(account);
+    await otherClient.commitMutations({ type: 'updateSettings', changes: { appearance: 'dark' } });
+    await otherClient.runSync();
+
+    device.enterForeground();
+
+    await waitFor(() => expect(device.getSystemAppearance()).toBe('dark'));
+  });
+
   test('counts the unsent changes while offline', async () => {
     await renderOfflineAppWithUnsentEdit();
 

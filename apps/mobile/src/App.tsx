@@ -44,6 +44,10 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
   }, [sessionManager]);
 
   useEffect(() => {
+    services.systemAppearance.setAppearance(appearance);
+  }, [appearance, services]);
+
+  useEffect(() => {
     if (isReady) {
       services.splashScreen.hide();
     }
