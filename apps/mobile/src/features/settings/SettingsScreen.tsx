@@ -1,13 +1,23 @@
 import type { ReactElement } from 'react';
 import { LargeTitleHeader, Screen } from '../../components';
 import { useSyncNow } from '../../sync';
+import { AccountGroup } from '../account/AccountGroup';
 import { SyncBanners } from '../sync/SyncBanners';
+import { DataGroup } from './DataGroup';
+import { EmailImportGroup } from './EmailImportGroup';
+import { ForwardingAddressCard } from './ForwardingAddressCard';
+import { PreferencesGroup } from './PreferencesGroup';
 
 export function SettingsScreen(): ReactElement {
   const syncNow = useSyncNow();
   return (
     <Screen header={<LargeTitleHeader title="Settings" />} onRefresh={syncNow}>
       <SyncBanners />
+      <ForwardingAddressCard />
+      <PreferencesGroup />
+      <EmailImportGroup />
+      <DataGroup />
+      <AccountGroup />
     </Screen>
   );
 }

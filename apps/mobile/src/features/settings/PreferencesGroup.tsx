@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { GroupLabel, ListGroup } from '../../components';
+import { AppearanceRow } from './AppearanceRow';
+import { HomeCurrencyRow } from './HomeCurrencyRow';
+
+export function PreferencesGroup(): ReactElement {
+  return (
+    <>
+      <GroupLabel title="Preferences" />
+      <ListGroup>
+        <HomeCurrencyRow />
+        <AppearanceRow />
+      </ListGroup>
+    </>
+  );
+}
