@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { PasswordScreen } from '../features/account/PasswordScreen';
+import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { useNavigationTheme } from '../theme';
 import { navigationRef } from './rootNavigation';
 import type { RootStackParamList } from './routes';
@@ -14,6 +16,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Password" component={PasswordScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,6 +11,8 @@ export type TabParamList = {
 /** The routes of a signed-in user. Parameters hold IDs, and a screen reads its rows with hooks. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Password: undefined;
+  Privacy: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

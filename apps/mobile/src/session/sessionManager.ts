@@ -106,7 +106,10 @@ export function createSessionManager(services: DeviceServices): SessionManager {
   }
 
   async function signIn({ token, account }: SignInResponse): Promise<void> {
-    await findSession()?.close();
+    // A password reset replaces the session, and its screens must unmount with its replica.
+    if (findSession()) {
+      await close();
+    }
     const credentials = { userId: account.userId, token };
     await saveCredentials(services.secureStore, credentials);
     startSession(credentials, await openOrCreateReplica(services, account));
