@@ -3,6 +3,7 @@ export * from './api';
 export * from './categories';
 export * from './collections';
 export * from './dates';
+export * from './emailActivity';
 export * from './extraction';
 export * from './inventory';
 export * from './money';

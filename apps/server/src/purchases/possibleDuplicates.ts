@@ -1,0 +1,29 @@
+import { convertToEpochDay, type Purchase } from '@inventory/core';
+
+/** A payment service can send its receipt up to 3 days before or after the shop. */
+const DAY_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+
+export type Payment = Pick<Purchase, 'totalMinor' | 'currency' | 'orderDate'>;
+
+/** Returns null for a payment that resembles no other: one that is free, or lacks a field. */
+function createPaymentKey(
+  { totalMinor, currency, orderDate }: Payment,
+  dayOffset: number,
+): string | null {
+  return totalMinor && orderDate
+    ? `${totalMinor}:${currency}:${convertToEpochDay(orderDate) + dayOffset}`
+    : null;
+}
+
+export function createPaymentIndex(payments: readonly Payment[]): ReadonlySet<string> {
+  const keys = payments.map((payment) => createPaymentKey(payment, 0));
+  return new Set(keys.filter((key) => key !== null));
+}
+
+/** Returns true if `paymentIndex` has the same total and currency within 3 days of `payment`. */
+export function hasSimilarPayment(paymentIndex: ReadonlySet<string>, payment: Payment): boolean {
+  return DAY_OFFSETS.some((dayOffset) => {
+    const key = createPaymentKey(payment, dayOffset);
+    return key !== null && paymentIndex.has(key);
+  });
+}
