@@ -67,6 +67,14 @@ test('rejects with timeout when no response arrives within timeoutMs', async () 
   await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });
 
+test('rejects with timeout when the response body never completes', async () => {
+  const client = createClient(async () => new Response(new ReadableStream()));
+
+  const request = client.requestJson({ ...REQUEST, timeoutMs: 1 });
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
+});
+
 test("aborts the request when the caller's signal aborts", async () => {
   const controller = new AbortController();
   const client = createClient(fetchUntilAborted);

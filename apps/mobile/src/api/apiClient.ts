@@ -53,6 +53,13 @@ async function readApiError(response: Response): Promise<ApiError> {
   });
 }
 
+/** `fetch` can leave a body read pending after an abort, which would block every later sync. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 export function createApiClient(
   { apiUrl, fetch }: Pick<DeviceServices, 'apiUrl' | 'fetch'>,
   authentication?: Authentication,
@@ -76,6 +83,7 @@ export function createApiClient(
   ): Promise<Body> {
     const { method, path, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const controller = new AbortController();
+    const abortRejection = rejectOnAbort(controller.signal);
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, timeoutMs);
     signal?.addEventListener('abort', abortRequest);
@@ -83,7 +91,8 @@ export function createApiClient(
       abortRequest();
     }
     try {
-      return await readBody(await fetchResponse(request, controller.signal));
+      const body = fetchResponse(request, controller.signal).then(readBody);
+      return await Promise.race([body, abortRejection]);
     } catch (error) {
       if (error instanceof ApiError) {
         throw error;
