@@ -23,14 +23,17 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
     <Screen
       header={<NavigationHeader />}
       footer={
-        <Button
-          label="Send code"
-          isLoading={sendCode.isPending}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {sendCode.error && <AuthErrorBanner error={sendCode.error} />}
+          <Button
+            label="Send code"
+            isLoading={sendCode.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
-      <AuthHeading icon={KeyRound} title="Reset your password">
+      <AuthHeading icon={KeyRound} title="Reset password">
         Choose a new one, and we’ll email you a code to confirm it. Your other devices will be
         signed out.
       </AuthHeading>
@@ -40,7 +43,6 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
         isNewPassword
         onSubmit={() => void submitForm()}
       />
-      {sendCode.error && <AuthErrorBanner error={sendCode.error} />}
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { createThemedStyles, useHasLargeText } from '../../theme';
 
 // In a shorter window, the illustration would push the sign-in button out of view.
 const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+// In a narrower window, each line of the headline would wrap.
+const MIN_WINDOW_WIDTH_FOR_HEADLINE = 360;
 
 function Illustration(): ReactElement {
   const styles = useStyles();
@@ -37,11 +39,13 @@ function Illustration(): ReactElement {
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const hasIllustration = height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && !hasLargeText;
+  const isHeadline = width >= MIN_WINDOW_WIDTH_FOR_HEADLINE && !hasLargeText;
   return (
     <Hero>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && !hasLargeText && <Illustration />}
-      <Text variant="headline" color="onHero" role="heading">
+      {hasIllustration && <Illustration />}
+      <Text variant={isHeadline ? 'headline' : 'title'} color="onHero" role="heading">
         {'Know what you own,\nand what it’s worth.'}
       </Text>
       <Text color="onHeroSecondary" style={styles.subtitle}>
