@@ -2,7 +2,7 @@ import type { Mutation, ValidationErrorCode } from '@inventory/core';
 import type { RejectedMutation } from '../../database/rejectionRepository';
 
 const REASON_BY_ERROR_CODE: Record<ValidationErrorCode, string> = {
-  invalid_field: 'One of its details wasn’t accepted.',
+  invalid_field: 'One of the details wasn’t accepted.',
   duplicate_id: 'It had already been added.',
   asset_not_found: 'The item has been deleted.',
   purchase_not_found: 'The purchase has been deleted.',
