@@ -2,6 +2,7 @@ import type { RequestListener } from 'node:http';
 import type { Adapters } from './adapters';
 import type { Config } from './config/config';
 import { createDependencies, type Dependencies } from './dependencies';
+import { startSmtpReceiver } from './forwarding/smtpReceiver';
 import { createApp } from './http/app';
 import { startHttpServer } from './http/httpServer';
 import { JOB_DEFINITIONS } from './jobs/jobDefinitions';
@@ -15,7 +16,7 @@ type ServerOptions = {
 };
 
 /** A port is absent when the process does not have the role that listens on it. */
-type ServerPorts = { httpPort?: number };
+type ServerPorts = { httpPort?: number; smtpPort?: number };
 
 export type RunningServer = ServerPorts & {
   dependencies: Dependencies;
@@ -42,6 +43,11 @@ async function startRoles(
     const httpServer = await startHttpServer(requestListener, config.httpHost, config.httpPort);
     shutdownStack.addStep(httpServer.close);
     ports.httpPort = httpServer.port;
+  }
+  if (config.roles.includes('smtp')) {
+    const smtpReceiver = await startSmtpReceiver(dependencies);
+    shutdownStack.addStep(smtpReceiver.close);
+    ports.smtpPort = smtpReceiver.port;
   }
   return ports;
 }

@@ -1,5 +1,7 @@
 export * from './apiClient';
 export * from './databaseScan';
+export * from './emailDelivery';
+export * from './emails';
 export * from './tcpProxy';
 export * from './testServer';
 export * from './testStorage';

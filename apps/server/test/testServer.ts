@@ -1,4 +1,5 @@
 import type { RowChanges } from '@inventory/core';
+import { sendRawMessage } from '@inventory/fakes/sendRawMessage';
 import { createSourceExtractionPool } from '@inventory/fakes/sourceExtractionPool';
 import { createAdapters, type Adapters } from '../src/adapters';
 import { loadConfig } from '../src/config/config';
@@ -16,6 +17,7 @@ import { signInUser, type SignInOptions } from './testUser';
 /** With the `environment` of a TestStorage, this is a complete configuration. */
 export const TEST_ENVIRONMENT = {
   HTTP_PORT: '0',
+  INBOUND_SMTP_PORT: '0',
   DATABASE_POOL_SIZE: '4',
   SCHEDULER_ENABLED: 'false',
   FORWARDING_DOMAIN: 'in.example.test',
@@ -77,6 +79,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     getLatestCode,
     signInUser: (signInOptions?: SignInOptions) =>
       signInUser({ url, getLatestCode }, signInOptions),
+    /** Resolves when the SMTP receiver has accepted the message, before it is processed. */
+    sendEmail: (recipients: string | string[], rawMessage: string | Buffer) =>
+      sendRawMessage(server.smtpPort, recipients, rawMessage),
     writeRows: (userId: string, rowChanges: RowChanges) =>
       runUserTransaction(database, userId, (transaction) =>
         writeRowChanges(transaction, rowChanges),

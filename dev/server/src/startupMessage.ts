@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { DEFAULT_INBOUND_SMTP_PORT } from '@inventory/server/config/config';
 import { DEMO_PASSWORD } from './demo/demoAccount';
 import type { DevServer } from './devServer';
 
@@ -11,7 +12,7 @@ function findNetworkAddress(): string | undefined {
 }
 
 export function formatStartupMessage(
-  { apiUrl, httpPort, demoAccount, dependencies }: DevServer,
+  { apiUrl, httpPort, smtpPort, demoAccount, dependencies }: DevServer,
   previewPort: string,
 ): string {
   const phoneApiUrl = `http://${findNetworkAddress() ?? '<this computer>'}:${String(httpPort)}`;
@@ -19,11 +20,16 @@ export function formatStartupMessage(
     dependencies.config.httpHost === ALL_INTERFACES_HOST
       ? 'For a phone on the same network, run:'
       : `For a phone on the same network, restart with HTTP_HOST=${ALL_INTERFACES_HOST} and run:`;
+  const smtpPortAssignment =
+    smtpPort === DEFAULT_INBOUND_SMTP_PORT ? '' : `INBOUND_SMTP_PORT=${String(smtpPort)} `;
   return `
   App preview         http://localhost:${previewPort}
   API                 ${apiUrl}
   Demo sign-in        ${demoAccount.email} / ${DEMO_PASSWORD}
   Forwarding address  ${demoAccount.forwardingAddress}
+
+  To forward a sample order, or your own .eml files, over SMTP:
+    ${smtpPortAssignment}npm run send-email -- ${demoAccount.forwardingAddress}    # FILE.eml...
 
   ${phoneInstruction}
     EXPO_PUBLIC_API_URL=${phoneApiUrl} npm run ios    # or android

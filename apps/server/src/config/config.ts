@@ -7,6 +7,8 @@ const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const MIN_SECRET_LENGTH = 32;
 const PLACEHOLDER_SECRET_PATTERN = /change.?me|secret|example|default|development|^(.{1,8})\1+$/i;
 
+export const DEFAULT_INBOUND_SMTP_PORT = 2525;
+
 export type Role = (typeof ROLES)[number];
 
 /** The number of events that one key, such as an email address, may cause in an hour. */
@@ -15,6 +17,14 @@ export type HourlyLimits = {
   codesPerEmail: number;
   wrongCodesPerEmail: number;
   wrongPasswordsPerEmail: number;
+  messagesPerAlias: number;
+};
+
+export type InboundSmtpConfig = {
+  host: string;
+  port: number;
+  certificateFile: string | undefined;
+  keyFile: string | undefined;
 };
 
 /** docs/operations.md describes the variable of each property. */
@@ -33,6 +43,7 @@ export type Config = {
   pullPageSize: number;
   mediaDirectory: string;
   forwardingDomain: string;
+  inboundSmtp: InboundSmtpConfig;
   outgoingSmtpUrl: string;
   mailFrom: string;
   hourlyLimits: HourlyLimits;
@@ -78,10 +89,20 @@ export function loadConfig(environment: Environment): Config {
       'FORWARDING_DOMAIN',
       Joi.string().hostname().lowercase().required(),
     ),
+    inboundSmtp: {
+      host: readVariable('INBOUND_SMTP_HOST', Joi.string().hostname().default('127.0.0.1')),
+      port: readVariable(
+        'INBOUND_SMTP_PORT',
+        Joi.number().port().default(DEFAULT_INBOUND_SMTP_PORT),
+      ),
+      certificateFile: readVariable('INBOUND_SMTP_CERTIFICATE_FILE', Joi.string()),
+      keyFile: readVariable('INBOUND_SMTP_KEY_FILE', Joi.string()),
+    },
     outgoingSmtpUrl: readVariable('OUTGOING_SMTP_URL', createUrlSchema('smtp', 'smtps').required()),
     mailFrom: readVariable('MAIL_FROM', Joi.string().required()),
     hourlyLimits: {
       authRequestsPerIp: readVariable('HOURLY_AUTH_REQUESTS_PER_IP', countSchema.default(200)),
+      messagesPerAlias: readVariable('HOURLY_MESSAGES_PER_ALIAS', countSchema.default(500)),
       codesPerEmail: readVariable('HOURLY_CODES_PER_EMAIL', countSchema.default(10)),
       wrongCodesPerEmail: readVariable('HOURLY_WRONG_CODES_PER_EMAIL', countSchema.default(10)),
       wrongPasswordsPerEmail: readVariable(

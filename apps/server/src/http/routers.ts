@@ -3,7 +3,9 @@ import { createAccountRouter } from '../accounts/accountRoutes';
 import { createSessionRouter } from '../auth/sessionRoutes';
 import { createSignInRouter } from '../auth/signInRoutes';
 import type { Dependencies } from '../dependencies';
+import { createForwardingRouter } from '../forwarding/forwardingRoutes';
 import { createHealthRouter } from '../health/healthRoutes';
+import { createEmailActivityRouter } from '../inboundMessages/emailActivityRoutes';
 import { createSyncRouter } from '../sync/syncRoutes';
 
 type RouterFactory = (dependencies: Dependencies) => Router;
@@ -15,4 +17,6 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createSyncRouter,
   createSessionRouter,
   createAccountRouter,
+  createForwardingRouter,
+  createEmailActivityRouter,
 ];

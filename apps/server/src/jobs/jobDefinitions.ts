@@ -1,6 +1,15 @@
 import { accountCleanupJob } from '../accounts/accountCleanupJob';
 import { credentialExpiryJob } from '../auth/credentialExpiryJob';
+import { forwardJob, forwardRecoveryJob, largeForwardJob } from '../forwarding/forwardingJobs';
+import { emailActivityExpiryJob } from '../inboundMessages/emailActivityExpiryJob';
 import type { JobDefinition } from './jobDefinition';
 
 /** The jobs that a process with the `worker` role runs. */
-export const JOB_DEFINITIONS: JobDefinition<never>[] = [accountCleanupJob, credentialExpiryJob];
+export const JOB_DEFINITIONS: JobDefinition<never>[] = [
+  accountCleanupJob,
+  forwardJob,
+  largeForwardJob,
+  forwardRecoveryJob,
+  emailActivityExpiryJob,
+  credentialExpiryJob,
+];

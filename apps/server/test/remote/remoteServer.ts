@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deliverEmail } from '../emailDelivery';
 import { startTestServer } from '../testServer';
 
 /**
@@ -27,6 +28,9 @@ export async function startRemoteServer() {
     },
 
     writeRows: ({ userId, ...rowChanges }) => server.writeRows(userId, rowChanges),
+
+    /** Sends `rawMessage` to the account's forwarding address, and waits until it is processed. */
+    deliverEmail: ({ account, rawMessage }) => deliverEmail(server, { account }, rawMessage),
 
     /** As after restoring a backup, the epoch is new and deleted rows have no tombstones. */
     async resetSyncEpoch({ userId }) {

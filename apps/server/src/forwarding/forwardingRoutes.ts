@@ -1,0 +1,12 @@
+import { Router } from 'express';
+import { getAuthenticatedUserId } from '../auth/authentication';
+import { dismissForwardingConfirmation, type ForwardingDependencies } from './forwardingService';
+
+export function createForwardingRouter(dependencies: ForwardingDependencies): Router {
+  const router = Router();
+  router.delete('/account/forwarding-confirmation', async (request, response) => {
+    await dismissForwardingConfirmation(dependencies, getAuthenticatedUserId(request));
+    response.sendStatus(204);
+  });
+  return router;
+}

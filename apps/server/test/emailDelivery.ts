@@ -1,0 +1,26 @@
+import type { Account } from '@inventory/core';
+import { listEmailActivity } from '../src/inboundMessages/emailActivityRepository';
+import type { TestServer } from './testServer';
+import { waitUntil } from './waitUntil';
+
+type Recipient = { account: Account };
+
+/** Waits until none of the user's messages is queued, and returns the user's email activity. */
+export function waitUntilProcessed({ database }: TestServer, { account }: Recipient) {
+  return waitUntil(async () => {
+    const entries = await listEmailActivity(database, account.userId);
+    return entries.every(({ outcome }) => outcome !== 'queued') ? entries : undefined;
+  });
+}
+
+/** Sends a message to the user's forwarding address, and returns its entry once it is processed. */
+export async function deliverEmail(
+  server: TestServer,
+  user: Recipient,
+  rawMessage: string | Buffer,
+) {
+  const earlierEntries = await listEmailActivity(server.database, user.account.userId);
+  await server.sendEmail(user.account.forwardingAddress, rawMessage);
+  const entries = await waitUntilProcessed(server, user);
+  return entries.find((entry) => !earlierEntries.some(({ id }) => id === entry.id));
+}
