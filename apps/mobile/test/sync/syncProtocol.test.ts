@@ -162,13 +162,26 @@ describe('batches', () => {
 
 describe('a sync with nothing new', () => {
   test('writes nothing to SQLite, even as the first after launch', async () => {
-    const { phone } = await signInTwoClients();
+    const phone = await signInHeadlessClient(await createTestUser({ assets: [laptop] }));
     await phone.restart();
     const previousWriteCount = await countDatabaseWrites(phone);
 
     await phone.runSync();
 
     expect(await countDatabaseWrites(phone)).toEqual(previousWriteCount);
+  });
+
+  test('notifies no observer of the replica', async () => {
+    const phone = await signInHeadlessClient(await createTestUser({ assets: [laptop] }));
+    await phone.getCachedTable('assets');
+    const { stateStore, queryClient } = phone.getSession().replica;
+    const observer = jest.fn();
+    stateStore.subscribe(observer);
+    queryClient.getQueryCache().subscribe(observer);
+
+    await phone.runSync();
+
+    expect(observer).not.toHaveBeenCalled();
   });
 
   test('requests the account only on the first pull after launch', async () => {
