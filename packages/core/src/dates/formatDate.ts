@@ -11,6 +11,8 @@ const OPTIONS_BY_DATE_STYLE = {
   shortMonthYear: { year: 'numeric', month: 'short' },
   /** Jan */
   month: { month: 'short' },
+  /** J */
+  narrowMonth: { month: 'narrow' },
   /** 2027 */
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

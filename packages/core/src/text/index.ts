@@ -1,1 +1,2 @@
+export * from './compareText';
 export * from './normalizeText';

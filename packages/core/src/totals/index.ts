@@ -3,5 +3,7 @@ export * from './inventoryTotals';
 export * from './moneyTotal';
 export * from './salesTotals';
 export * from './spending';
+export * from './spendingBreakdown';
+export * from './spendingPeriod';
 export * from './valueChange';
 export * from './valueSeries';

@@ -10,6 +10,10 @@ export function isCountedAsSpending(asset: Asset): asset is PricedAsset {
   return isAcceptedAsset(asset) && asset.removalReason !== 'returned';
 }
 
+export function sumSpending(assets: readonly Asset[], conversion: CurrencyConversion): MoneyTotal {
+  return sumMoney(assets.filter(isCountedAsSpending), calculateAmountPaid, conversion);
+}
+
 /** Returns the amount spent per key, largest first. */
 export function groupSpending<Key>(
   assets: readonly Asset[],
