@@ -25,7 +25,7 @@ type BarChartProps = {
   bars: readonly Bar[];
   /** The highlighted bar. Defaults to the last one. */
   selectedIndex?: number;
-  /** Called when a finger lifts from a bar. */
+  /** Called for a tap on a bar, but not after a drag across the bars. */
   onSelect?: (index: number) => void;
 };
 

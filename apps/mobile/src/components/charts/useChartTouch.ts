@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import type { Position } from './chartGeometry';
@@ -19,6 +19,7 @@ export function useChartTouch(
   const { haptics } = useDeviceServices();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const [isTouching, setIsTouching] = useState(false);
+  const hasDraggedRef = useRef(false);
 
   useEffect(() => {
     if (isTouching || touchedIndex === null) {
@@ -35,16 +36,22 @@ export function useChartTouch(
   function handleTouch(event: GestureResponderEvent): void {
     const index = findEventIndex(event);
     if (isTouching && index !== touchedIndex) {
+      hasDraggedRef.current = true;
       haptics.playFeedback('selection');
     }
     setIsTouching(true);
     setTouchedIndex(index);
   }
 
+  function handleTouchStart(event: GestureResponderEvent): void {
+    hasDraggedRef.current = false;
+    handleTouch(event);
+  }
+
   function handleRelease(event: GestureResponderEvent): void {
     const index = findEventIndex(event);
     setIsTouching(false);
-    if (index !== null) {
+    if (index !== null && !hasDraggedRef.current) {
       onSelect?.(index);
     }
   }
@@ -58,7 +65,7 @@ export function useChartTouch(
     touchedIndex,
     touchHandlers: {
       onStartShouldSetResponder: () => true,
-      onResponderGrant: handleTouch,
+      onResponderGrant: handleTouchStart,
       onResponderMove: handleTouch,
       onResponderRelease: handleRelease,
       onResponderTerminationRequest: () => true,

@@ -3,13 +3,22 @@ import { View } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 import { Text } from '../text/Text';
 
-type LargeTitleHeaderProps = { title: string; trailing?: ReactNode };
+type LargeTitleHeaderProps = {
+  title: string;
+  /** `title` is smaller, and leaves room for several trailing controls. */
+  titleVariant?: 'headline' | 'title';
+  trailing?: ReactNode;
+};
 
-export function LargeTitleHeader({ title, trailing }: LargeTitleHeaderProps): ReactElement {
+export function LargeTitleHeader({
+  title,
+  titleVariant = 'headline',
+  trailing,
+}: LargeTitleHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Text variant="headline" role="heading" style={styles.title}>
+      <Text variant={titleVariant} role="heading" style={styles.title}>
         {title}
       </Text>
       {trailing}
