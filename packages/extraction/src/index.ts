@@ -1,3 +1,4 @@
+export { findDate } from './dates/dates';
 export { extractFromText } from './email/extractFromText';
 export {
   createTextDocument,

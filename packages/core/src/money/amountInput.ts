@@ -4,7 +4,7 @@ import { convertDecimalToMinor, convertMinorToDecimal, type Money } from './mino
 export type DecimalMark = '.' | ',';
 
 // The integer part is ungrouped, or grouped in threes (in twos above a thousand, in India).
-const AMOUNT_PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
+export const AMOUNT_PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{2,3})*[,'’\s]\d{3})(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{2,3})*[.'’\s]\d{3})(?:,(\d*))?$/,
 };

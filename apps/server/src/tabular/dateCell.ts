@@ -1,0 +1,56 @@
+import { addDays, getCalendarDate, isCalendarDate, type CalendarDate } from '@inventory/core';
+import { findDate } from '@inventory/extraction';
+import { detectColumnFormat, resolveReadings, type CellResult } from './cellResult';
+
+const DATE_ORDERS = ['day_first', 'month_first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const MONTHS_PER_YEAR = 12;
+const YEAR_LAST_PATTERN = /^\D*(\d{1,2})[-/](\d{1,2})[-/]\d/;
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)/;
+const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+/** A spreadsheet's day count, which a date cell becomes when it loses its format. */
+const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_DATE_EPOCH = '1899-12-30';
+
+/** Returns the order that cells such as "28/08/2025" show for their column. */
+export function detectDateOrder(cells: readonly string[]): DateOrder | null {
+  return detectColumnFormat<DateOrder>(cells, (cell) => {
+    const [, firstPart, secondPart] = YEAR_LAST_PATTERN.exec(cell) ?? [];
+    const isFirstPartDay = Number(firstPart) > MONTHS_PER_YEAR;
+    const isSecondPartDay = Number(secondPart) > MONTHS_PER_YEAR;
+    if (isFirstPartDay === isSecondPartDay) {
+      return null;
+    }
+    return isFirstPartDay ? 'day_first' : 'month_first';
+  });
+}
+
+function readDate(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
+  if (isCalendarDate(cell)) {
+    return cell;
+  }
+  if (SERIAL_DATE_PATTERN.test(cell)) {
+    return addDays(SERIAL_DATE_EPOCH, parseInt(cell, 10));
+  }
+  const instantMs = Date.parse(INSTANT_PATTERN.exec(cell)?.[0] ?? '');
+  if (!Number.isNaN(instantMs)) {
+    return getCalendarDate(new Date(instantMs), timeZone);
+  }
+  const hints = { referenceDate: null, isMonthFirst: dateOrder === 'month_first' };
+  return findDate(cell.replace(COMPACT_DATE_PATTERN, '$1-$2-$3'), hints)?.date ?? null;
+}
+
+/**
+ * Reads a date in figures or with a month name. With dots, as in "01.02.2027", the day is first.
+ * @param columnOrder - The result of `detectDateOrder`. When it is null, "01/02/2027" is ambiguous.
+ * @param timeZone - A valid IANA name. It applies only to a cell with a time and a UTC offset.
+ */
+export function parseDateCell(
+  cell: string,
+  columnOrder: DateOrder | null,
+  timeZone: string,
+): CellResult<CalendarDate> {
+  const dateOrders = columnOrder ? [columnOrder] : DATE_ORDERS;
+  return resolveReadings(dateOrders.map((dateOrder) => readDate(cell, dateOrder, timeZone)));
+}
