@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
+import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
+import { ValuationScreen } from '../features/valuation/ValuationScreen';
 import { PasswordScreen } from '../features/account/PasswordScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { useNavigationTheme } from '../theme';
@@ -16,6 +19,13 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+        <Stack.Screen
+          name="AssetForm"
+          component={AssetFormScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="Valuation" component={ValuationScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

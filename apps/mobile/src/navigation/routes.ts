@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AssetDraft } from '../features/assetForm/assetFormValues';
 
 export type TabParamList = {
   Home: undefined;
@@ -11,6 +12,10 @@ export type TabParamList = {
 /** The routes of a signed-in user. Parameters hold IDs, and a screen reads its rows with hooks. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AssetDetail: { assetId: string };
+  /** Edits `assetId`, and also accepts it if `isReview` is true. Without `assetId`, adds an asset. */
+  AssetForm: { assetId: string; isReview?: boolean } | { initialValues?: AssetDraft } | undefined;
+  Valuation: { assetId: string };
   Password: undefined;
   Privacy: undefined;
 };

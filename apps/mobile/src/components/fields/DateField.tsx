@@ -16,6 +16,8 @@ type DateFieldProps = FieldProps<CalendarDate | null> & {
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
   placeholder?: string;
+  /** Replaces the formatted date. */
+  valueText?: string;
   /** Adds a button that sets the value to null. */
   isClearable?: boolean;
 };
@@ -26,6 +28,7 @@ export function DateField({
   minDate,
   maxDate,
   placeholder = 'Pick a date',
+  valueText,
   isClearable = false,
   ...fieldProps
 }: DateFieldProps): ReactElement {
@@ -37,7 +40,7 @@ export function DateField({
     <View onLayout={onLayout}>
       <PickerField
         {...fieldProps}
-        valueText={value === null ? undefined : formatRelativeDate(value)}
+        valueText={value === null ? undefined : (valueText ?? formatRelativeDate(value))}
         placeholder={placeholder}
         icon={width >= MIN_WIDTH_FOR_ICON ? CalendarIcon : null}
         onPress={sheet.open}

@@ -27,7 +27,7 @@ type ListRowProps = {
   trailing?: ReactNode;
   /** Defaults to `chevron` when `onPress` is set. */
   accessory?: AccessoryType;
-  /** The state of a `switch`, `radio` or `checkbox` accessory. The whole row is the control. */
+  /** The state of a `switch`, `radio`, `checkbox` or `disclosure`. The whole row is the control. */
   isChecked?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -62,6 +62,7 @@ export function ListRow({
       role={isCheckable ? accessory : 'button'}
       aria-label={joinLabels(title, subtitle, value)}
       aria-checked={isCheckable ? isChecked : undefined}
+      aria-expanded={accessory === 'disclosure' ? isChecked : undefined}
       disabled={isDisabled}
       onPress={onPress}
     >

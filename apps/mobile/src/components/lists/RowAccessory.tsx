@@ -1,11 +1,14 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { CheckIndicator } from '../controls/CheckIndicator';
 import { SwitchIndicator } from '../controls/SwitchIndicator';
 import { Icon } from '../icons/Icon';
 
-export type AccessoryType = 'chevron' | 'external' | 'switch' | 'radio' | 'checkbox' | 'none';
+export type AccessoryType =
+  'chevron' | 'disclosure' | 'external' | 'switch' | 'radio' | 'checkbox' | 'none';
 
 type RowAccessoryProps = { type: AccessoryType; isChecked: boolean };
 
@@ -13,6 +16,8 @@ export function RowAccessory({ type, isChecked }: RowAccessoryProps): ReactEleme
   switch (type) {
     case 'chevron':
       return <Icon icon={ChevronRight} size={18} color="textSecondary" />;
+    case 'disclosure':
+      return <Icon icon={isChecked ? ChevronUp : ChevronDown} size={18} color="textSecondary" />;
     case 'external':
       return <Icon icon={ArrowUpRight} size={18} color="textSecondary" />;
     case 'switch':

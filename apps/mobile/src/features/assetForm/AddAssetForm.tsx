@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { showToast } from '../../components';
+import { useDeviceServices } from '../../device/DeviceServicesContext';
+import { useFormatters } from '../../formatting';
+import { useRootNavigation } from '../../navigation';
+import { useCurrencyConversion } from '../../sync';
+import { AssetForm } from './AssetForm';
+import { createFormValues, type AssetDraft } from './assetFormValues';
+import { createAddMutation } from './assetMutations';
+
+export function AddAssetForm({ draft = {} }: { draft?: AssetDraft }): ReactElement {
+  const { createUuid } = useDeviceServices();
+  const { locale } = useFormatters();
+  const { homeCurrency } = useCurrencyConversion();
+  const navigation = useRootNavigation();
+  const [ids] = useState(() => ({ assetId: createUuid(), purchaseId: createUuid() }));
+  const currency = draft.currency ?? homeCurrency;
+
+  function showAddedAsset(): void {
+    showToast('Added to your inventory');
+    navigation.replace('AssetDetail', { assetId: ids.assetId });
+  }
+
+  return (
+    <AssetForm
+      title="Add item"
+      saveLabel="Save"
+      initialValues={createFormValues({ ...draft, currency }, locale)}
+      createMutations={(output) => [createAddMutation(output, ids)]}
+      onSaved={showAddedAsset}
+    />
+  );
+}

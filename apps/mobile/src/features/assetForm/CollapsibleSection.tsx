@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { ListRow } from '../../components';
+import { createThemedStyles } from '../../theme';
+import type { AssetFormValues } from './assetFormValues';
+import type { FormSectionProps } from './useAssetForm';
+
+const EXPAND_ANIMATION = FadeIn.duration(150);
+
+type CollapsibleSectionProps = FormSectionProps & {
+  icon: LucideIcon;
+  title: string;
+  summary: string;
+  /** The fields among `children`. An error in one of them expands the section. */
+  fieldNames: readonly (keyof AssetFormValues)[];
+  children: ReactNode;
+};
+
+/** A row of a ListGroup that expands to show optional fields. */
+export function CollapsibleSection({
+  form,
+  icon,
+  title,
+  summary,
+  fieldNames,
+  children,
+}: CollapsibleSectionProps): ReactElement {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { errors } = useFormState({ control: form.control, name: fieldNames });
+
+  if (!isExpanded && fieldNames.some((name) => name in errors)) {
+    setIsExpanded(true);
+  }
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={summary}
+        accessory="disclosure"
+        isChecked={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Animated.View entering={EXPAND_ANIMATION} style={styles.fields}>
+          {children}
+        </Animated.View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
+  fields: {
+    gap: spacing.md,
+    marginHorizontal: spacing.xs,
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.card - spacing.xs,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+  },
+}));

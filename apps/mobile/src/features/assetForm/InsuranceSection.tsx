@@ -1,0 +1,64 @@
+import { CONDITION_LABELS, CONDITIONS, type Condition } from '@inventory/core';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AmountField, DateField, SelectField, type Option } from '../../components';
+import { joinDetails } from '../../formatting';
+import { ControlledField } from '../../forms';
+import { CollapsibleSection } from './CollapsibleSection';
+import { IdentifierFields } from './IdentifierFields';
+import { RoomField } from './RoomField';
+import type { FormSectionProps } from './useAssetForm';
+
+const SUMMARY_FIELD_NAMES = ['room', 'brand', 'modelNumber', 'serialNumber'] as const;
+const FIELD_NAMES = [
+  ...SUMMARY_FIELD_NAMES,
+  'transactionId',
+  'condition',
+  'warrantyEndDate',
+  'replacementCost',
+] as const;
+
+const CONDITION_OPTIONS: Option<Condition | null>[] = [
+  ...CONDITIONS.map((condition) => ({ value: condition, label: CONDITION_LABELS[condition] })),
+  { value: null, label: 'Not set' },
+];
+
+export function InsuranceSection({ form }: FormSectionProps): ReactElement {
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  const summaryValues = useWatch({ control: form.control, name: SUMMARY_FIELD_NAMES });
+  return (
+    <CollapsibleSection
+      form={form}
+      fieldNames={FIELD_NAMES}
+      icon={ShieldCheck}
+      title="For insurance"
+      summary={joinDetails(...summaryValues) || 'Room, brand, model, serial, warranty'}
+    >
+      <RoomField form={form} />
+      <IdentifierFields form={form} />
+      <ControlledField
+        form={form}
+        name="condition"
+        render={(field) => <SelectField {...field} label="Condition" options={CONDITION_OPTIONS} />}
+      />
+      <ControlledField
+        form={form}
+        name="warrantyEndDate"
+        render={(field) => <DateField {...field} label="Warranty ends" isClearable />}
+      />
+      <ControlledField
+        form={form}
+        name="replacementCost"
+        render={(field) => (
+          <AmountField
+            {...field}
+            label="Replacement cost"
+            hint="What one new one would cost today."
+            currency={currency}
+          />
+        )}
+      />
+    </CollapsibleSection>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AmountField, CurrencyField, FieldRow } from '../../components';
+import { ControlledField } from '../../forms';
+import type { FormSectionProps } from './useAssetForm';
+
+export function PriceSection({ form }: FormSectionProps): ReactElement {
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  return (
+    <FieldRow isSecondNarrow>
+      <ControlledField
+        form={form}
+        name="unitPrice"
+        render={(field) => <AmountField {...field} label="Price each" currency={currency} />}
+      />
+      <ControlledField
+        form={form}
+        name="currency"
+        render={(field) => <CurrencyField {...field} label="Currency" />}
+      />
+    </FieldRow>
+  );
+}

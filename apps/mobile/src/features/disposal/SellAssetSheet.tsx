@@ -1,0 +1,92 @@
+import { calculateAssetValue, type PricedAsset, type SellAsset } from '@inventory/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  AmountField,
+  DateField,
+  FieldRow,
+  QuantityStepper,
+  TextField,
+  type SheetVisibilityProps,
+} from '../../components';
+import { useDeviceServices } from '../../device/DeviceServicesContext';
+import { joinDetails, useFormatters } from '../../formatting';
+import { ControlledField } from '../../forms';
+import { MutationSheet } from '../asset/MutationSheet';
+import { SaleComparison } from './SaleComparison';
+import { useSaleForm, type SaleOutput } from './useSaleForm';
+
+type SellAssetSheetProps = SheetVisibilityProps & { asset: PricedAsset };
+
+export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): ReactElement {
+  const { createUuid } = useDeviceServices();
+  const { formatEstimate, getToday } = useFormatters();
+  const today = getToday();
+  const form = useSaleForm(asset, today, sheetProps.isOpen);
+  const soldQuantity = useWatch({ control: form.control, name: 'quantity' });
+  const { unitValueMinor, totalValueMinor } = calculateAssetValue(asset, today);
+  const estimate = formatEstimate({ amountMinor: totalValueMinor, currency: asset.currency });
+
+  function createMutation({ saleTotal, currency, ...sale }: SaleOutput): SellAsset {
+    return {
+      ...sale,
+      type: 'sellAsset',
+      assetId: asset.id,
+      splitAssetId: createUuid(),
+      saleTotal: { amountMinor: saleTotal, currency },
+    };
+  }
+
+  return (
+    <MutationSheet
+      {...sheetProps}
+      title="Mark as sold"
+      subtitle={joinDetails(asset.name, `worth about ${estimate}`)}
+      form={form}
+      createMutation={createMutation}
+      submitLabel="Mark as sold"
+      successMessage="Sale added to History"
+    >
+      {asset.quantity > 1 && (
+        <ControlledField
+          form={form}
+          name="quantity"
+          render={(field) => (
+            <QuantityStepper
+              {...field}
+              label={`How many of the ${asset.quantity}?`}
+              maxQuantity={asset.quantity}
+            />
+          )}
+        />
+      )}
+      <FieldRow>
+        <ControlledField
+          form={form}
+          name="saleTotal"
+          render={(field) => (
+            <AmountField
+              {...field}
+              label={soldQuantity > 1 ? `Sale price for ${soldQuantity}` : 'Sale price'}
+              currency={asset.currency}
+              autoFocus
+            />
+          )}
+        />
+        <ControlledField
+          form={form}
+          name="saleDate"
+          render={(field) => (
+            <DateField {...field} label="Sale date" minDate={asset.purchaseDate} maxDate={today} />
+          )}
+        />
+      </FieldRow>
+      <ControlledField
+        form={form}
+        name="buyerNote"
+        render={(field) => <TextField {...field} label="Buyer note" placeholder="Optional" />}
+      />
+      <SaleComparison form={form} asset={asset} unitValueMinor={unitValueMinor} />
+    </MutationSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  groupBy,
+  isRemovedAsset,
+  isSoldAsset,
+  type Asset,
+  type CalendarDate,
+  type RemovedAsset,
+  type SoldAsset,
+} from '@inventory/core';
+
+const MONTH_KEY_LENGTH = 'YYYY-MM'.length;
+
+export type DisposedAsset = SoldAsset | RemovedAsset;
+
+type Disposal = { asset: DisposedAsset; date: CalendarDate };
+
+export type HistoryEntry =
+  | { type: 'month'; key: string; date: CalendarDate }
+  | ({ type: 'asset'; key: string; isFirst: boolean; isLast: boolean } & Disposal);
+
+function compareNewestFirst(first: Disposal, second: Disposal): number {
+  if (first.date !== second.date) {
+    return first.date < second.date ? 1 : -1;
+  }
+  // The order of the stored rows differs between devices.
+  return first.asset.id < second.asset.id ? -1 : 1;
+}
+
+function listMonthEntries(monthKey: string, disposals: readonly Disposal[]): HistoryEntry[] {
+  const assetEntries = disposals.map(({ asset, date }, index): HistoryEntry => ({
+    type: 'asset',
+    key: asset.id,
+    asset,
+    date,
+    isFirst: index === 0,
+    isLast: index === disposals.length - 1,
+  }));
+  return [{ type: 'month', key: monthKey, date: `${monthKey}-01` }, ...assetEntries];
+}
+
+/** Returns the sold and removed `assets`, newest first, with a heading before each month. */
+export function listHistoryEntries(assets: readonly Asset[]): HistoryEntry[] {
+  const disposals: Disposal[] = [
+    ...assets.filter(isSoldAsset).map((asset) => ({ asset, date: asset.saleDate })),
+    ...assets.filter(isRemovedAsset).map((asset) => ({ asset, date: asset.removalDate })),
+  ].sort(compareNewestFirst);
+  const disposalsByMonth = groupBy(disposals, ({ date }) => date.slice(0, MONTH_KEY_LENGTH));
+  return [...disposalsByMonth].flatMap(([monthKey, monthDisposals]) =>
+    listMonthEntries(monthKey, monthDisposals),
+  );
+}

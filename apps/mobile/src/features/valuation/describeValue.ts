@@ -1,0 +1,46 @@
+import {
+  calculateAmountPaid,
+  CATEGORY_LABELS,
+  CATEGORY_RULES,
+  type AssetValue,
+  type PricedAsset,
+  type ValueBasis,
+} from '@inventory/core';
+import type { Formatters } from '../../formatting';
+
+export const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
+  depreciation: 'Depreciation',
+  market_cap: 'Market cap',
+  manual: 'Set by you',
+};
+
+/** Returns, for the whole quantity, a text such as "$499 less than the $1,999 you paid". */
+export function describeDifferenceFromPaid(
+  asset: PricedAsset,
+  value: AssetValue,
+  { formatEstimate }: Formatters,
+): string {
+  const { currency } = asset;
+  const paidMinor = calculateAmountPaid(asset);
+  const differenceMinor = value.totalValueMinor - paidMinor;
+  if (differenceMinor === 0) {
+    return 'The same as you paid';
+  }
+  const difference = formatEstimate({ amountMinor: Math.abs(differenceMinor), currency });
+  const paid = formatEstimate({ amountMinor: paidMinor, currency });
+  return `${difference} ${differenceMinor < 0 ? 'less' : 'more'} than the ${paid} you paid`;
+}
+
+export function explainValue({ category }: PricedAsset, value: AssetValue): string {
+  if (value.basis === 'manual') {
+    return 'You set this value. It stays the same until you change or reset it.';
+  }
+  if (value.basis === 'market_cap') {
+    return value.unitValueMinor < value.depreciatedValueMinor
+      ? 'It sells for less than its age suggests, so the market price counts.'
+      : 'A market price can only lower the estimate. If it’s worth more, set your own value.';
+  }
+  return CATEGORY_RULES[category].annualRate === 0
+    ? `${CATEGORY_LABELS[category]} holds its value, so this is what you paid.`
+    : 'Estimated from what you paid, its age and its category.';
+}
