@@ -78,6 +78,15 @@ export type RemovedAsset = PricedAsset & {
   removalDate: CalendarDate;
 };
 
+/** The fields of an asset that is neither sold nor removed. */
+export const NO_DISPOSAL = {
+  saleTotalMinor: null,
+  saleDate: null,
+  buyerNote: null,
+  removalReason: null,
+  removalDate: null,
+};
+
 /** The initial value of every field that a new asset does not have to specify. */
 export const ASSET_DEFAULTS = {
   quantity: 1,
@@ -97,11 +106,7 @@ export const ASSET_DEFAULTS = {
   marketPriceMinor: null,
   marketPriceDate: null,
   marketPriceSource: null,
-  saleTotalMinor: null,
-  saleDate: null,
-  buyerNote: null,
-  removalReason: null,
-  removalDate: null,
+  ...NO_DISPOSAL,
 } satisfies Partial<Asset>;
 
 export function isPricedAsset(asset: Asset): asset is PricedAsset {

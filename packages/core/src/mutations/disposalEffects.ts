@@ -2,6 +2,7 @@ import {
   createAttachmentId,
   createSnapshot,
   isPricedAsset,
+  NO_DISPOSAL,
   type Asset,
   type PricedAsset,
 } from '../inventory';
@@ -10,14 +11,6 @@ import { validateNotBeforePurchase, validateNotInFuture, ValidationError } from 
 import { getAsset, validateCurrency, type EffectContext } from './effectContext';
 import type { Disposal, RemoveAsset, RestoreAsset, SellAsset } from './mutation';
 import type { ScopedRows } from './mutationScope';
-
-const NO_DISPOSAL = {
-  saleTotalMinor: null,
-  saleDate: null,
-  buyerNote: null,
-  removalReason: null,
-  removalDate: null,
-};
 
 /** An asset in review as a `possible_return` is still owned until the user answers. */
 function getOwnedAsset(rows: ScopedRows, assetId: string): PricedAsset {
