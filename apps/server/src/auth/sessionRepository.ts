@@ -1,6 +1,14 @@
 import type { Timestamp } from '@inventory/core';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../database/database';
 import type { AuthTables } from './authTables';
+
+// Plain SQL, because every request runs it and the query builder would compile it each time.
+const FIND_SESSION_SQL = `
+  SELECT token_hash, user_id, last_used_at, sync_epoch, sync_version
+  FROM sessions LEFT JOIN users ON users.id = sessions.user_id
+  WHERE token_hash = $1
+`;
 
 export type SessionKey = { userId: string; tokenHash: string };
 
@@ -17,16 +25,13 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findSession(
+export async function findSession(
   database: Database,
   tokenHash: string,
 ): Promise<StoredSession | undefined> {
-  return database
-    .selectFrom('sessions')
-    .leftJoin('users', 'users.id', 'sessions.userId')
-    .select(['tokenHash', 'userId', 'lastUsedAt', 'syncEpoch', 'syncVersion'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const query = CompiledQuery.raw(FIND_SESSION_SQL, [tokenHash]);
+  const { rows } = await database.executeQuery<StoredSession>(query);
+  return rows[0];
 }
 
 export async function updateSessionLastUse(

@@ -1,9 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
+import { convertToSnakeCase } from './snakeCase';
 import type { Tables } from './tables';
-
-function convertToSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
 
 /**
  * Returns `rows` as a SQL relation with the column types of `table`. It has one JSON parameter,

@@ -35,6 +35,7 @@ function createFromClause(
   userId: string,
   position: PullPosition,
 ): RawBuilder<unknown> {
+  // The comparison with 0 is also what lets PostgreSQL use the partial sync index.
   const skippedVersion = source === 'tombstones' ? position.skippedTombstoneVersion : 0;
   return sql`
     FROM ${sql.table(source)} AS source_table

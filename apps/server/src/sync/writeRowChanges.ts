@@ -1,5 +1,6 @@
 import { SYNCED_TABLES, type RowChanges, type SyncedTable } from '@inventory/core';
 import { sql } from 'kysely';
+import { discardPlansBeforeBulkWrite } from '../database/discardPlans';
 import { isAnyOf } from '../database/isAnyOf';
 import { createRecordSet } from '../database/recordSet';
 import { SYNCED_COLUMNS } from './syncedColumns';
@@ -13,6 +14,7 @@ async function upsertRecords(
   if (records.length === 0) {
     return;
   }
+  await discardPlansBeforeBulkWrite(database, records.length);
   const columns = SYNCED_COLUMNS[table].map((column) => sql.ref(column));
   const assignments = columns.map((column) => sql`${column} = excluded.${column}`);
   await sql`
@@ -32,6 +34,7 @@ async function replaceRowsWithTombstones(
   if (rowIds.length === 0) {
     return;
   }
+  await discardPlansBeforeBulkWrite(database, rowIds.length);
   await sql`
     WITH deleted_rows AS (
       DELETE FROM ${sql.table(table)}

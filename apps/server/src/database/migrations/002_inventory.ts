@@ -1,5 +1,7 @@
 // Foreign keys between synced tables do not cascade, because a cascade would write no tombstone.
 // Text IDs have the "C" collation, so that they sort as UUIDs do in a pull.
+// Only primary keys and sync indexes start with user_id, and the latter are partial. Otherwise a
+// foreign key check could select an index that scans all rows of the user for each inserted row.
 export const INVENTORY_MIGRATION = `
   CREATE DOMAIN amount_minor AS bigint CHECK (VALUE BETWEEN 0 AND 999999999999);
   CREATE DOMAIN short_text AS text CHECK (char_length(VALUE) BETWEEN 1 AND 120);
