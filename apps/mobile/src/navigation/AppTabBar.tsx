@@ -39,7 +39,7 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
   return (
     <>
       <TabBar tabs={tabs} onAddPress={addSheet.open} />
-      <AddSheet isVisible={addSheet.props.isOpen} onClose={addSheet.close} />
+      <AddSheet {...addSheet.props} />
     </>
   );
 }

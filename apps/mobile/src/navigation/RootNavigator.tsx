@@ -5,7 +5,10 @@ import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
 import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
 import { ValuationScreen } from '../features/valuation/ValuationScreen';
 import { PasswordScreen } from '../features/account/PasswordScreen';
+import { ReviewScreen } from '../features/review/ReviewScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
+import { SpendingItemsScreen } from '../features/spending/SpendingItemsScreen';
+import { SpendingScreen } from '../features/spending/SpendingScreen';
 import { useNavigationTheme } from '../theme';
 import { navigationRef } from './rootNavigation';
 import type { RootStackParamList } from './routes';
@@ -26,6 +29,9 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="Valuation" component={ValuationScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Spending" component={SpendingScreen} />
+        <Stack.Screen name="SpendingItems" component={SpendingItemsScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

@@ -1,3 +1,4 @@
+import type { SpendingFilter, SpendingPeriod } from '@inventory/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AssetDraft } from '../features/assetForm/assetFormValues';
@@ -16,6 +17,9 @@ export type RootStackParamList = {
   /** Edits `assetId`, and also accepts it if `isReview` is true. Without `assetId`, adds an asset. */
   AssetForm: { assetId: string; isReview?: boolean } | { initialValues?: AssetDraft } | undefined;
   Valuation: { assetId: string };
+  Review: undefined;
+  Spending: undefined;
+  SpendingItems: { period: SpendingPeriod; filter: SpendingFilter };
   Password: undefined;
   Privacy: undefined;
 };

@@ -1,12 +1,28 @@
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../components';
+import {
+  BottomSheet,
+  ListGroup,
+  ListRow,
+  runAfterSheetCloses,
+  type SheetVisibilityProps,
+} from '../../components';
+import { useAddOptions, type AddOption } from './useAddOptions';
 
-type AddSheetProps = { isVisible: boolean; onClose: () => void };
+export function AddSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
+  const { sheetOptions } = useAddOptions();
 
-export function AddSheet({ isVisible, onClose }: AddSheetProps): ReactElement {
+  function selectOption(option: AddOption): void {
+    onClose();
+    runAfterSheetCloses(option.onPress);
+  }
+
   return (
-    <BottomSheet title="Add items" isOpen={isVisible} onClose={onClose}>
-      {null}
+    <BottomSheet title="Add to your inventory" isOpen={isOpen} onClose={onClose}>
+      <ListGroup>
+        {sheetOptions.map((option) => (
+          <ListRow key={option.title} {...option} isLarge onPress={() => selectOption(option)} />
+        ))}
+      </ListGroup>
     </BottomSheet>
   );
 }

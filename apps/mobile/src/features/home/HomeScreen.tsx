@@ -1,13 +1,54 @@
-import type { ReactElement } from 'react';
-import { LargeTitleHeader, Screen } from '../../components';
-import { useSyncNow } from '../../sync';
-import { SyncBanners } from '../sync/SyncBanners';
+import { isAcceptedAsset } from '@inventory/core';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { ErrorState, LoadingState } from '../../components';
+import { useToday } from '../../session';
+import {
+  combineQueries,
+  useAssets,
+  useCurrencyConversion,
+  useIsFirstSyncPending,
+  useSnapshots,
+} from '../../sync';
+import { Dashboard } from './Dashboard';
+import { EmptyHome } from './EmptyHome';
+import { HomeHero } from './HomeHero';
+import { HomeLayout } from './HomeLayout';
+
+// Home stays mounted behind other screens, where an edit must not recalculate its figures.
+const FrozenWhileUnfocused = memo<{ isFocused: boolean; children: ReactNode }>(
+  ({ children }) => children,
+  (_previousProps, nextProps) => !nextProps.isFocused,
+);
 
 export function HomeScreen(): ReactElement {
-  const syncNow = useSyncNow();
+  const query = combineQueries({ assets: useAssets(), snapshots: useSnapshots() });
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const today = useToday();
+  const conversion = useCurrencyConversion();
+  const isFocused = useIsFocused();
+
+  if (query.status === 'error') {
+    return (
+      <HomeLayout hero={<HomeHero totalValue={null} />}>
+        <ErrorState title="Can’t show your totals" onRetry={query.refetch} />
+      </HomeLayout>
+    );
+  }
+  if (query.status === 'pending' || isFirstSyncPending) {
+    return (
+      <HomeLayout hero={<HomeHero totalValue={null} />}>
+        <LoadingState accessibilityLabel="Loading your totals" />
+      </HomeLayout>
+    );
+  }
   return (
-    <Screen header={<LargeTitleHeader title="Home" />} onRefresh={syncNow}>
-      <SyncBanners />
-    </Screen>
+    <FrozenWhileUnfocused isFocused={isFocused}>
+      {query.data.assets.some(isAcceptedAsset) ? (
+        <Dashboard {...query.data} today={today} conversion={conversion} />
+      ) : (
+        <EmptyHome homeCurrency={conversion.homeCurrency} />
+      )}
+    </FrozenWhileUnfocused>
   );
 }

@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useCopyText } from '../../formatting';
+import { useRootNavigation } from '../../navigation';
+import { useAccount } from '../../sync';
+
+export type AddOption = { title: string; subtitle: string; icon: LucideIcon; onPress: () => void };
+
+type AddOptions = { emptyStateOptions: AddOption[]; sheetOptions: AddOption[] };
+
+/** Returns the ways to add items, in the order of the empty state and of the Add sheet. */
+export function useAddOptions(): AddOptions {
+  const navigation = useRootNavigation();
+  const { forwardingAddress } = useAccount();
+  const copyText = useCopyText();
+
+  const forwardingOption: AddOption = {
+    title: 'Copy forwarding address',
+    subtitle: 'Forward any order confirmation',
+    icon: AtSign,
+    onPress: () => copyText(forwardingAddress),
+  };
+  const manualOption: AddOption = {
+    title: 'Add manually',
+    subtitle: 'Just a name, a price and a date',
+    icon: PencilLine,
+    onPress: () => navigation.navigate('AssetForm'),
+  };
+
+  return {
+    emptyStateOptions: [forwardingOption, manualOption],
+    sheetOptions: [manualOption, forwardingOption],
+  };
+}

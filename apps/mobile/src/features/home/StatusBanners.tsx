@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { SyncBanners } from '../sync/SyncBanners';
+import { FirstSyncCard } from './FirstSyncCard';
+
+/** The notices of Home and Inventory. They have no wrapper, so the parent's `gap` separates them. */
+export function StatusBanners(): ReactElement {
+  return (
+    <>
+      <SyncBanners />
+      <FirstSyncCard />
+    </>
+  );
+}

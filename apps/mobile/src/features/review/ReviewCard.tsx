@@ -1,0 +1,75 @@
+import {
+  calculateAmountPaid,
+  PURCHASE_SOURCE_LABELS,
+  type Asset,
+  type Purchase,
+} from '@inventory/core';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, Card, CardHeader, Text, TILE_SHAPES } from '../../components';
+import { joinDetails, useFormatters } from '../../formatting';
+import { createThemedStyles } from '../../theme';
+import { AssetThumbnail } from '../assetRows/AssetThumbnail';
+import { describeReviewReason } from './describeReviewReason';
+import { ReviewCardActions } from './ReviewCardActions';
+
+function AmountPaid({ asset }: { asset: Asset }): ReactElement | null {
+  const { formatPrice } = useFormatters();
+  const { unitPriceMinor, quantity, currency } = asset;
+
+  if (unitPriceMinor === null) {
+    return null;
+  }
+  return (
+    <View>
+      <Text variant="bodyStrong" align="right" isTabular>
+        {formatPrice({ amountMinor: calculateAmountPaid({ unitPriceMinor, quantity }), currency })}
+      </Text>
+      {quantity > 1 && (
+        <Text variant="caption" color="textSecondary" align="right" isTabular>
+          {quantity} × {formatPrice({ amountMinor: unitPriceMinor, currency })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type ReviewCardProps = { asset: Asset; purchase: Purchase | undefined };
+
+function UnmemoizedReviewCard({ asset, purchase }: ReviewCardProps): ReactElement {
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+  const { label, explanation } = describeReviewReason(asset.reviewReason, purchase?.source);
+  const subtitle = joinDetails(
+    purchase?.merchant,
+    asset.purchaseDate && formatDate(asset.purchaseDate),
+    purchase && PURCHASE_SOURCE_LABELS[purchase.source],
+  );
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader
+        leading={<AssetThumbnail asset={asset} />}
+        title={asset.name}
+        subtitle={subtitle}
+        trailing={<AmountPaid asset={asset} />}
+      />
+      <View style={styles.reason}>
+        <Badge tone="warning" label={label} />
+        {explanation !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {explanation}
+          </Text>
+        )}
+      </View>
+      <ReviewCardActions asset={asset} />
+    </Card>
+  );
+}
+
+export const ReviewCard = memo(UnmemoizedReviewCard);
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { marginTop: spacing.md },
+  reason: { gap: 6, marginTop: -spacing.xs, marginLeft: TILE_SHAPES.medium.width + spacing.md },
+}));

@@ -1,0 +1,86 @@
+import {
+  compareText,
+  filterSpendingAssets,
+  listSpendingAssets,
+  type Asset,
+  type Purchase,
+} from '@inventory/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { Card, NavigationHeader, Screen, useListContentStyle } from '../../components';
+import { useFormatters } from '../../formatting';
+import type { RootScreenProps, RootStackParamList } from '../../navigation';
+import { useToday } from '../../session';
+import { combineQueries, useAssets, usePurchaseById } from '../../sync';
+import { createThemedStyles } from '../../theme';
+import { AssetPriceRow } from '../assetRows/AssetPriceRow';
+import { formatFilterLabel } from './formatFilterLabel';
+import { SpendingFallback } from './SpendingFallback';
+import { describePeriod } from './spendingPeriods';
+import { SpendingTotal } from './SpendingTotal';
+
+type SpendingItemListProps = RootStackParamList['SpendingItems'] & {
+  assets: readonly Asset[];
+  purchaseById: ReadonlyMap<string, Purchase>;
+};
+
+function SpendingItemList({
+  assets,
+  purchaseById,
+  period,
+  filter,
+}: SpendingItemListProps): ReactElement {
+  const styles = useStyles();
+  const contentStyle = useListContentStyle();
+  const { formatCount } = useFormatters();
+  const today = useToday();
+  const groupAssets = useMemo(() => {
+    const periodAssets = listSpendingAssets(assets, period, today);
+    return filterSpendingAssets(periodAssets, purchaseById, filter).sort(
+      (first, second) =>
+        compareText(second.purchaseDate, first.purchaseDate) ||
+        compareText(first.name, second.name),
+    );
+  }, [assets, purchaseById, period, filter, today]);
+  const countText = `Spent on ${formatCount(groupAssets.length, 'item')}`;
+  const label = filter.type === 'interval' ? countText : `${countText} ${describePeriod(period)}`;
+
+  return (
+    <FlashList
+      data={groupAssets}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: asset, index }) => (
+        <AssetPriceRow
+          asset={asset}
+          purchase={purchaseById.get(asset.purchaseId)}
+          isFirst={index === 0}
+          isLast={index === groupAssets.length - 1}
+        />
+      )}
+      ListHeaderComponent={
+        <Card style={styles.total}>
+          <SpendingTotal label={label} assets={groupAssets} />
+        </Card>
+      }
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+export function SpendingItemsScreen({ route }: RootScreenProps<'SpendingItems'>): ReactElement {
+  const query = combineQueries({ assets: useAssets(), purchaseById: usePurchaseById() });
+  const title = formatFilterLabel(route.params.filter, useFormatters());
+
+  if (query.status !== 'success') {
+    return <SpendingFallback title={title} query={query} />;
+  }
+  return (
+    <Screen header={<NavigationHeader title={title} />} isScrollable={false}>
+      <SpendingItemList {...query.data} {...route.params} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  total: { marginTop: spacing.xs, marginBottom: spacing.md },
+}));
