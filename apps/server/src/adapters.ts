@@ -6,6 +6,8 @@ import type { ItemExtractor } from './extraction/itemExtractor';
 import type { MessageParser } from './extraction/messageParser';
 import type { Logger } from './logging/logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
+import { createFilePriceLookup } from './valuation/filePriceLookup';
+import type { PriceLookup } from './valuation/priceLookup';
 
 /** The dependencies that an entry point passes to `startServer`. */
 export type Adapters = {
@@ -13,6 +15,7 @@ export type Adapters = {
   clock: Clock;
   mailer: Mailer;
   rateTable: RateTable;
+  priceLookup: PriceLookup;
   itemExtractor: ItemExtractor;
   messageParser: MessageParser;
 };
@@ -27,6 +30,7 @@ export function createAdapters(
     clock: systemClock,
     mailer: createSmtpMailer(config),
     rateTable: createBundledRateTable(),
+    priceLookup: createFilePriceLookup(config.priceFilePath, logger),
     itemExtractor: extractionPool,
     messageParser: extractionPool,
   };

@@ -4,6 +4,7 @@ import type { Config } from './config/config';
 import { createCipher, type Cipher } from './crypto/cipher';
 import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
+import { openStoredRateTable } from './exchangeRates/storedRateTable';
 import { createJobQueue, type JobQueue } from './jobs/jobQueue';
 import { createRateLimiter, type RateLimiter } from './rateLimits/rateLimiter';
 import { connectToRedis } from './redis/redis';
@@ -31,6 +32,9 @@ export async function createDependencies(
   shutdownStack.addStep(() => database.destroy());
   await migrateDatabase(database);
 
+  const rateTable = await openStoredRateTable(adapters.rateTable, database, logger);
+  shutdownStack.addStep(rateTable.close);
+
   const redis = await connectToRedis(config.redisUrl, logger);
   shutdownStack.addStep(() => redis.disconnect());
 
@@ -45,6 +49,7 @@ export async function createDependencies(
     redis,
     cipher,
     jobQueue,
+    rateTable,
     rateLimiter: createRateLimiter(config, redis, cipher),
   };
 }

@@ -23,6 +23,7 @@ export const TEST_ENVIRONMENT = {
   FORWARDING_DOMAIN: 'in.example.test',
   OUTGOING_SMTP_URL: 'smtp://smtp.example.test',
   MAIL_FROM: 'codes@example.test',
+  ECB_RATES_URL: 'off',
   HOURLY_AUTH_REQUESTS_PER_IP: '1000000',
 };
 

@@ -1,4 +1,5 @@
-import type { Account } from '@inventory/core';
+import { getCalendarDate, type Account } from '@inventory/core';
+import { createEcbResponse, startFakeEcbServer } from '@inventory/fakes/fakeEcbServer';
 import { startMailCaptureServer } from '@inventory/fakes/mailCaptureServer';
 import { findLatestSignInCode } from '@inventory/fakes/signInCode';
 import { createSourceExtractionPool } from '@inventory/fakes/sourceExtractionPool';
@@ -11,6 +12,7 @@ import { startServer, type RunningServer } from '@inventory/server/server';
 import { startWithShutdownStack, type ShutdownStack } from '@inventory/server/shutdownStack';
 import createPrettyStream from 'pino-pretty';
 import { seedDemoAccount } from './demo/demoAccount';
+import { createDemoPriceLookup } from './demo/demoPrices';
 import { createDevApp } from './devApp';
 import { DEV_ENVIRONMENT } from './devEnvironment';
 import { prepareServices } from './prepareServices';
@@ -40,17 +42,27 @@ async function startComponents(
   });
   shutdownStack.addStep(mailServer.close);
 
+  const ecbServer = await startFakeEcbServer(() =>
+    createEcbResponse(getCalendarDate(new Date(), 'utc')),
+  );
+  shutdownStack.addStep(ecbServer.close);
+
   const config = loadConfig({
     ...DEV_ENVIRONMENT,
     ...options.environment,
     OUTGOING_SMTP_URL: mailServer.url,
+    ECB_RATES_URL: ecbServer.url,
   });
   await prepareServices(config);
 
   const logger = createLogger(config.logLevel, createPrettyStream({ sync: true }));
   const extractionPool = createSourceExtractionPool();
   shutdownStack.addStep(extractionPool.close);
-  const adapters = { ...createAdapters(config, logger, extractionPool), ...options.adapters };
+  const adapters = {
+    ...createAdapters(config, logger, extractionPool),
+    ...(config.priceFilePath === undefined && { priceLookup: createDemoPriceLookup(new Date()) }),
+    ...options.adapters,
+  };
 
   const server = await startServer(config, adapters, { wrapRequestListener: createDevApp });
   shutdownStack.addStep(server.stop);

@@ -4,6 +4,7 @@ import { createListSchema, createVariableReader, type Environment } from './envi
 
 const ROLES = ['api', 'worker', 'smtp'] as const;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const DEFAULT_ECB_RATES_URL = 'https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml';
 const MIN_SECRET_LENGTH = 32;
 const PLACEHOLDER_SECRET_PATTERN = /change.?me|secret|example|default|development|^(.{1,8})\1+$/i;
 
@@ -46,6 +47,9 @@ export type Config = {
   inboundSmtp: InboundSmtpConfig;
   outgoingSmtpUrl: string;
   mailFrom: string;
+  priceFilePath: string | undefined;
+  /** A URL, or "off". */
+  ecbRatesUrl: string;
   hourlyLimits: HourlyLimits;
 };
 
@@ -100,6 +104,11 @@ export function loadConfig(environment: Environment): Config {
     },
     outgoingSmtpUrl: readVariable('OUTGOING_SMTP_URL', createUrlSchema('smtp', 'smtps').required()),
     mailFrom: readVariable('MAIL_FROM', Joi.string().required()),
+    priceFilePath: readVariable('PRICE_FILE', Joi.string()),
+    ecbRatesUrl: readVariable(
+      'ECB_RATES_URL',
+      createUrlSchema('http', 'https').allow('off').default(DEFAULT_ECB_RATES_URL),
+    ),
     hourlyLimits: {
       authRequestsPerIp: readVariable('HOURLY_AUTH_REQUESTS_PER_IP', countSchema.default(200)),
       messagesPerAlias: readVariable('HOURLY_MESSAGES_PER_ALIAS', countSchema.default(500)),

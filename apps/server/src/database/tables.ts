@@ -1,5 +1,7 @@
 import type { AccountTables } from '../accounts/accountTables';
 import type { AuthTables } from '../auth/authTables';
+import type { CheckpointTables } from '../checkpoints/checkpointTables';
+import type { ExchangeRateTables } from '../exchangeRates/exchangeRateTables';
 import type { InboundMessageTables } from '../inboundMessages/inboundMessageTables';
 import type { PurchaseTables } from '../purchases/purchaseTables';
 import type { SyncTables } from '../sync/syncTables';
@@ -8,5 +10,7 @@ import type { SyncTables } from '../sync/syncTables';
 export type Tables = AccountTables &
   AuthTables &
   SyncTables &
+  CheckpointTables &
+  ExchangeRateTables &
   InboundMessageTables &
   PurchaseTables;

@@ -1,7 +1,10 @@
 import { accountCleanupJob } from '../accounts/accountCleanupJob';
 import { credentialExpiryJob } from '../auth/credentialExpiryJob';
+import { exchangeRateJob } from '../exchangeRates/exchangeRateJob';
 import { forwardJob, forwardRecoveryJob, largeForwardJob } from '../forwarding/forwardingJobs';
 import { emailActivityExpiryJob } from '../inboundMessages/emailActivityExpiryJob';
+import { recapJob } from '../recaps/recapJob';
+import { priceCheckJob, revaluationJob } from '../valuation/valuationJobs';
 import type { JobDefinition } from './jobDefinition';
 
 /** The jobs that a process with the `worker` role runs. */
@@ -12,4 +15,8 @@ export const JOB_DEFINITIONS: JobDefinition<never>[] = [
   forwardRecoveryJob,
   emailActivityExpiryJob,
   credentialExpiryJob,
+  priceCheckJob,
+  revaluationJob,
+  exchangeRateJob,
+  recapJob,
 ];

@@ -19,7 +19,8 @@ export type SyncTables = {
       gmailMailboxAddress: string | null;
       gmailThreadId: string | null;
     };
-  assets: SyncColumns & Asset;
+  /** `marketPriceQuery` is the name that last matched the price file. Phones do not receive it. */
+  assets: SyncColumns & Asset & { marketPriceQuery: string | null };
   snapshots: SyncColumns & Snapshot;
   /** `kind` determines which of `assetId` and `purchaseId` equals `parentId`. */
   attachments: SyncColumns &

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deliverEmail } from '../emailDelivery';
+import { revalueWithPriceFile } from '../priceFile';
 import { startTestServer } from '../testServer';
 
 /**
@@ -31,6 +32,8 @@ export async function startRemoteServer() {
 
     /** Sends `rawMessage` to the account's forwarding address, and waits until it is processed. */
     deliverEmail: ({ account, rawMessage }) => deliverEmail(server, { account }, rawMessage),
+
+    revalueWithPriceFile: ({ account, rows }) => revalueWithPriceFile(server, account, rows),
 
     /** As after restoring a backup, the epoch is new and deleted rows have no tombstones. */
     async resetSyncEpoch({ userId }) {

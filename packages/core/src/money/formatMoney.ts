@@ -44,11 +44,19 @@ export function formatPrice(money: Money, locale: string): string {
   return formatAmount(money, locale, getMinorUnitDigits(money.currency));
 }
 
+/** Formats an amount that is rounded to whole units: "$750". */
+export function formatWholeAmount(money: Money, locale: string): string {
+  return formatAmount(money, locale, 0);
+}
+
+export function isSmallEstimate({ amountMinor, currency }: Money): boolean {
+  return Math.abs(convertMinorToMajor(amountMinor, currency)) < MIN_ESTIMATE_WITHOUT_DECIMALS;
+}
+
 /** Formats an estimated value in whole units ("$750"), with decimals only below 10 ("$4.25"). */
 export function formatEstimate(money: Money, locale: string): string {
-  const magnitude = Math.abs(convertMinorToMajor(money.amountMinor, money.currency));
-  const hasDecimals = magnitude > 0 && magnitude < MIN_ESTIMATE_WITHOUT_DECIMALS;
-  return hasDecimals ? formatPrice(money, locale) : formatAmount(money, locale, 0);
+  const hasDecimals = money.amountMinor !== 0 && isSmallEstimate(money);
+  return hasDecimals ? formatPrice(money, locale) : formatWholeAmount(money, locale);
 }
 
 /** Formats a gain or a loss: "+$86.00" or "−$389.00". */

@@ -1,1 +1,4 @@
+export * from './calculateRecap';
+export * from './formatValueChange';
 export * from './recap';
+export * from './recapWeeks';

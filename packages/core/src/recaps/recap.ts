@@ -1,11 +1,27 @@
 import type { CalendarDate } from '../dates';
 import type { ValueChange } from '../totals';
+import type { ValueBasis } from '../valuation';
 
-/** The seven days from `weekStart` to `weekEnd`, inclusive. */
-export type Recap = {
+/** Both dates are inclusive. A week has seven days, except after the recap weekday changed. */
+export type RecapWeek = { weekStart: CalendarDate; weekEnd: CalendarDate };
+
+/** `assetIds` lists the most expensive of `assetCount` assets. */
+export type RecapAssetList = { assetIds: string[]; assetCount: number };
+
+/** Amounts are for the whole quantity, in minor units of `currency`. */
+export type AssetValueChange = {
+  assetId: string;
+  currency: string;
+  endValueMinor: number;
+  changeMinor: number;
+  cause: ValueBasis;
+};
+
+export type Recap = RecapWeek & {
+  /** Equal to `weekStart`. */
   id: string;
-  weekStart: CalendarDate;
-  weekEnd: CalendarDate;
   change: ValueChange;
-  newAssetIds: string[];
+  purchases: RecapAssetList;
+  disposals: RecapAssetList;
+  biggestChanges: AssetValueChange[];
 };

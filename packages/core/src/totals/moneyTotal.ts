@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { convertCurrency, type ExchangeRates, type Money } from '../money';
+import { convertCurrency, getOldestRateDate, type ExchangeRates, type Money } from '../money';
 
 /** `exchangeRates` is null until the first sync. */
 export type CurrencyConversion = { homeCurrency: string; exchangeRates: ExchangeRates | null };
@@ -40,7 +40,7 @@ export function sumMoney<Item extends { currency: string }>(
     }
     total.amountMinor += convertedMinor;
     if (currency !== homeCurrency && exchangeRates) {
-      total.rateDate = exchangeRates.date;
+      total.rateDate = getOldestRateDate(exchangeRates, [homeCurrency, ...sumByCurrency.keys()]);
     }
   }
   total.unconverted.sort((first, second) => first.currency.localeCompare(second.currency));
