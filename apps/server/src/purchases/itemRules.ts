@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   ASSET_DEFAULTS,
   convertCurrency,
   createNameKey,
+  getDisposalDate,
   isPricedAsset,
+  NO_DISPOSAL,
   REVIEW_CONFIDENCE_THRESHOLD,
   type Asset,
   type Category,
@@ -11,8 +14,8 @@ import {
   type Purchase,
   type ReviewReason,
 } from '@inventory/core';
-import { randomUUID } from 'node:crypto';
 import type { IncomingItem, SkipReason } from './incomingOrder';
+import { cleanLongText } from './storableText';
 
 export type PriceFilter = { minimumItemPrice: Money | null; exchangeRates: ExchangeRates };
 
@@ -80,7 +83,27 @@ function findReviewReason(
     : null;
 }
 
-/** Selects `active` or `pending_review`, unless `item.details` has another status that is valid. */
+/** An asset in review cannot have a sale or a removal, because accepting it makes it active. */
+function moveDisposalToNotes(asset: Asset): Asset {
+  const disposalDate = getDisposalDate(asset);
+  if (disposalDate === null) {
+    return asset;
+  }
+  const disposalNote = `Listed as ${asset.removalReason ?? 'sold'} on ${disposalDate}`;
+  return { ...asset, ...NO_DISPOSAL, notes: cleanLongText([disposalNote, asset.notes].join('\n')) };
+}
+
+/** A status that a file states is retained, unless the asset lacks the price or date for it. */
+function selectStatus(asset: Asset, reviewReason: ReviewReason | null): Asset {
+  if (asset.status === 'pending_review' || asset.status === 'discarded') {
+    return { ...asset, reviewReason: asset.reviewReason ?? reviewReason ?? 'low_confidence' };
+  }
+  if (reviewReason === null || (asset.status !== 'active' && isPricedAsset(asset))) {
+    return asset;
+  }
+  return { ...moveDisposalToNotes(asset), status: 'pending_review', reviewReason };
+}
+
 export function createAsset(
   item: IncomingItem,
   purchase: Purchase,
@@ -100,9 +123,5 @@ export function createAsset(
     createdAt: purchase.createdAt,
     ...item.details,
   };
-  const hasStatedStatus = asset.status !== 'active' && isPricedAsset(asset);
-  const reviewReason = findReviewReason(item, purchase, isPossibleDuplicate);
-  return reviewReason === null || hasStatedStatus
-    ? asset
-    : { ...asset, status: 'pending_review', reviewReason };
+  return selectStatus(asset, findReviewReason(item, purchase, isPossibleDuplicate));
 }

@@ -142,7 +142,10 @@ function planPlaceholderReplacement(
     id: placeholder.purchaseId,
     orderDate: order.orderDate ?? placeholder.purchaseDate,
   };
-  const itemResults = planItems(order, context, (item) => createAsset(item, purchase));
+  const isPossibleDuplicate = placeholder.reviewReason === 'possible_duplicate';
+  const itemResults = planItems(order, context, (item) =>
+    createAsset(item, purchase, { isPossibleDuplicate }),
+  );
   const [firstAsset] = listAddedAssets(itemResults);
   const result = mapAssets(itemResults, (asset) =>
     asset === firstAsset ? replacePlaceholder(placeholder, asset) : asset,
