@@ -15,7 +15,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AssetDetail: { assetId: string };
   /** Edits `assetId`, and also accepts it if `isReview` is true. Without `assetId`, adds an asset. */
-  AssetForm: { assetId: string; isReview?: boolean } | { initialValues?: AssetDraft } | undefined;
+  AssetForm:
+    | { assetId: string; isReview?: boolean; focusedField?: 'room' }
+    | { initialValues?: AssetDraft }
+    | undefined;
   Valuation: { assetId: string };
   Review: undefined;
   Spending: undefined;

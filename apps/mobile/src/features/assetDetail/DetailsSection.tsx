@@ -61,7 +61,9 @@ export function DetailsSection({ asset, today }: DetailsSectionProps): ReactElem
             icon={ShieldCheck}
             title="Add what an insurer asks for"
             subtitle="Room, serial number, warranty"
-            onPress={() => navigation.navigate('AssetForm', { assetId: asset.id })}
+            onPress={() =>
+              navigation.navigate('AssetForm', { assetId: asset.id, focusedField: 'room' })
+            }
           />
         )}
       </ListGroup>

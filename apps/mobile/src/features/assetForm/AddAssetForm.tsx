@@ -26,6 +26,7 @@ export function AddAssetForm({ draft = {} }: { draft?: AssetDraft }): ReactEleme
       title="Add item"
       saveLabel="Save"
       initialValues={createFormValues({ ...draft, currency }, locale)}
+      focusedField={draft.name ? undefined : 'name'}
       createMutations={(output) => [createAddMutation(output, ids)]}
       onSaved={showAddedAsset}
     />

@@ -22,10 +22,12 @@ import { PurchaseDateSection } from './PurchaseDateSection';
 import { useAssetForm } from './useAssetForm';
 import { ValueSection } from './ValueSection';
 
-type AssetFormProps = {
+export type AssetFormProps = {
   title: string;
   saveLabel: string;
   initialValues: AssetFormValues;
+  /** The field that has the keyboard focus when the form opens. */
+  focusedField?: 'name' | 'room';
   createMutations: (output: AssetFormOutput) => MutationInput[];
   /** Called after the mutations are committed. It must navigate away. */
   onSaved: () => void;
@@ -35,6 +37,7 @@ export function AssetForm({
   title,
   saveLabel,
   initialValues,
+  focusedField,
   createMutations,
   onSaved,
 }: AssetFormProps): ReactElement {
@@ -61,14 +64,14 @@ export function AssetForm({
       header={<NavigationHeader title={title} leading="close" />}
       footer={<Button label={saveLabel} onPress={handleSavePress} />}
     >
-      <NameSection form={form} />
+      <NameSection form={form} autoFocus={focusedField === 'name'} />
       <CategorySection form={form} initialValues={initialValues} />
       <PriceSection form={form} />
       <PurchaseDateSection form={form} />
       <MerchantSection form={form} />
       <ListGroup>
         <ValueSection form={form} />
-        <InsuranceSection form={form} />
+        <InsuranceSection form={form} autoFocus={focusedField === 'room'} />
         <NotesSection form={form} />
       </ListGroup>
       {discardSheet}

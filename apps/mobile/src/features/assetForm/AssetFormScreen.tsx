@@ -10,7 +10,11 @@ export function AssetFormScreen({ route: { params } }: RootScreenProps<'AssetFor
       <AssetLoader
         assetId={params.assetId}
         render={(loadedAsset) => (
-          <EditAssetForm loadedAsset={loadedAsset} isReview={params.isReview} />
+          <EditAssetForm
+            loadedAsset={loadedAsset}
+            isReview={params.isReview}
+            focusedField={params.focusedField}
+          />
         )}
       />
     );

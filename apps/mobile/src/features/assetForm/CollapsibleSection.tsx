@@ -15,6 +15,7 @@ type CollapsibleSectionProps = FormSectionProps & {
   summary: string;
   /** The fields among `children`. An error in one of them expands the section. */
   fieldNames: readonly (keyof AssetFormValues)[];
+  isInitiallyExpanded?: boolean;
   children: ReactNode;
 };
 
@@ -25,10 +26,11 @@ export function CollapsibleSection({
   title,
   summary,
   fieldNames,
+  isInitiallyExpanded = false,
   children,
 }: CollapsibleSectionProps): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const { errors } = useFormState({ control: form.control, name: fieldNames });
 
   if (!isExpanded && fieldNames.some((name) => name in errors)) {

@@ -4,17 +4,21 @@ import { showToast } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import type { LoadedAsset } from '../asset/AssetLoader';
-import { AssetForm } from './AssetForm';
+import { AssetForm, type AssetFormProps } from './AssetForm';
 import { createFormValues, type AssetFormOutput } from './assetFormValues';
 import { createEditMutations } from './assetMutations';
 
-type EditAssetFormProps = {
+type EditAssetFormProps = Pick<AssetFormProps, 'focusedField'> & {
   loadedAsset: LoadedAsset;
   /** Saving also accepts the asset from the review queue. */
   isReview?: boolean;
 };
 
-export function EditAssetForm({ loadedAsset, isReview = false }: EditAssetFormProps): ReactElement {
+export function EditAssetForm({
+  loadedAsset,
+  isReview = false,
+  focusedField,
+}: EditAssetFormProps): ReactElement {
   const { locale } = useFormatters();
   const navigation = useRootNavigation();
   const [initialRows] = useState(loadedAsset);
@@ -39,6 +43,7 @@ export function EditAssetForm({ loadedAsset, isReview = false }: EditAssetFormPr
       title={isReview ? 'Review item' : 'Edit item'}
       saveLabel={isReview ? 'Save and accept' : 'Save'}
       initialValues={{ ...createFormValues(draft, locale), isCategorySelected: !isReview }}
+      focusedField={focusedField}
       createMutations={createMutations}
       onSaved={closeForm}
     />

@@ -8,7 +8,7 @@ import { ControlledField } from '../../forms';
 import { CollapsibleSection } from './CollapsibleSection';
 import { IdentifierFields } from './IdentifierFields';
 import { RoomField } from './RoomField';
-import type { FormSectionProps } from './useAssetForm';
+import type { FocusableSectionProps } from './useAssetForm';
 
 const SUMMARY_FIELD_NAMES = ['room', 'brand', 'modelNumber', 'serialNumber'] as const;
 const FIELD_NAMES = [
@@ -24,18 +24,19 @@ const CONDITION_OPTIONS: Option<Condition | null>[] = [
   { value: null, label: 'Not set' },
 ];
 
-export function InsuranceSection({ form }: FormSectionProps): ReactElement {
+export function InsuranceSection({ form, autoFocus }: FocusableSectionProps): ReactElement {
   const currency = useWatch({ control: form.control, name: 'currency' });
   const summaryValues = useWatch({ control: form.control, name: SUMMARY_FIELD_NAMES });
   return (
     <CollapsibleSection
       form={form}
       fieldNames={FIELD_NAMES}
+      isInitiallyExpanded={autoFocus}
       icon={ShieldCheck}
       title="For insurance"
       summary={joinDetails(...summaryValues) || 'Room, brand, model, serial, warranty'}
     >
-      <RoomField form={form} />
+      <RoomField form={form} autoFocus={autoFocus} />
       <IdentifierFields form={form} />
       <ControlledField
         form={form}
@@ -54,7 +55,7 @@ export function InsuranceSection({ form }: FormSectionProps): ReactElement {
           <AmountField
             {...field}
             label="Replacement cost"
-            hint="What one new one would cost today."
+            hint="What a new one would cost today."
             currency={currency}
           />
         )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { TextField } from '../../components';
 import { ControlledField } from '../../forms';
-import type { FormSectionProps } from './useAssetForm';
+import type { FocusableSectionProps } from './useAssetForm';
 
-export function NameSection({ form }: FormSectionProps): ReactElement {
+export function NameSection({ form, autoFocus }: FocusableSectionProps): ReactElement {
   return (
     <ControlledField
       form={form}
@@ -13,7 +13,7 @@ export function NameSection({ form }: FormSectionProps): ReactElement {
           {...field}
           label="Name"
           placeholder="What is it?"
-          autoFocus={form.formState.defaultValues?.name === ''}
+          autoFocus={autoFocus}
           onNext={() => form.setFocus('unitPrice')}
         />
       )}

@@ -3,11 +3,11 @@ import { TextField } from '../../components';
 import { ControlledField } from '../../forms';
 import { useAssets } from '../../sync';
 import { rankEntries } from './suggestions';
-import type { FormSectionProps } from './useAssetForm';
+import type { FocusableSectionProps } from './useAssetForm';
 
 const COMMON_ROOMS = ['Living room', 'Kitchen', 'Bedroom', 'Office', 'Garage'];
 
-export function RoomField({ form }: FormSectionProps): ReactElement {
+export function RoomField({ form, autoFocus }: FocusableSectionProps): ReactElement {
   const assets = useAssets().data;
   const rooms = useMemo(
     () => rankEntries([...(assets ?? []).map(({ room }) => room), ...COMMON_ROOMS]),
@@ -22,6 +22,7 @@ export function RoomField({ form }: FormSectionProps): ReactElement {
           {...field}
           label="Room"
           suggestions={rooms}
+          autoFocus={autoFocus}
           onNext={() => form.setFocus('brand')}
         />
       )}

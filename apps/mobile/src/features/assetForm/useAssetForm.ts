@@ -34,6 +34,8 @@ type AssetSchemaForm = SchemaForm<AssetFormValues, AssetFormOutput>;
 
 export type FormSectionProps = { form: AssetSchemaForm };
 
+export type FocusableSectionProps = FormSectionProps & { autoFocus: boolean };
+
 export function useAssetForm(initialValues: AssetFormValues): AssetSchemaForm {
   return useSchemaForm<AssetFormValues, AssetFormOutput>(assetFormSchema, initialValues);
 }

@@ -1,4 +1,5 @@
 import {
+  compareText,
   groupBy,
   isRemovedAsset,
   isSoldAsset,
@@ -19,11 +20,7 @@ export type HistoryEntry =
   | ({ type: 'asset'; key: string; isFirst: boolean; isLast: boolean } & Disposal);
 
 function compareNewestFirst(first: Disposal, second: Disposal): number {
-  if (first.date !== second.date) {
-    return first.date < second.date ? 1 : -1;
-  }
-  // The order of the stored rows differs between devices.
-  return first.asset.id < second.asset.id ? -1 : 1;
+  return compareText(second.date, first.date) || compareText(first.asset.name, second.asset.name);
 }
 
 function listMonthEntries(monthKey: string, disposals: readonly Disposal[]): HistoryEntry[] {
