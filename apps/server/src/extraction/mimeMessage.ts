@@ -81,13 +81,13 @@ function getMessageId(mail: ParsedMail, rawMessage: Uint8Array): string {
   return headerId ?? `sha256:${createHash('sha256').update(rawMessage).digest('hex')}`;
 }
 
-/** Throws an `ExtractionError` when `rawMessage` has no sender, subject, body or attachment. */
+/** Throws an `ExtractionError` when `rawMessage` has no headers. */
 export async function parseMimeMessage(
   rawMessage: Uint8Array,
   { timeZone }: MessageParsingOptions,
 ): Promise<ParsedMessage> {
   const mail = await simpleParser(Buffer.from(rawMessage), PARSER_OPTIONS);
-  if (![mail.from, mail.subject, mail.html, mail.text, ...mail.attachments].some(Boolean)) {
+  if (mail.headers.size === 0) {
     throw new ExtractionError('unreadable', `Not a MIME message: byteLength=${rawMessage.length}`);
   }
   const document = await convertToDocument(mail, timeZone);

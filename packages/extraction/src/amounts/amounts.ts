@@ -37,7 +37,8 @@ const SUFFIX_PATTERN = new RegExp(
   'u',
 );
 const MAX_AFFIX_LENGTH = 12;
-const TWO_DECIMALS_PATTERN = /[.,]\d\d$/;
+/** The decimal mark occurs once, unlike the dots of the article number 002.638.50. */
+const TWO_DECIMALS_PATTERN = /^(?:[^.]*\.|[^,]*,)\d\d$/;
 
 function readAmount(
   text: string,

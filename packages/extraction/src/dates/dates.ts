@@ -52,6 +52,9 @@ function listReadings({ groups = {} }: RegExpExecArray, isMonthFirst: boolean): 
 
 /** Finds a date with a year, in figures or with a month name in any supported language. */
 export function findDate(text: string, hints: DateHints): PrintedDate | null {
+  if (!/\d\d/.test(text)) {
+    return null;
+  }
   const { referenceDate, isMonthFirst } = hints;
   const normalizedText = normalizeText(text);
   for (const pattern of DATE_PATTERNS) {

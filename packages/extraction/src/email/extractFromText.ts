@@ -2,26 +2,38 @@ import type { ExtractionResult } from '@inventory/core';
 
 import { classifyDocument, type DocumentKind } from '../classify/documentKind';
 import { createExtractedItems } from '../items/extractedItems';
+import { compileLabels } from '../labels/labels';
 import { readOrderMarkup } from '../markup/orderMarkup';
 import type { Line } from '../normalize/line';
 import { selectBestOrders } from './bestOrders';
 import { listMessageParts } from './messageParts';
 import { convertMarkupToOrder, readOrders, type Order } from './orders';
+import { MAX_ORDER_COUNT } from './orderSections';
 import type { ExtractionOptions, TextDocument } from './textDocument';
 import { restoreTruncatedNames } from './truncatedNames';
+
+const ITEM_LABELS = compileLabels('nameLabel', 'quantityLabel', 'itemsHeading');
+
+function isItemLabel({ key }: Line): boolean {
+  return ITEM_LABELS.matchesStart(key);
+}
 
 /** A stated purchase needs one sign of an order. A document that states nothing needs two. */
 function isPurchase(kind: DocumentKind, order: Order): boolean {
   const hasId = order.transactionId !== null;
   const hasTotal = order.totals.totalMinor !== null;
   if (kind === 'purchase') {
-    return hasId || hasTotal || order.items.length > 0;
+    const hasItemList =
+      order.agreement === 'exact' || (order.items.length > 0 && order.lines.some(isItemLabel));
+    return hasId || hasTotal || hasItemList;
   }
   return kind === 'unknown' && hasTotal && (hasId || order.totals.isCheckedOut);
 }
 
 function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): ExtractionResult {
-  const { merchant, orderDate, transactionId, currency, totals, agreement } = order;
+  const { merchant, orderDate, transactionId, currency, totals } = order;
+  // Shipping notices add up too, so the user confirms a purchase that the document does not state.
+  const agreement = kind === 'unknown' ? 'unverified' : order.agreement;
   const items = restoreTruncatedNames(order.items, documentLines);
   return {
     isPurchase: kind !== 'reversal',
@@ -59,7 +71,9 @@ export function extractFromText(
   const ordersByPart = parts.map((part) => readOrders(part, homeCurrency));
   const visibleOrder = ordersByPart[0]?.[0];
   const markups = readOrderMarkup(document.html, visibleOrder?.currency ?? homeCurrency);
-  const markupOrders = markups.map((markup) => convertMarkupToOrder(markup, visibleOrder));
+  const markupOrders = markups
+    .slice(0, MAX_ORDER_COUNT)
+    .map((markup) => convertMarkupToOrder(markup, visibleOrder));
   const orders = selectBestOrders(ordersByPart, markupOrders);
 
   const lines = parts.flatMap((part) => part.lines);

@@ -1,6 +1,6 @@
 import { readHtml } from '../normalize/htmlLines';
 import { joinLabelledValues } from '../normalize/labelledValues';
-import { cleanText } from '../normalize/line';
+import { cleanText, type Line } from '../normalize/line';
 import { readPages } from '../normalize/pageLines';
 import { readPlainText } from '../normalize/plainTextLines';
 import { moveValuesAfterLabels } from '../normalize/readingOrder';
@@ -8,6 +8,11 @@ import { restoreFlattenedCents } from './flattenedCents';
 import { unwrapForward, type Message } from './forwardedMessage';
 import { removeRecommendations } from './recommendations';
 import type { TextDocument } from './textDocument';
+
+function normalizeLines(lines: Line[]): Line[] {
+  const orderedLines = moveValuesAfterLabels(removeRecommendations(lines));
+  return restoreFlattenedCents(joinLabelledValues(orderedLines));
+}
 
 /** Normalizes the HTML body, the text body and each PDF, in that order. Empty parts are omitted. */
 export function listMessageParts(document: TextDocument): Message[] {
@@ -18,7 +23,7 @@ export function listMessageParts(document: TextDocument): Message[] {
     sender: sender && { name: cleanText(sender.name), address: cleanText(sender.address) },
     sentDate,
   };
-  const bodies = [html.lines, restoreFlattenedCents(readPlainText(text))]
+  const bodies = [html.lines, readPlainText(text)]
     .filter((lines) => lines.length > 0)
     .map((lines) => unwrapForward({ ...headers, lines }));
   const originalHeaders = bodies[0] ?? unwrapForward({ ...headers, lines: [] });
@@ -28,6 +33,6 @@ export function listMessageParts(document: TextDocument): Message[] {
   }));
   return [...bodies, ...attachments].map((part) => ({
     ...part,
-    lines: joinLabelledValues(moveValuesAfterLabels(removeRecommendations(part.lines))),
+    lines: normalizeLines(part.lines),
   }));
 }

@@ -7,6 +7,9 @@ import { isTotalToken, type Token } from '../tokens/token';
 /** `orderId` is null when the section is the whole document. */
 export type OrderSection = { orderId: string | null; lines: Line[]; tokens: Token[] };
 
+/** Bounds the work that is repeated for each order of a message. */
+export const MAX_ORDER_COUNT = 50;
+
 /** Splits a document at its order numbers, if several of them are followed by their own total. */
 export function splitIntoOrders(lines: Line[], tokens: Token[]): OrderSection[] {
   const orderIdByLine = new Map<Line, string | null>();
@@ -24,5 +27,6 @@ export function splitIntoOrders(lines: Line[], tokens: Token[]): OrderSection[] 
       tokens: tokensByOrderId.get(orderId) ?? [],
     }))
     .filter((section) => section.orderId !== null && section.tokens.some(isTotalToken));
-  return sections.length > 1 ? sections : [{ orderId: null, lines, tokens }];
+  const isSplit = sections.length > 1 && sections.length <= MAX_ORDER_COUNT;
+  return isSplit ? sections : [{ orderId: null, lines, tokens }];
 }

@@ -11,10 +11,14 @@ export type Totals = {
   expectedSumsMinor: number[];
 };
 
-/** Responsive emails print the totals block twice, so equal amounts count once. */
 function listAmounts(tokens: Token[], kind: SummaryKind): number[] {
   const summaries = filterTokens(tokens, 'summary').filter((token) => token.summaryKind === kind);
-  return [...new Set(summaries.map(({ amountMinor }) => amountMinor))];
+  return summaries.map(({ amountMinor }) => amountMinor);
+}
+
+/** Responsive emails print the totals block twice, so equal amounts count once. */
+function sumDistinctAmounts(amountsMinor: number[]): number {
+  return sumValues([...new Set(amountsMinor)]);
 }
 
 /** Returns `baseMinor` plus each subset of the adjustments, because prices may include any. */
@@ -26,7 +30,7 @@ function listAdjustedAmounts(baseMinor: number, adjustmentsMinor: number[]): num
 }
 
 export function findTotals(tokens: Token[]): Totals {
-  const sumAmounts = (kind: SummaryKind): number => sumValues(listAmounts(tokens, kind));
+  const sumAmounts = (kind: SummaryKind): number => sumDistinctAmounts(listAmounts(tokens, kind));
   const subtotals = listAmounts(tokens, 'subtotal');
   // Items can have a "Total" of their own, which comes before the order's.
   const totalMinor =
@@ -39,7 +43,7 @@ export function findTotals(tokens: Token[]): Totals {
   const adjustments = [discountMinor, -taxMinor, -sumAmounts('fee'), -sumAmounts('shipping')];
   const expectedSums = [
     ...subtotals,
-    sumValues(subtotals),
+    sumDistinctAmounts(subtotals),
     ...(totalMinor === null ? [] : listAdjustedAmounts(totalMinor, adjustments)),
     ...subtotals.flatMap((subtotal) => listAdjustedAmounts(subtotal, [discountMinor, taxMinor])),
   ];

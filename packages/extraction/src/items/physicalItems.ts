@@ -31,8 +31,9 @@ export function isPhysicalItem(name: string, orderNature: OrderNature): boolean 
     return false;
   }
   const headKey = getHeadKey(name);
-  if (NON_PHYSICAL_PRODUCTS.matchesPart(headKey)) {
-    return CONTAINERS.matchesEnd(headKey);
+  const [, keyAfterProduct] = NON_PHYSICAL_PRODUCTS.splitKey(headKey);
+  if (keyAfterProduct !== undefined) {
+    return CONTAINERS.matchesStart(keyAfterProduct);
   }
   const isServiceName =
     SERVICE_NOUNS.matchesEnd(headKey) && countWords(headKey) <= MAX_SERVICE_NAME_WORD_COUNT;

@@ -44,7 +44,8 @@ function readRow(cells: Cell[], { header, currency, tokensByCell }: TableContext
   const nameTokens = [...nameCellIndexes].flatMap(
     (index) => tokensByCell.get(index)?.slice(0, NAME_TOKEN_COUNT) ?? [],
   );
-  const nameToken = selectName(nameTokens, nameTokens);
+  const candidates = nameTokens.filter(({ multiplied }, index) => index === 0 || !multiplied);
+  const nameToken = selectName(candidates, candidates);
   const count = parseCount(getLines('quantityLabel')[0]?.text ?? '');
   if (!nameToken || !count) {
     return null;
@@ -55,7 +56,7 @@ function readRow(cells: Cell[], { header, currency, tokensByCell }: TableContext
     ...getPrices('lineTotalLabel', 'lineTotal'),
   ];
   return {
-    name: cleanName(appendDescription(nameToken, nameTokens)),
+    name: cleanName(appendDescription(nameToken, candidates)),
     quantity: count.quantity,
     prices,
     discountMinor: 0,

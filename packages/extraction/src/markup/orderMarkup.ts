@@ -1,4 +1,5 @@
 import {
+  getMinorUnitDigits,
   isCalendarDate,
   isCurrencyCode,
   MAX_SHORT_TEXT_LENGTH,
@@ -41,8 +42,11 @@ function getText(node: DataNode, ...paths: string[]): string | null {
   return cleanText(String(value ?? '')) || null;
 }
 
+/** schema.org requires a decimal point, but some shops write the price as they display it. */
 function parsePrice(price: string | null, currency: string): number | null {
-  const [amount] = findAmounts(`${price ?? ''} ${currency}`);
+  const value = Number(price ?? NaN);
+  const text = Number.isFinite(value) ? value.toFixed(getMinorUnitDigits(currency)) : price;
+  const [amount] = findAmounts(`${text ?? ''} ${currency}`);
   return amount ? convertToMinor(amount, currency) : null;
 }
 

@@ -6,7 +6,15 @@ import {
   isOmittedElement,
   listOmittedClasses,
 } from './htmlStyles';
-import { cleanText, createLine, hasContent, type Line, type LinePosition } from './line';
+import {
+  cleanText,
+  createLine,
+  hasContent,
+  MAX_LINE_COUNT,
+  type Line,
+  type LinePosition,
+  type LineStyle,
+} from './line';
 
 export type HtmlContent = { title: string; lines: Line[] };
 
@@ -94,10 +102,16 @@ class LineCollector implements Partial<Handler> {
     this.endLine();
   }
 
+  private addLine(text: string, position: LinePosition, style: LineStyle): void {
+    if (this.lines.length < MAX_LINE_COUNT) {
+      this.lines.push(createLine(text, position, style));
+    }
+  }
+
   private addImage({ alt = '', width = '', height = '' }: Partial<Record<string, string>>): void {
     const isSmall = [width, height].some((size) => parseInt(size, 10) < MIN_IMAGE_SIZE_PX);
     if (!isSmall) {
-      this.lines.push(createLine(alt, this.element, 'image'));
+      this.addLine(alt, this.element, 'image');
     }
   }
 
@@ -116,7 +130,7 @@ class LineCollector implements Partial<Handler> {
     const element = this.firstTextElement;
     if (element) {
       const style = element.isEmphasized ? 'emphasized' : 'plain';
-      this.lines.push(createLine(this.fragments.join(''), element, style));
+      this.addLine(this.fragments.join(''), element, style);
     }
     this.fragments = [];
     this.firstTextElement = null;

@@ -18,6 +18,8 @@ export type Line = LinePosition & {
 
 /** Longer lines are paragraphs of prose. The limit bounds the cost of every later pattern. */
 export const MAX_LINE_LENGTH = 600;
+/** Later lines are not read. An order of 200 items has about 2,000. */
+export const MAX_LINE_COUNT = 20_000;
 
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}|[^\P{Cc}\s]/gu;
 const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
@@ -59,5 +61,6 @@ export function isTextLine(line: Line): boolean {
 export function convertRowsToLines(rows: string[][]): Line[] {
   return rows
     .flatMap((cells, rowIndex) => cells.filter(hasContent).map((text) => ({ text, rowIndex })))
+    .slice(0, MAX_LINE_COUNT)
     .map(({ text, rowIndex }, cellIndex) => createLine(text, { rowIndex, cellIndex }));
 }

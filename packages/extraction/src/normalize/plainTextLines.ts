@@ -1,5 +1,5 @@
 import { findAmounts } from '../amounts/amounts';
-import { convertRowsToLines, createLine, MAX_LINE_LENGTH, type Line } from './line';
+import { convertRowsToLines, createLine, MAX_LINE_COUNT, MAX_LINE_LENGTH, type Line } from './line';
 
 const QUOTE_PREFIX_PATTERN = /^[> ]*>/;
 const LINK_PATTERN = /(?:[<([] ?)?(?:https?:\/\/|mailto:|cid:)[^\s<>)\]]*(?: ?[>)\]])?/g;
@@ -48,7 +48,9 @@ function splitIntoCells(text: string): string[] {
 
 /** Splits text into lines and aligned columns. "[Name]" is how mail programs write an image. */
 export function readPlainText(text: string): Line[] {
-  const rows = unwrapNames(text.split(/\r\n?|\n/).map(removeMarkup)).map(splitIntoCells);
+  const rows = unwrapNames(text.split(/\r\n?|\n/, MAX_LINE_COUNT).map(removeMarkup)).map(
+    splitIntoCells,
+  );
   return convertRowsToLines(rows).map((line) => {
     const imageText = IMAGE_PATTERN.exec(line.text)?.[1];
     return imageText === undefined ? line : createLine(imageText, line, 'image');

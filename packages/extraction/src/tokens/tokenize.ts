@@ -3,7 +3,7 @@ import { compileLabels } from '../labels/labels';
 import { countWords } from '../labels/phraseSet';
 import type { Line } from '../normalize/line';
 import { splitTrailingPrices, type AmountFormat } from './priceTokens';
-import { findLabelledQuantity } from './quantities';
+import { findLabelledQuantity, parseCount } from './quantities';
 import { findSummaryToken } from './summaryToken';
 import { tokenizeText } from './textTokens';
 import type { Token } from './token';
@@ -32,6 +32,10 @@ function isOrderFieldOrColumnHeader({ text, key, amounts }: Line): boolean {
 function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
   if (FREE_WORDS.matchesWhole(line.key)) {
     return [{ kind: 'price', amountMinor: 0, basis: null, line }];
+  }
+  // The "3,00" of "3,00 pcs" is not a price.
+  if (parseCount(line.text)?.isMarked) {
+    return tokenizeText(line.text, line);
   }
   const labelled = findLabelledQuantity(line.text);
   const quantityTokens: Token[] = labelled

@@ -1,0 +1,52 @@
+import { readPlainText } from '../normalize/plainTextLines';
+import { classifyDocument } from './documentKind';
+
+function classifyBody(text) {
+  return classifyDocument('Order 1042', readPlainText(text));
+}
+
+test.each([
+  ['Thanks for your order', 'purchase'],
+  ['Ihre Bestellbestätigung', 'purchase'],
+  ['Confirmation de votre commande', 'purchase'],
+  ['Hemos recibido tu pedido', 'purchase'],
+  ['Grazie per il tuo ordine', 'purchase'],
+  ['Bedankt voor je bestelling', 'purchase'],
+  ['Your order has shipped and will arrive soon', 'other'],
+  ['Votre commande a été expédiée', 'other'],
+  ['How was your purchase?', 'other'],
+  ['You left something in your cart', 'other'],
+  ['Your receipt for a refund', 'reversal'],
+  ['Deine Bestellung wurde storniert', 'reversal'],
+  ['Spring arrivals', 'unknown'],
+])('classifies the subject "%s" as %s', (subject, expectedKind) => {
+  expect(classifyDocument(subject, [])).toBe(expectedKind);
+});
+
+test('ignores a product name quoted in the subject', () => {
+  expect(classifyDocument('Ordered: "Cancelled Plans Mug"', [])).toBe('purchase');
+});
+
+test('ignores a shipment that is only promised', () => {
+  expect(classifyBody('Thanks for your order. We will write when it has shipped.')).toBe(
+    'purchase',
+  );
+});
+
+test('prefers a shipment to the thanks before it', () => {
+  expect(classifyBody('Thanks for your order.\nYour items have shipped.')).toBe('other');
+});
+
+test('classifies a message with a tracking number as other', () => {
+  expect(classifyBody('Thanks for your order.\nTracking number: 1Z0042')).toBe('other');
+});
+
+test('finds a cancellation after a negated clause', () => {
+  expect(classifyBody('We could not charge your card, so the order was cancelled.')).toBe(
+    'reversal',
+  );
+});
+
+test('ignores the steps of a progress indicator', () => {
+  expect(classifyBody('Order placed\nOn its way\nDelivered')).toBe('purchase');
+});

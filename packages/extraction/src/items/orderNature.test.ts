@@ -1,0 +1,14 @@
+import { readPlainText } from '../normalize/plainTextLines';
+import { findOrderNature } from './orderNature';
+
+test.each([
+  ['a known ride service', 'services', 'Uber', ''],
+  ['a shop whose name starts like a service', 'unknown', 'Bolt Depot', ''],
+  ['a receipt with a tip', 'likelyServices', 'Larch', 'Tip $2.00'],
+  ['one mention of a subscription', 'unknown', 'Larch', 'Manage your subscription'],
+  ['an order with shipping', 'shippedGoods', 'Larch', 'Shipping $2.00'],
+])('classifies %s as %s', (_, expectedNature, merchant, text) => {
+  expect(findOrderNature(['Zephyrix'], { merchant, lines: readPlainText(text) })).toBe(
+    expectedNature,
+  );
+});

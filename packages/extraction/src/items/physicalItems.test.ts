@@ -1,0 +1,35 @@
+import { isPhysicalItem } from './physicalItems';
+
+test.each([
+  'Gift card',
+  'Music subscription, 12 months',
+  'Sea Stories (Kindle Edition)',
+  'Laptop warranty',
+  '3-Year Protection Plan for televisions',
+  'Dishwasher installation',
+  'General admission',
+  'Coffee beans',
+  'Garantieverlängerung',
+  'Carte cadeau',
+])('"%s" is not physical', (name) => {
+  expect(isPhysicalItem(name, 'shippedGoods')).toBe(false);
+});
+
+test.each([
+  'Gift card holder',
+  'Doorbell camera with 1 year subscription',
+  'Refurbished 14 inch laptop 2 year warranty',
+  'Porcelain dinner service',
+  'Coffee grinder',
+  'Dog food bowl',
+])('"%s" is physical', (name) => {
+  expect(isPhysicalItem(name, 'shippedGoods')).toBe(true);
+});
+
+test('an unknown name is not physical in a likely service receipt', () => {
+  expect(isPhysicalItem('Zephyrix', 'likelyServices')).toBe(false);
+});
+
+test('a known product is physical in a likely service receipt', () => {
+  expect(isPhysicalItem('Tour hoodie', 'likelyServices')).toBe(true);
+});
