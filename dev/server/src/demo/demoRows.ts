@@ -86,7 +86,7 @@ function createAsset(item: DemoItem, purchase: Purchase, today: CalendarDate): A
 
 export function createDemoRows(
   today: CalendarDate,
-  orders: DemoOrder[] = DEMO_ORDERS,
+  orders = DEMO_ORDERS,
 ): Pick<SyncedRows, 'purchases' | 'assets' | 'snapshots'> {
   const purchases: Purchase[] = [];
   const assets: Asset[] = [];
