@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
 import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
+import { RecapScreen } from '../features/recap/RecapScreen';
 import { ValuationScreen } from '../features/valuation/ValuationScreen';
 import { PasswordScreen } from '../features/account/PasswordScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SpendingItems" component={SpendingItemsScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Recap" component={RecapScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { InventoryScreen } from '../features/inventory/InventoryScreen';
+import { useRecapNotification } from '../features/recap/useRecapNotification';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { AppTabBar } from './AppTabBar';
 import type { TabParamList } from './routes';
@@ -10,6 +11,7 @@ import type { TabParamList } from './routes';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useRecapNotification();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   SpendingItems: { period: SpendingPeriod; filter: SpendingFilter };
   Password: undefined;
   Privacy: undefined;
+  Recap: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

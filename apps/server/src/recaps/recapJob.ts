@@ -6,7 +6,7 @@ import { updateRecaps } from './recapService';
 /** Runs for a user when their recap day starts in their time zone, and after their data changes. */
 export const recapJob = createCheckpointedJob({
   name: 'recap',
-  schedule: { pattern: '*/5 * * * *' },
+  schedule: { pattern: '* * * * *' },
   async processUser(dependencies, user) {
     const today = getUserDate(user, dependencies.clock.getNow());
     await updateRecaps(dependencies, user, today);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  calculateRecaps,
+  calculateRecap,
+  hasPurchaseUntil,
   listDueWeeks,
   type CalendarDate,
   type ExchangeRates,
@@ -26,16 +27,16 @@ async function calculateChangedRecaps(
 ): Promise<Recap[]> {
   const userScope = { database, userId };
   const latestRecap = await findLatestRecap(userScope);
-  const dueWeeks = listDueWeeks(latestRecap, recapWeekday, today);
-  const history = {
-    assets: await readRows(userScope, 'assets'),
-    snapshots: await readRows(userScope, 'snapshots'),
-  };
+  const assets = await readRows(userScope, 'assets');
+  const snapshots = await readRows(userScope, 'snapshots');
+  const dueWeeks = listDueWeeks(latestRecap, recapWeekday, today).filter(({ weekEnd }) =>
+    hasPurchaseUntil(assets, weekEnd),
+  );
   // A purchase can be imported or corrected after its week has ended.
   const weeks = latestRecap ? [latestRecap, ...dueWeeks] : dueWeeks;
-  return calculateRecaps(history, weeks, { homeCurrency, exchangeRates }).filter(
-    (recap) => !isDeepStrictEqual(recap, latestRecap),
-  );
+  return weeks
+    .map((week) => calculateRecap({ assets, snapshots }, week, { homeCurrency, exchangeRates }))
+    .filter((recap) => !isDeepStrictEqual(recap, latestRecap));
 }
 
 /** Writes nothing when the user's recaps are up to date. */

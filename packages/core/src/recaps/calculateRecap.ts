@@ -1,5 +1,5 @@
-import { addDays, convertToEpochDay } from '../dates';
-import { isAcceptedAsset } from '../inventory';
+import { addDays, convertToEpochDay, type CalendarDate } from '../dates';
+import { isAcceptedAsset, type Asset } from '../inventory';
 import { convertCurrency, type Money } from '../money';
 import {
   calculateAmountPaid,
@@ -105,14 +105,7 @@ export function calculateRecap(
   };
 }
 
-/** Omits the weeks that ended before the first purchase. */
-export function calculateRecaps(
-  history: InventoryHistory,
-  weeks: readonly RecapWeek[],
-  conversion: CurrencyConversion,
-): Recap[] {
-  const assets = history.assets.filter(isAcceptedAsset);
-  return weeks
-    .filter(({ weekEnd }) => assets.some(({ purchaseDate }) => purchaseDate <= weekEnd))
-    .map((week) => calculateRecap(history, week, conversion));
+/** A week that ended before the first purchase has no recap. */
+export function hasPurchaseUntil(assets: readonly Asset[], date: CalendarDate): boolean {
+  return assets.some((asset) => isAcceptedAsset(asset) && asset.purchaseDate <= date);
 }

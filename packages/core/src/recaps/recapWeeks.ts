@@ -15,7 +15,7 @@ export function getNextRecapDate(today: CalendarDate, recapWeekday: number): Cal
   return addDays(getLatestRecapDate(today, recapWeekday), DAYS_PER_WEEK);
 }
 
-export function createWeekEndingOn(weekEnd: CalendarDate): RecapWeek {
+function createWeekEndingOn(weekEnd: CalendarDate): RecapWeek {
   return { weekStart: addDays(weekEnd, 1 - DAYS_PER_WEEK), weekEnd };
 }
 

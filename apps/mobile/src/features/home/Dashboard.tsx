@@ -1,6 +1,7 @@
 import { calculateInventoryTotals } from '@inventory/core';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { MoneyTotalNote } from '../../components';
+import { RecapButton } from '../recap/RecapButton';
 import { ReviewBanner } from '../review/ReviewBanner';
 import { calculateWeeklyChange, type DashboardInput } from './dashboardFigures';
 import { HomeHero } from './HomeHero';
@@ -25,7 +26,11 @@ export function Dashboard({ assets, snapshots, today, conversion }: DashboardInp
   const deferredInput = useDeferredValue<DashboardInput | null>(input, null);
 
   const hero = (
-    <HomeHero totalValue={totals.value} chart={<TotalValueChart input={deferredInput} />}>
+    <HomeHero
+      totalValue={totals.value}
+      trailing={<RecapButton />}
+      chart={<TotalValueChart input={deferredInput} />}
+    >
       <MoneyTotalNote total={totals.value} isEstimate color="onHeroSecondary" />
       <WeeklyChange change={weeklyChange} />
     </HomeHero>

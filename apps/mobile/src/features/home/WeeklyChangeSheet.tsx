@@ -1,4 +1,4 @@
-import type { ValueChange } from '@inventory/core';
+import { formatValueChange, type ValueChange } from '@inventory/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Tag from 'lucide-react-native/icons/tag';
@@ -17,15 +17,7 @@ import { useFormatters } from '../../formatting';
 type WeeklyChangeSheetProps = SheetVisibilityProps & { change: ValueChange };
 
 export function WeeklyChangeSheet({ change, ...sheetProps }: WeeklyChangeSheetProps): ReactElement {
-  const { formatEstimate, formatSignedEstimate } = useFormatters();
-  const { endValue, totalChangeMinor } = change;
-  const { currency } = endValue;
-  const baselineValue = { amountMinor: endValue.amountMinor - totalChangeMinor, currency };
-
-  function formatChange(amountMinor: number): string {
-    return formatSignedEstimate({ amountMinor, currency });
-  }
-
+  const texts = formatValueChange(change, useFormatters().locale);
   return (
     <BottomSheet
       {...sheetProps}
@@ -35,12 +27,12 @@ export function WeeklyChangeSheet({ change, ...sheetProps }: WeeklyChangeSheetPr
       <Card>
         <StatRow
           stats={[
-            { label: 'A week ago', value: formatEstimate(baselineValue) },
-            { label: 'Today', value: formatEstimate(endValue) },
+            { label: 'A week ago', value: texts.startValue },
+            { label: 'Today', value: texts.endValue },
             {
               label: 'Change',
-              value: formatChange(totalChangeMinor),
-              color: totalChangeMinor > 0 ? 'positive' : 'text',
+              value: texts.totalChange,
+              color: change.totalChangeMinor > 0 ? 'positive' : 'text',
             },
           ]}
         />
@@ -50,19 +42,19 @@ export function WeeklyChangeSheet({ change, ...sheetProps }: WeeklyChangeSheetPr
           icon={ShoppingBag}
           title="New purchases"
           subtitle="Bought in the last 7 days"
-          value={formatChange(change.purchasesMinor)}
+          value={texts.purchases}
         />
         <ListRow
           icon={Tag}
           title="Sold or removed"
           subtitle="What they were worth"
-          value={formatChange(change.disposalsMinor)}
+          value={texts.disposals}
         />
         <ListRow
           icon={ChartLine}
           title="Change in value"
           subtitle="Age, market prices and edits"
-          value={formatChange(change.revaluationMinor)}
+          value={texts.revaluation}
         />
       </ListGroup>
     </BottomSheet>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup } from '../../components';
+import { RecapSettingsRows } from '../recap/RecapSettingsRows';
 import { AppearanceRow } from './AppearanceRow';
 import { HomeCurrencyRow } from './HomeCurrencyRow';
 
@@ -8,6 +9,7 @@ export function PreferencesGroup(): ReactElement {
     <>
       <GroupLabel title="Preferences" />
       <ListGroup>
+        <RecapSettingsRows />
         <HomeCurrencyRow />
         <AppearanceRow />
       </ListGroup>

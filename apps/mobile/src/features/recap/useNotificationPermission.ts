@@ -1,0 +1,35 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { PermissionStatus } from '../../device/deviceServices';
+import { useDeviceServices } from '../../device/DeviceServicesContext';
+
+type NotificationPermission = {
+  /** Undefined until the system has answered. */
+  status: PermissionStatus | undefined;
+  /** Shows the system prompt, unless the user has answered it before. */
+  request: () => void;
+  /** Opens the system settings when the prompt can no longer be shown. */
+  requestOrOpenSettings: () => void;
+};
+
+export function useNotificationPermission(): NotificationPermission {
+  const { notifications, foreground, links } = useDeviceServices();
+  const { data: status, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: notifications.permission.getStatus,
+  });
+  const { mutate: request } = useMutation({
+    mutationFn: notifications.permission.request,
+    onSettled: () => refetch(),
+  });
+
+  // The user can change the permission in the system settings while the app is in the background.
+  useEffect(() => foreground.subscribe(() => void refetch()), [foreground, refetch]);
+
+  return {
+    status,
+    request: () => request(),
+    requestOrOpenSettings: () =>
+      status === 'denied' ? void links.openSystemSettings() : request(),
+  };
+}
