@@ -82,7 +82,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       signInUser({ url, getLatestCode }, signInOptions),
     /** Resolves when the SMTP receiver has accepted the message, before it is processed. */
     sendEmail: (recipients: string | string[], rawMessage: string | Buffer) =>
-      sendRawMessage(server.smtpPort, recipients, rawMessage),
+      sendRawMessage(server.smtpPort as number, recipients, rawMessage),
     writeRows: (userId: string, rowChanges: RowChanges) =>
       runUserTransaction(database, userId, (transaction) =>
         writeRowChanges(transaction, rowChanges),
