@@ -28,9 +28,6 @@ export function resolveCurrency(lines: Line[], hints: CurrencyHints): string {
     hints.homeCurrency,
   ];
   const defaultCurrency = mainMark === undefined ? undefined : candidates[0];
-  return (
-    evidence.find((code) => code && candidates.includes(code)) ??
-    defaultCurrency ??
-    hints.homeCurrency
-  );
+  const evidentCurrency = evidence.find((code) => code && candidates.includes(code));
+return evidentCurrency ?? defaultCurrency ?? hints.homeCurrency;
 }

@@ -4,7 +4,7 @@ import { compileLabels } from '../labels/labels';
 import { createKey, hasLetter } from '../labels/phraseSet';
 import { findOrderId } from '../fields/transactionId';
 import { findChargeKind } from '../labels/summaryLabel';
-import type { Line } from '../normalize/line';
+
 import type { Agreement, PricedItem, Reconciliation } from '../reconcile/reconcile';
 import { findOrderNature, type OrderContext } from './orderNature';
 import { isPhysicalItem } from './physicalItems';

@@ -17,21 +17,22 @@ function isProvenQuantity(quantity: number, card: Token[]): boolean {
   );
 }
 
+function hasOwnCellInPriceRow(number: Token, card: Token[]): boolean {
+  const rowTokens = card.filter((token) => token !== number && token.line.rowIndex === number.line.rowIndex);
+  return rowTokens.some(({ kind }) => kind === 'price') && rowTokens.every(({ line }) => line.cellIndex !== number.line.cellIndex);
+}
+
 /**
  * An unlabelled integer is the quantity when the prices prove it, or when it has its own cell in a
  * price's row. Elsewhere it could be a size.
  */
 function findUnlabelledQuantity(card: Token[], hasQuantityColumn: boolean): number | undefined {
-  const prices = filterTokens(card, 'price');
   const numbers = filterTokens(card, 'number');
   const provenNumber = numbers.find(
     ({ quantity }) => quantity > 1 && isProvenQuantity(quantity, card),
   );
   const columnNumber = numbers.findLast(
-    ({ quantity, line: { rowIndex, cellIndex } }) =>
-      hasQuantityColumn ||
-      quantity === 1 ||
-      prices.some(({ line }) => line.rowIndex === rowIndex && line.cellIndex !== cellIndex),
+    (number) => hasQuantityColumn || number.quantity === 1 || hasOwnCellInPriceRow(number, card),
   );
   return (provenNumber ?? columnNumber)?.quantity;
 }
