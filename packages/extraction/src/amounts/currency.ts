@@ -29,5 +29,5 @@ export function resolveCurrency(lines: Line[], hints: CurrencyHints): string {
   ];
   const defaultCurrency = mainMark === undefined ? undefined : candidates[0];
   const evidentCurrency = evidence.find((code) => code && candidates.includes(code));
-return evidentCurrency ?? defaultCurrency ?? hints.homeCurrency;
+  return evidentCurrency ?? defaultCurrency ?? hints.homeCurrency;
 }

@@ -18,8 +18,13 @@ function isProvenQuantity(quantity: number, card: Token[]): boolean {
 }
 
 function hasOwnCellInPriceRow(number: Token, card: Token[]): boolean {
-  const rowTokens = card.filter((token) => token !== number && token.line.rowIndex === number.line.rowIndex);
-  return rowTokens.some(({ kind }) => kind === 'price') && rowTokens.every(({ line }) => line.cellIndex !== number.line.cellIndex);
+  const rowTokens = card.filter(
+    (token) => token !== number && token.line.rowIndex === number.line.rowIndex,
+  );
+  return (
+    rowTokens.some(({ kind }) => kind === 'price') &&
+    rowTokens.every(({ line }) => line.cellIndex !== number.line.cellIndex)
+  );
 }
 
 /**
