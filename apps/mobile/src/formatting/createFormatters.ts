@@ -21,6 +21,8 @@ export type Formatters = {
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   /** "Today", "Yesterday" or "Jan 6, 2027". */
   formatRelativeDate: (date: CalendarDate) => string;
+  /** "2:41 PM" or "14:41", in the device's time zone. */
+  formatTime: (timestamp: Timestamp) => string;
   /** "just now", "4 minutes ago" or, after a week, "Jan 1, 2027". */
   formatRelativeTime: (timestamp: Timestamp) => string;
   /** "1,204". */
@@ -96,6 +98,8 @@ export function createFormatters(locale: string, getCurrentTime: () => Date): Fo
     getCurrencySymbol,
     formatDate: (date, style) => core.formatDate(date, locale, style),
     formatRelativeDate,
+    formatTime: (timestamp) =>
+      new Date(timestamp).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' }),
     formatRelativeTime,
     formatNumber: (value) => numberFormat.format(value),
     formatCount,

@@ -1,15 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { PasswordScreen } from '../features/account/PasswordScreen';
 import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
 import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
+import { EmailActivityScreen } from '../features/emailActivity/EmailActivityScreen';
+import { ForwardingScreen } from '../features/forwarding/ForwardingScreen';
 import { RecapScreen } from '../features/recap/RecapScreen';
-import { ValuationScreen } from '../features/valuation/ValuationScreen';
-import { PasswordScreen } from '../features/account/PasswordScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { SpendingItemsScreen } from '../features/spending/SpendingItemsScreen';
 import { SpendingScreen } from '../features/spending/SpendingScreen';
+import { ValuationScreen } from '../features/valuation/ValuationScreen';
 import { useNavigationTheme } from '../theme';
 import { navigationRef } from './rootNavigation';
 import type { RootStackParamList } from './routes';
@@ -33,6 +35,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Spending" component={SpendingScreen} />
         <Stack.Screen name="SpendingItems" component={SpendingItemsScreen} />
+        <Stack.Screen name="Forwarding" component={ForwardingScreen} />
+        <Stack.Screen name="EmailActivity" component={EmailActivityScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Recap" component={RecapScreen} />

@@ -23,6 +23,8 @@ export type RootStackParamList = {
   Review: undefined;
   Spending: undefined;
   SpendingItems: { period: SpendingPeriod; filter: SpendingFilter };
+  Forwarding: undefined;
+  EmailActivity: undefined;
   Password: undefined;
   Privacy: undefined;
   Recap: undefined;

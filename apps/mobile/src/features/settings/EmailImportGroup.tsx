@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup } from '../../components';
+import { EmailActivityRow } from '../emailActivity/EmailActivityRow';
+import { ForwardingRow } from '../forwarding/ForwardingRow';
 import { MinimumPriceRow } from './MinimumPriceRow';
 
 export function EmailImportGroup(): ReactElement {
@@ -7,6 +9,8 @@ export function EmailImportGroup(): ReactElement {
     <>
       <GroupLabel title="Order emails" />
       <ListGroup>
+        <ForwardingRow />
+        <EmailActivityRow />
         <MinimumPriceRow />
       </ListGroup>
     </>

@@ -1,0 +1,67 @@
+import type { ForwardingConfirmation } from '@inventory/core';
+import { useMutation } from '@tanstack/react-query';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { ReactElement } from 'react';
+import { getApiErrorMessage } from '../../api';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  CardHeader,
+  IconTile,
+  showErrorToast,
+  Text,
+} from '../../components';
+import { useFormatters } from '../../formatting';
+import { useApiClient } from '../../session';
+import { useSyncNow } from '../../sync';
+import { useOpenUrl } from '../asset/useOpenUrl';
+import { CopyableText } from './CopyableText';
+
+export function ConfirmationCard({
+  url,
+  code,
+  requesterAddress,
+  receivedAt,
+}: ForwardingConfirmation): ReactElement {
+  const { formatRelativeTime } = useFormatters();
+  const apiClient = useApiClient();
+  const syncNow = useSyncNow();
+  const openUrl = useOpenUrl();
+  const dismissal = useMutation({
+    async mutationFn() {
+      await apiClient.sendRequest({ method: 'DELETE', path: '/account/forwarding-confirmation' });
+      await syncNow();
+    },
+    onError: (error) => showErrorToast(getApiErrorMessage(error)),
+  });
+
+  return (
+    <Card>
+      <CardHeader
+        leading={<IconTile icon={MailCheck} tone="warning" size="small" />}
+        title="Gmail asks you to confirm"
+        subtitle={`Arrived ${formatRelativeTime(receivedAt)}`}
+      />
+      <Text color="textSecondary">
+        <Text weight="semibold">{requesterAddress ?? 'A Gmail account'}</Text> wants to forward
+        emails here. Go ahead only if that’s you.
+        {code !== null && ' If Gmail asks for a code, enter this one.'}
+      </Text>
+      {code !== null && <CopyableText name="code" text={code} variant="title" />}
+      <ButtonRow>
+        {url !== null && (
+          <Button label="Confirm" icon={ExternalLink} isCompact onPress={() => openUrl(url)} />
+        )}
+        <Button
+          label="Dismiss"
+          variant="neutral"
+          isCompact
+          isLoading={dismissal.isPending}
+          onPress={() => dismissal.mutate()}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
