@@ -1,5 +1,6 @@
 import type { Redis } from 'ioredis';
 import type { Adapters } from './adapters';
+import { createMediaStore, type MediaStore } from './attachments/mediaStore';
 import type { Config } from './config/config';
 import { createCipher, type Cipher } from './crypto/cipher';
 import { createDatabase, type Database } from './database/database';
@@ -17,6 +18,7 @@ export type Dependencies = Adapters & {
   redis: Redis;
   cipher: Cipher;
   jobQueue: JobQueue;
+  mediaStore: MediaStore;
   rateLimiter: RateLimiter;
 };
 
@@ -49,6 +51,7 @@ export async function createDependencies(
     redis,
     cipher,
     jobQueue,
+    mediaStore: createMediaStore(config.mediaDirectory),
     rateTable,
     rateLimiter: createRateLimiter(config, redis, cipher),
   };

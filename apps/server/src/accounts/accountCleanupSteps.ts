@@ -1,5 +1,3 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Dependencies } from '../dependencies';
 import type { UserTransaction } from '../sync/userTransaction';
 import type { AccountCleanup } from './accountCleanupRepository';
@@ -14,8 +12,7 @@ export type AccountCleanupStep = {
 
 const mediaCleanupStep: AccountCleanupStep = {
   name: 'remove-media',
-  run: ({ config }, { userId }) =>
-    rm(join(config.mediaDirectory, userId), { recursive: true, force: true }),
+  run: ({ mediaStore }, { userId }) => mediaStore.deleteUserFiles(userId),
 };
 
 export const ACCOUNT_CLEANUP_STEPS: AccountCleanupStep[] = [mediaCleanupStep];

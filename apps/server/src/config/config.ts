@@ -5,6 +5,7 @@ import { createListSchema, createVariableReader, type Environment } from './envi
 const ROLES = ['api', 'worker', 'smtp'] as const;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const DEFAULT_ECB_RATES_URL = 'https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml';
+const DEFAULT_STORAGE_LIMIT_BYTES = 10 * 1024 ** 3;
 const MIN_SECRET_LENGTH = 32;
 const PLACEHOLDER_SECRET_PATTERN = /change.?me|secret|example|default|development|^(.{1,8})\1+$/i;
 
@@ -43,6 +44,7 @@ export type Config = {
   trustedProxies: string[];
   pullPageSize: number;
   mediaDirectory: string;
+  storageLimitBytes: number;
   forwardingDomain: string;
   inboundSmtp: InboundSmtpConfig;
   outgoingSmtpUrl: string;
@@ -89,6 +91,10 @@ export function loadConfig(environment: Environment): Config {
     ),
     pullPageSize: readVariable('PULL_PAGE_SIZE', countSchema.default(4000)),
     mediaDirectory: resolve(readVariable('MEDIA_DIRECTORY', Joi.string().required())),
+    storageLimitBytes: readVariable(
+      'STORAGE_BYTES_PER_USER',
+      countSchema.default(DEFAULT_STORAGE_LIMIT_BYTES),
+    ),
     forwardingDomain: readVariable(
       'FORWARDING_DOMAIN',
       Joi.string().hostname().lowercase().required(),

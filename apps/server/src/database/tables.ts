@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/accountTables';
+import type { FileTables } from '../attachments/fileTables';
 import type { AuthTables } from '../auth/authTables';
 import type { CheckpointTables } from '../checkpoints/checkpointTables';
 import type { ExchangeRateTables } from '../exchangeRates/exchangeRateTables';
@@ -10,6 +11,7 @@ import type { SyncTables } from '../sync/syncTables';
 export type Tables = AccountTables &
   AuthTables &
   SyncTables &
+  FileTables &
   CheckpointTables &
   ExchangeRateTables &
   InboundMessageTables &

@@ -1,5 +1,6 @@
 import type { Router } from 'express';
 import { createAccountRouter } from '../accounts/accountRoutes';
+import { createFileRouter } from '../attachments/fileRoutes';
 import { createSessionRouter } from '../auth/sessionRoutes';
 import { createSignInRouter } from '../auth/signInRoutes';
 import type { Dependencies } from '../dependencies';
@@ -17,6 +18,7 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createSyncRouter,
   createSessionRouter,
   createAccountRouter,
+  createFileRouter,
   createForwardingRouter,
   createEmailActivityRouter,
 ];

@@ -1,4 +1,5 @@
 import { accountCleanupJob } from '../accounts/accountCleanupJob';
+import { fileCleanupJob } from '../attachments/fileCleanupJob';
 import { credentialExpiryJob } from '../auth/credentialExpiryJob';
 import { exchangeRateJob } from '../exchangeRates/exchangeRateJob';
 import { forwardJob, forwardRecoveryJob, largeForwardJob } from '../forwarding/forwardingJobs';
@@ -10,6 +11,7 @@ import type { JobDefinition } from './jobDefinition';
 /** The jobs that a process with the `worker` role runs. */
 export const JOB_DEFINITIONS: JobDefinition<never>[] = [
   accountCleanupJob,
+  fileCleanupJob,
   forwardJob,
   largeForwardJob,
   forwardRecoveryJob,

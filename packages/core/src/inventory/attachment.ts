@@ -6,6 +6,14 @@ export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
 export const ATTACHMENT_CONTENT_TYPES = ['image/jpeg', 'application/pdf'] as const;
 export type AttachmentContentType = (typeof ATTACHMENT_CONTENT_TYPES)[number];
 
+/** Only an image has a thumbnail. */
+export const FILE_VARIANTS = ['original', 'thumbnail'] as const;
+export type FileVariant = (typeof FILE_VARIANTS)[number];
+
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_IMAGE_PIXELS = 50_000_000;
+
 /** Links a file to its parent. The two parts of a split asset link to the same `fileId`. */
 export type Attachment = {
   id: string;

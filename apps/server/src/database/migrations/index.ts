@@ -2,6 +2,7 @@ import { ACCOUNTS_MIGRATION } from './001_accounts';
 import { INVENTORY_MIGRATION } from './002_inventory';
 import { INGESTION_MIGRATION } from './003_ingestion';
 import { VALUATION_MIGRATION } from './005_valuation';
+import { ATTACHMENTS_MIGRATION } from './006_attachments';
 
 /** The SQL of each migration. They run in the order of their names. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002_inventory': INVENTORY_MIGRATION,
   '003_ingestion': INGESTION_MIGRATION,
   '005_valuation': VALUATION_MIGRATION,
+  '006_attachments': ATTACHMENTS_MIGRATION,
 };
