@@ -1,5 +1,6 @@
 // The entry point of the process that the app's Jest run forks. It serves `POST /COMMAND` on
 // loopback, because tests run in worker processes that have no IPC channel to it.
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 
@@ -27,9 +28,7 @@ controlServer.listen(0, '127.0.0.1', () => {
   process.send({ controlUrl: `http://127.0.0.1:${controlServer.address().port}` });
 });
 
-// The IPC channel also closes when Jest is killed, so the test database is always removed.
-process.once('disconnect', async () => {
-  await (await remoteServerPromise)?.stop();
-  process.exit();
-});
-process.on('SIGINT', () => undefined);
+// The IPC channel also closes when Jest is killed, and a signal can reach the whole process group.
+await Promise.race(['disconnect', 'SIGINT', 'SIGTERM'].map((event) => once(process, event)));
+await (await remoteServerPromise)?.stop();
+process.exit();
