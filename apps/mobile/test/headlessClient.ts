@@ -14,6 +14,7 @@ export function createHeadlessClient(device) {
     getSessionState,
     getSession,
     runSync: () => getSession().syncEngine.runSync(),
+    runUploads: () => getSession().uploader.runUploads(),
     waitForSessionChange: () =>
       new Promise((resolve) => sessionManager.stateStore.subscribe(resolve)),
     signIn: async ({ email }) =>

@@ -49,6 +49,7 @@ export { Hero } from './layout/Hero';
 export { Screen } from './layout/Screen';
 export { useListContentStyle } from './layout/screenInsets';
 export { ScreenStatusBar } from './layout/ScreenStatusBar';
+export { useLayoutWidth } from './layout/useLayoutWidth';
 export { useRefreshControl } from './layout/useRefreshControl';
 
 export { DetailRow } from './lists/DetailRow';

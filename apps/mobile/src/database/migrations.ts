@@ -15,6 +15,7 @@ export const MIGRATIONS: readonly string[] = [
   create index assetsByPurchaseId on assets (document ->> 'purchaseId');
   create index snapshotsByAssetId on snapshots (document ->> 'assetId');
   create index attachmentsByParentId on attachments (document ->> 'parentId');
+  create index attachmentsByFileId on attachments (document ->> 'fileId');
 
   create table syncState (id integer primary key check (id = 1), document text not null);
 
@@ -31,5 +32,14 @@ export const MIGRATIONS: readonly string[] = [
   );
 
   create table dirtyRows (tableName text not null, id text not null, primary key (tableName, id));
+
+  create table storedFiles (fileId text primary key);
+
+  create table uploads (
+    sequence integer primary key,
+    fileId text not null unique,
+    mutationId text,
+    refusalCode text
+  );
   `,
 ];

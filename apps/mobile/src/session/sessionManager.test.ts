@@ -7,7 +7,7 @@ async function signInWithUnsentEdit() {
   const user = await createTestUser();
   const phone = await signInHeadlessClient(user);
   await phone.commitMutations(buildCreatePurchase({ assets: [{ name: 'Tent' }] }));
-  await phone.getSession().fileStore.writeBytes('photo.jpg', Uint8Array.of(1));
+  await phone.device.services.openFileStore(user.userId).writeBytes('photo.jpg', Uint8Array.of(1));
   return { user, phone, tablet: await signInHeadlessClient(user) };
 }
 

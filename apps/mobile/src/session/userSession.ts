@@ -2,19 +2,22 @@ import type { Account } from '@inventory/core';
 import { createApiClient, type ApiClient, type SessionErrorCode } from '../api';
 import { deleteLocalDatabase, openLocalDatabase } from '../database/localDatabase';
 import { findSyncState, initializeSyncState } from '../database/syncStateRepository';
-import type { DeviceServices, FileStore } from '../device/deviceServices';
+import type { DeviceServices } from '../device/deviceServices';
 import { commitMutations } from '../sync/commitMutations';
 import { createReplica, type Replica } from '../sync/replica';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
+import { createLocalFiles, type LocalFiles } from '../uploads/localFiles';
+import { createUploader, type Uploader } from '../uploads/uploader';
 import type { Credentials } from './credentials';
 
 /** The resources of the signed-in user. */
 export type UserSession = {
   userId: string;
   apiClient: ApiClient;
-  fileStore: FileStore;
   replica: Replica;
   syncEngine: SyncEngine;
+  localFiles: LocalFiles;
+  uploader: Uploader;
   close: () => Promise<void>;
 };
 
@@ -50,13 +53,16 @@ export function createUserSession(
   const apiClient = createApiClient(services, { token, onSessionError });
   const syncEngine = createSyncEngine(replica, apiClient);
   const fileStore = services.openFileStore(userId);
+  const localFiles = createLocalFiles(services, { replica, fileStore, apiClient });
+  const uploader = createUploader(replica, apiClient, localFiles);
 
   async function close(): Promise<void> {
-    await syncEngine.stop();
+    await Promise.all([syncEngine.stop(), uploader.stop()]);
     await replica.close();
+    await localFiles.waitForWrites();
   }
 
-  return { userId, apiClient, fileStore, replica, syncEngine, close };
+  return { userId, apiClient, replica, syncEngine, localFiles, uploader, close };
 }
 
 /** The server derives the user's "today" from `settings.timeZone`. */

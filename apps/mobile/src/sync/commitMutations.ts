@@ -7,6 +7,7 @@ import {
   splitIntoBatches,
   type Mutation,
   type MutationInput,
+  type NewAttachment,
   type RowChanges,
   type ScopedRows,
   type Settings,
@@ -16,6 +17,7 @@ import { insertPendingMutation } from '../database/outboxRepository';
 import { findScopedRows, writeRowChanges } from '../database/rowRepository';
 import { getSyncState, saveSyncState } from '../database/syncStateRepository';
 import type { DeviceServices, SqlDatabase } from '../device/deviceServices';
+import { insertUpload } from '../uploads/uploadRepository';
 import type { Replica } from './replica';
 import { listChangedRowKeys } from './rowKeys';
 
@@ -35,6 +37,13 @@ function getAssetName(mutation: Mutation, { assets }: ScopedRows): string | null
   return asset?.name ?? null;
 }
 
+function listNewAttachments(mutation: Mutation): NewAttachment[] {
+  if (mutation.type === 'addAttachment') {
+    return [mutation.attachment];
+  }
+  return mutation.type === 'createPurchase' ? mutation.attachments : [];
+}
+
 async function updateSettings(connection: SqlDatabase, changes: Partial<Settings>): Promise<void> {
   const state = await getSyncState(connection);
   const account = { ...state.account, settings: { ...state.account.settings, ...changes } };
@@ -50,6 +59,9 @@ async function writeMutation(connection: SqlDatabase, mutation: Mutation): Promi
   await writeRowChanges(connection, changes);
   await insertDirtyRows(connection, listChangedRowKeys(changes));
   await insertPendingMutation(connection, { mutation, assetName: getAssetName(mutation, rows) });
+  for (const { fileId } of listNewAttachments(mutation)) {
+    await insertUpload(connection, fileId, mutation.id);
+  }
   return changes;
 }
 

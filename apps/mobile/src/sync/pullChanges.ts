@@ -5,6 +5,7 @@ import { deleteDirtyRows, listDirtyRows, type RowKey } from '../database/dirtyRo
 import { countPendingMutations } from '../database/outboxRepository';
 import { deleteAllRows, writeRowChanges } from '../database/rowRepository';
 import { getSyncState, saveSyncState, type SyncState } from '../database/syncStateRepository';
+import { enqueueStoredFiles } from '../uploads/uploadRepository';
 import type { Replica } from './replica';
 import { limitToRequestSize } from './requestSize';
 import { groupRowIdsByTable, listChangedRowKeys } from './rowKeys';
@@ -39,6 +40,7 @@ async function savePage(
     }
     if (page.isReset) {
       await deleteAllRows(connection);
+      await enqueueStoredFiles(connection);
     }
     await writeRowChanges(connection, page);
     await deleteDirtyRows(connection, requestedRowKeys);

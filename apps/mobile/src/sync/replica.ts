@@ -5,12 +5,14 @@ import { countPendingMutations } from '../database/outboxRepository';
 import { listRejectedMutations, type RejectedMutation } from '../database/rejectionRepository';
 import { getSyncState, type SyncState } from '../database/syncStateRepository';
 import type { SqlDatabase } from '../device/deviceServices';
+import { countUploads, listRefusedUploads, type RefusedUpload } from '../uploads/uploadRepository';
 import { createQueryClient, updateRowCache, type CommittedChanges } from './rowCache';
 
 export type ReplicaState = SyncState & {
-  /** The number of changes that exist only on this device. */
+  /** The number of changes and files that exist only on this device. */
   unsentChangeCount: number;
   rejectedMutations: RejectedMutation[];
+  refusedUploads: RefusedUpload[];
 };
 
 /** The device's copy of one user's data: SQLite, and the in-memory views that screens observe. */
@@ -30,8 +32,9 @@ export type Replica = {
 async function readReplicaState(connection: SqlDatabase): Promise<ReplicaState> {
   return {
     ...(await getSyncState(connection)),
-    unsentChangeCount: await countPendingMutations(connection),
+    unsentChangeCount: (await countPendingMutations(connection)) + (await countUploads(connection)),
     rejectedMutations: await listRejectedMutations(connection),
+    refusedUploads: await listRefusedUploads(connection),
   };
 }
 

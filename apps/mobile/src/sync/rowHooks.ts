@@ -15,6 +15,8 @@ import { useUserSession } from '../session/sessionContexts';
 import type { QueryResult } from './combineQueries';
 import { createTableQuery, type RowById } from './rowCache';
 
+const NO_ATTACHMENTS: readonly Attachment[] = [];
+
 /** A component re-renders only when the result of `select` changes identity. */
 function useTable<Table extends SyncedTable, Data>(
   table: Table,
@@ -32,7 +34,7 @@ function selectReviewCount(assetById: RowById<Asset>): number {
   return selectRows(assetById).filter(({ status }) => status === 'pending_review').length;
 }
 
-function selectAttachmentsByParentId(
+function groupAttachmentsByParentId(
   attachmentById: RowById<Attachment>,
 ): Map<string, Attachment[]> {
   const getSortKey = ({ createdAt, id }: Attachment): string => `${createdAt} ${id}`;
@@ -40,6 +42,18 @@ function selectAttachmentsByParentId(
     getSortKey(first) < getSortKey(second) ? -1 : 1,
   );
   return groupBy(attachments, ({ parentId }) => parentId);
+}
+
+// Every row of a list selects from the groups, so they are built once per version of the table.
+const attachmentGroupsCache = new WeakMap<RowById<Attachment>, Map<string, Attachment[]>>();
+
+function selectAttachmentsByParentId(
+  attachmentById: RowById<Attachment>,
+): Map<string, Attachment[]> {
+  const groups =
+    attachmentGroupsCache.get(attachmentById) ?? groupAttachmentsByParentId(attachmentById);
+  attachmentGroupsCache.set(attachmentById, groups);
+  return groups;
 }
 
 function selectCategoryByNameKey(
@@ -79,6 +93,14 @@ export function useSnapshots(): QueryResult<readonly Snapshot[]> {
 /** Maps an asset ID to its photos and a purchase ID to its receipts, oldest first. */
 export function useAttachmentsByParentId(): QueryResult<ReadonlyMap<string, Attachment[]>> {
   return useTable('attachments', selectAttachmentsByParentId);
+}
+
+/** Returns the photos of an asset or the receipts of a purchase, oldest first. */
+export function useAttachments(parentId: string): QueryResult<readonly Attachment[]> {
+  return useTable(
+    'attachments',
+    (attachmentById) => selectAttachmentsByParentId(attachmentById).get(parentId) ?? NO_ATTACHMENTS,
+  );
 }
 
 /** Returns the user's category corrections in the form that `suggestCategory` takes. */

@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   warningContainer: '#FCEFD2',
   pressed: '#14201B1A',
   scrim: '#00000085',
+  photoBackdrop: '#0B0A09',
   transparent: '#00000000',
 };
 
@@ -55,6 +56,7 @@ export const DARK_COLORS: Record<ColorToken, string> = {
   warningContainer: '#352A12',
   pressed: '#EEF3F024',
   scrim: '#000000A3',
+  photoBackdrop: '#0B0A09',
   transparent: '#00000000',
 };
 

@@ -1,11 +1,14 @@
-import { MAX_IMAGE_PIXELS, type AttachmentContentType } from '@inventory/core';
+import {
+  MAX_IMAGE_PIXELS,
+  THUMBNAIL_EDGE_PIXELS,
+  type AttachmentContentType,
+} from '@inventory/core';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../http/apiError';
 import type { FileContents } from './mediaStore';
 
-const THUMBNAIL_EDGE_PIXELS = 480;
 const ORIGINAL_QUALITY = 85;
 const THUMBNAIL_QUALITY = 72;
 

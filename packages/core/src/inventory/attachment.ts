@@ -10,6 +10,8 @@ export type AttachmentContentType = (typeof ATTACHMENT_CONTENT_TYPES)[number];
 export const FILE_VARIANTS = ['original', 'thumbnail'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
+export const THUMBNAIL_EDGE_PIXELS = 480;
+
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 50_000_000;

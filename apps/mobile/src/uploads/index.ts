@@ -1,0 +1,2 @@
+export type { NewFile, StoredFile } from './localFiles';
+export * from './uploadHooks';
