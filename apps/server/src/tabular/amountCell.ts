@@ -18,6 +18,7 @@ const TEXT_MARKER_PATTERN = /^'|'$/g;
 const NEGATIVE_PATTERN = /^[-−](.*)$|^\((.*)\)$/;
 /** "12,-" is a whole amount. */
 const DASH_FRACTION_PATTERN = /(?<=[.,])[-–]+$/;
+const SCIENTIFIC_PATTERN = /^-?\d(?:\.\d+)?E[+-]\d+$/i;
 const THREE_DECIMALS_PATTERN = /\.\d{3}$/;
 
 /** Returns a string such as "-1234.5", or null when `cell` is no amount with `decimalMark`. */
@@ -25,7 +26,12 @@ function convertToDecimal(cell: string, decimalMark: DecimalMark): string | null
   if (cell.length > MAX_AMOUNT_LENGTH) {
     return null;
   }
+  const numberLiteral = cell.replace(',', '.');
+  if (SCIENTIFIC_PATTERN.test(numberLiteral)) {
+    return String(Number(numberLiteral));
+  }
   const signedText = cell
+    .normalize('NFKC')
     .replace(TEXT_MARKER_PATTERN, '')
     .replace(CURRENCY_CODE_PATTERN, (code) => (isCurrencyCode(code) ? '' : code))
     .replace(CURRENCY_SYMBOL_PATTERN, '')
