@@ -24,7 +24,7 @@ function SessionScreens({ sessionState }: { sessionState: SessionState }): React
       return <AuthNavigator notice={sessionState.notice} />;
     case 'signedIn':
       return (
-        <UserSessionProvider session={sessionState.session}>
+        <UserSessionProvider key={sessionState.session.id} session={sessionState.session}>
           <RootNavigator />
         </UserSessionProvider>
       );

@@ -106,10 +106,7 @@ export function createSessionManager(services: DeviceServices): SessionManager {
   }
 
   async function signIn({ token, account }: SignInResponse): Promise<void> {
-    // A password reset replaces the session, and its screens must unmount with its replica.
-    if (findSession()) {
-      await close();
-    }
+    await findSession()?.close();
     const credentials = { userId: account.userId, token };
     await saveCredentials(services.secureStore, credentials);
     startSession(credentials, await openOrCreateReplica(services, account));

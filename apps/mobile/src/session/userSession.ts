@@ -12,6 +12,8 @@ import type { Credentials } from './credentials';
 
 /** The resources of the signed-in user. */
 export type UserSession = {
+  /** Differs between two sessions of one user, as before and after a password reset. */
+  id: string;
   userId: string;
   apiClient: ApiClient;
   replica: Replica;
@@ -62,7 +64,16 @@ export function createUserSession(
     await localFiles.waitForWrites();
   }
 
-  return { userId, apiClient, replica, syncEngine, localFiles, uploader, close };
+  return {
+    id: services.createUuid(),
+    userId,
+    apiClient,
+    replica,
+    syncEngine,
+    localFiles,
+    uploader,
+    close,
+  };
 }
 
 /** The server derives the user's "today" from `settings.timeZone`. */
