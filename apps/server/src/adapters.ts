@@ -4,6 +4,7 @@ import { createBundledRateTable, type RateTable } from './exchangeRates/rateTabl
 import type { ExtractionPool } from './extraction/extractionPool';
 import type { ItemExtractor } from './extraction/itemExtractor';
 import type { MessageParser } from './extraction/messageParser';
+import { GOOGLE_ENDPOINTS, type GoogleEndpoints } from './gmail/google/googleEndpoints';
 import type { Logger } from './logging/logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createFilePriceLookup } from './valuation/filePriceLookup';
@@ -18,6 +19,7 @@ export type Adapters = {
   priceLookup: PriceLookup;
   itemExtractor: ItemExtractor;
   messageParser: MessageParser;
+  googleEndpoints: GoogleEndpoints;
 };
 
 export function createAdapters(
@@ -33,5 +35,6 @@ export function createAdapters(
     priceLookup: createFilePriceLookup(config.priceFilePath, logger),
     itemExtractor: extractionPool,
     messageParser: extractionPool,
+    googleEndpoints: GOOGLE_ENDPOINTS,
   };
 }

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies';
+import { gmailCleanupStep } from '../gmail/revocationJobs';
 import type { UserTransaction } from '../sync/userTransaction';
 import type { AccountCleanup } from './accountCleanupRepository';
 
@@ -15,4 +16,4 @@ const mediaCleanupStep: AccountCleanupStep = {
   run: ({ mediaStore }, { userId }) => mediaStore.deleteUserFiles(userId),
 };
 
-export const ACCOUNT_CLEANUP_STEPS: AccountCleanupStep[] = [mediaCleanupStep];
+export const ACCOUNT_CLEANUP_STEPS: AccountCleanupStep[] = [mediaCleanupStep, gmailCleanupStep];

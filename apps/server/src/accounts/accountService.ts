@@ -1,5 +1,6 @@
 import type { Account } from '@inventory/core';
 import type { Dependencies } from '../dependencies';
+import { loadGmailStatus } from '../gmail/gmailStatus';
 import { runUserTransaction } from '../sync/userTransaction';
 import { generateForwardingAlias } from './forwardingAlias';
 import { getUser, updateUser } from './userRepository';
@@ -19,7 +20,7 @@ export async function loadAccount(
     hasPassword: user.passwordHash !== null,
     forwardingAddress: `${user.forwardingAlias}@${config.forwardingDomain}`,
     forwardingConfirmation: user.forwardingConfirmation,
-    gmail: { status: 'unavailable', mailboxAddress: null, lastSyncAt: null, progress: null },
+    gmail: await loadGmailStatus({ database, config }, userId),
     settings: {
       homeCurrency,
       timeZone,

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import Joi from 'joi';
+import { loadGmailConfig, type GmailConfig } from '../gmail/gmailConfig';
 import { createListSchema, createVariableReader, type Environment } from './environment';
 
 const ROLES = ['api', 'worker', 'smtp'] as const;
@@ -49,6 +50,8 @@ export type Config = {
   inboundSmtp: InboundSmtpConfig;
   outgoingSmtpUrl: string;
   mailFrom: string;
+  /** Null when the server has no Google credentials. */
+  gmail: GmailConfig | null;
   priceFilePath: string | undefined;
   /** A URL, or "off". */
   ecbRatesUrl: string;
@@ -110,6 +113,7 @@ export function loadConfig(environment: Environment): Config {
     },
     outgoingSmtpUrl: readVariable('OUTGOING_SMTP_URL', createUrlSchema('smtp', 'smtps').required()),
     mailFrom: readVariable('MAIL_FROM', Joi.string().required()),
+    gmail: loadGmailConfig(environment),
     priceFilePath: readVariable('PRICE_FILE', Joi.string()),
     ecbRatesUrl: readVariable(
       'ECB_RATES_URL',

@@ -3,6 +3,7 @@ import type { FileTables } from '../attachments/fileTables';
 import type { AuthTables } from '../auth/authTables';
 import type { CheckpointTables } from '../checkpoints/checkpointTables';
 import type { ExchangeRateTables } from '../exchangeRates/exchangeRateTables';
+import type { GmailTables } from '../gmail/gmailTables';
 import type { InboundMessageTables } from '../inboundMessages/inboundMessageTables';
 import type { PurchaseTables } from '../purchases/purchaseTables';
 import type { SyncTables } from '../sync/syncTables';
@@ -14,5 +15,6 @@ export type Tables = AccountTables &
   FileTables &
   CheckpointTables &
   ExchangeRateTables &
+  GmailTables &
   InboundMessageTables &
   PurchaseTables;

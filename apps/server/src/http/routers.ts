@@ -5,13 +5,18 @@ import { createSessionRouter } from '../auth/sessionRoutes';
 import { createSignInRouter } from '../auth/signInRoutes';
 import type { Dependencies } from '../dependencies';
 import { createForwardingRouter } from '../forwarding/forwardingRoutes';
+import { createGmailCallbackRouter, createGmailRouter } from '../gmail/gmailRoutes';
 import { createHealthRouter } from '../health/healthRoutes';
 import { createEmailActivityRouter } from '../inboundMessages/emailActivityRoutes';
 import { createSyncRouter } from '../sync/syncRoutes';
 
 type RouterFactory = (dependencies: Dependencies) => Router;
 
-export const PUBLIC_ROUTERS: RouterFactory[] = [createHealthRouter, createSignInRouter];
+export const PUBLIC_ROUTERS: RouterFactory[] = [
+  createHealthRouter,
+  createSignInRouter,
+  createGmailCallbackRouter,
+];
 
 /** A request reaches these routers only with a valid session. */
 export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
@@ -20,5 +25,6 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createAccountRouter,
   createFileRouter,
   createForwardingRouter,
+  createGmailRouter,
   createEmailActivityRouter,
 ];

@@ -3,6 +3,8 @@ import { fileCleanupJob } from '../attachments/fileCleanupJob';
 import { credentialExpiryJob } from '../auth/credentialExpiryJob';
 import { exchangeRateJob } from '../exchangeRates/exchangeRateJob';
 import { forwardJob, forwardRecoveryJob, largeForwardJob } from '../forwarding/forwardingJobs';
+import { gmailRevocationJob } from '../gmail/revocationJobs';
+import { gmailDispatchJob, gmailSyncJob } from '../gmail/syncJobs';
 import { emailActivityExpiryJob } from '../inboundMessages/emailActivityExpiryJob';
 import { recapJob } from '../recaps/recapJob';
 import { priceCheckJob, revaluationJob } from '../valuation/valuationJobs';
@@ -15,6 +17,9 @@ export const JOB_DEFINITIONS: JobDefinition<never>[] = [
   forwardJob,
   largeForwardJob,
   forwardRecoveryJob,
+  gmailSyncJob,
+  gmailDispatchJob,
+  gmailRevocationJob,
   emailActivityExpiryJob,
   credentialExpiryJob,
   priceCheckJob,

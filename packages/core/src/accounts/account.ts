@@ -21,6 +21,8 @@ export type GmailImportProgress = {
   processedMessageCount: number;
   totalMessageCount: number;
   addedItemCount: number;
+  /** The sync is waiting to retry after a rate limit or an outage. */
+  isPaused: boolean;
 };
 
 export type GmailConnection = {

@@ -1,6 +1,7 @@
 import { ACCOUNTS_MIGRATION } from './001_accounts';
 import { INVENTORY_MIGRATION } from './002_inventory';
 import { INGESTION_MIGRATION } from './003_ingestion';
+import { GMAIL_MIGRATION } from './004_gmail';
 import { VALUATION_MIGRATION } from './005_valuation';
 import { ATTACHMENTS_MIGRATION } from './006_attachments';
 
@@ -9,6 +10,7 @@ export const MIGRATIONS: Record<string, string> = {
   '001_accounts': ACCOUNTS_MIGRATION,
   '002_inventory': INVENTORY_MIGRATION,
   '003_ingestion': INGESTION_MIGRATION,
+  '004_gmail': GMAIL_MIGRATION,
   '005_valuation': VALUATION_MIGRATION,
   '006_attachments': ATTACHMENTS_MIGRATION,
 };
