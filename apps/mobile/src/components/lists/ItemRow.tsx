@@ -16,6 +16,8 @@ type ItemRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessi
   leading: ReactNode;
   name: string;
   subtitle?: string;
+  /** Allows a second line, for a subtitle that ends in an amount. */
+  isSubtitleWrapped?: boolean;
   amount?: string;
   amountCaption?: string;
   amountCaptionColor?: ColorToken;
@@ -35,6 +37,7 @@ export function ItemRow({
   leading,
   name,
   subtitle,
+  isSubtitleWrapped = false,
   amount,
   amountCaption,
   amountCaptionColor = 'textSecondary',
@@ -77,7 +80,11 @@ export function ItemRow({
                   {name}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={isSubtitleWrapped ? 2 : maxLineCount}
+                  >
                     {subtitle}
                   </Text>
                 )}

@@ -28,7 +28,7 @@ function AssetDetail({ asset, purchase, snapshots }: LoadedAsset): ReactElement 
     >
       <AssetHeading asset={asset} purchase={purchase} />
       <SyncBanners />
-      {asset.status === 'pending_review' && <PendingReviewBanner assetId={asset.id} />}
+      {asset.status === 'pending_review' && <PendingReviewBanner />}
       {isActiveAsset(asset) && <ValueCard asset={asset} snapshots={snapshots} today={today} />}
       {isSoldAsset(asset) && <SaleCard asset={asset} />}
       {isRemovedAsset(asset) && <RemovalCard asset={asset} snapshots={snapshots} />}

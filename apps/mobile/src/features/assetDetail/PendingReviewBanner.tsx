@@ -3,17 +3,14 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components';
 import { useRootNavigation } from '../../navigation';
 
-export function PendingReviewBanner({ assetId }: { assetId: string }): ReactElement {
+export function PendingReviewBanner(): ReactElement {
   const navigation = useRootNavigation();
   return (
     <Banner
       tone="warning"
       icon={Inbox}
       message="Not in your total until you check it"
-      action={{
-        label: 'Review',
-        onPress: () => navigation.navigate('AssetForm', { assetId, isReview: true }),
-      }}
+      action={{ label: 'Review', onPress: () => navigation.navigate('Review') }}
     />
   );
 }

@@ -1,18 +1,36 @@
 import { PURCHASE_SOURCE_LABELS, type CalendarDate } from '@inventory/core';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { DetailRow, ListGroup, ListRow, SectionHeader } from '../../components';
+import { DetailRow, Divider, ListGroup, ListRow, SectionHeader } from '../../components';
 import { useFormatters } from '../../formatting';
 import type { LoadedAsset } from '../asset/AssetLoader';
 import { PurchaseDateRow } from '../asset/PurchaseDateRow';
 import { useOpenUrl } from '../asset/useOpenUrl';
 import { CopyableRow } from './CopyableRow';
 
+/** The nested ListGroup clips the row's inset divider, which would not align with those above. */
+function GmailLinkRow({ url }: { url: string }): ReactElement {
+  const openUrl = useOpenUrl();
+  return (
+    <>
+      <Divider />
+      <ListGroup>
+        <ListRow
+          icon={Mail}
+          title="Open email in Gmail"
+          titleColor="primary"
+          accessory="external"
+          onPress={() => openUrl(url)}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
 type ProofSectionProps = Pick<LoadedAsset, 'asset' | 'purchase'> & { today: CalendarDate };
 
 export function ProofSection({ asset, purchase, today }: ProofSectionProps): ReactElement {
   const { formatNumber, formatPrice } = useFormatters();
-  const openUrl = useOpenUrl();
   const { currency, quantity, unitPriceMinor } = asset;
   const { merchant, transactionId, source, gmailUrl } = purchase ?? {};
 
@@ -37,15 +55,7 @@ export function ProofSection({ asset, purchase, today }: ProofSectionProps): Rea
         <DetailRow label="Quantity" value={formatNumber(quantity)} />
         {source && <DetailRow label="Source" value={PURCHASE_SOURCE_LABELS[source]} />}
         {transactionId && <CopyableRow label="Transaction ID" value={transactionId} />}
-        {gmailUrl && (
-          <ListRow
-            icon={Mail}
-            title="Open email in Gmail"
-            titleColor="primary"
-            accessory="external"
-            onPress={() => openUrl(gmailUrl)}
-          />
-        )}
+        {gmailUrl && <GmailLinkRow url={gmailUrl} />}
       </ListGroup>
     </>
   );

@@ -7,11 +7,15 @@ import {
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Badge, Card, Divider, LineChart, PressableOpacity } from '../../components';
-import { useFormatters } from '../../formatting';
+import { joinDetails, useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useAppTheme } from '../../theme';
 import { AmountHeading } from '../asset/AmountHeading';
-import { describeDifferenceFromPaid, VALUE_BASIS_LABELS } from '../valuation/describeValue';
+import {
+  describeDifferenceFromPaid,
+  describeUnitValue,
+  VALUE_BASIS_LABELS,
+} from '../valuation/describeValue';
 import { listForecastPoints, listHistoryPoints } from '../valuation/valuePoints';
 import { ValueStats } from '../valuation/ValueStats';
 
@@ -23,6 +27,12 @@ export function ValueCard({ asset, snapshots, today }: ValueCardProps): ReactEle
   const navigation = useRootNavigation();
   const { currency } = asset;
   const value = calculateAssetValue(asset, today);
+  const amount = formatters.formatEstimate({ amountMinor: value.totalValueMinor, currency });
+  const basisLabel = VALUE_BASIS_LABELS[value.basis];
+  const caption = joinDetails(
+    describeUnitValue(asset, value, formatters),
+    describeDifferenceFromPaid(asset, value, formatters),
+  );
   const buttonProps = {
     accessibilityHint: 'Explains what it is worth',
     onPress: () => navigation.navigate('Valuation', { assetId: asset.id }),
@@ -31,12 +41,15 @@ export function ValueCard({ asset, snapshots, today }: ValueCardProps): ReactEle
   // The chart is outside the buttons, because it has its own touch handling and spoken summary.
   return (
     <Card>
-      <PressableOpacity {...buttonProps}>
+      <PressableOpacity
+        {...buttonProps}
+        aria-label={`Worth today, ${amount}, ${basisLabel}, ${caption}`}
+      >
         <AmountHeading
           label="Worth today"
-          badge={<Badge icon={Info} label={VALUE_BASIS_LABELS[value.basis]} />}
-          amount={formatters.formatEstimate({ amountMinor: value.totalValueMinor, currency })}
-          caption={describeDifferenceFromPaid(asset, value, formatters)}
+          badge={<Badge icon={Info} label={basisLabel} />}
+          amount={amount}
+          caption={caption}
         />
       </PressableOpacity>
       <LineChart

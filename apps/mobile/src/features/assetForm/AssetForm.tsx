@@ -71,7 +71,7 @@ export function AssetForm({
       <MerchantSection form={form} />
       <ListGroup>
         <ValueSection form={form} />
-        <InsuranceSection form={form} autoFocus={focusedField === 'room'} />
+        <InsuranceSection form={form} isInitiallyExpanded={focusedField === 'room'} />
         <NotesSection form={form} />
       </ListGroup>
       {discardSheet}

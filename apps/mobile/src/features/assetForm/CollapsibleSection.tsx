@@ -12,10 +12,13 @@ const EXPAND_ANIMATION = FadeIn.duration(150);
 type CollapsibleSectionProps = FormSectionProps & {
   icon: LucideIcon;
   title: string;
-  summary: string;
+  description: string;
+  /** The entered values. Unless empty, it replaces `description` while the section is collapsed. */
+  summary?: string;
   /** The fields among `children`. An error in one of them expands the section. */
   fieldNames: readonly (keyof AssetFormValues)[];
   isInitiallyExpanded?: boolean;
+  /** The first field sets `autoFocus`, which scrolls the section into view when it expands. */
   children: ReactNode;
 };
 
@@ -24,7 +27,8 @@ export function CollapsibleSection({
   form,
   icon,
   title,
-  summary,
+  description,
+  summary = '',
   fieldNames,
   isInitiallyExpanded = false,
   children,
@@ -41,7 +45,7 @@ export function CollapsibleSection({
       <ListRow
         icon={icon}
         title={title}
-        subtitle={summary}
+        subtitle={isExpanded || summary === '' ? description : summary}
         accessory="disclosure"
         isChecked={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -58,10 +62,10 @@ export function CollapsibleSection({
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   fields: {
     gap: spacing.md,
-    marginHorizontal: spacing.xs,
-    marginBottom: spacing.xs,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
     padding: spacing.md,
-    borderRadius: radius.card - spacing.xs,
+    borderRadius: radius.control,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },

@@ -8,7 +8,7 @@ import { ControlledField } from '../../forms';
 import { CollapsibleSection } from './CollapsibleSection';
 import { IdentifierFields } from './IdentifierFields';
 import { RoomField } from './RoomField';
-import type { FocusableSectionProps } from './useAssetForm';
+import type { FormSectionProps } from './useAssetForm';
 
 const SUMMARY_FIELD_NAMES = ['room', 'brand', 'modelNumber', 'serialNumber'] as const;
 const FIELD_NAMES = [
@@ -24,19 +24,25 @@ const CONDITION_OPTIONS: Option<Condition | null>[] = [
   { value: null, label: 'Not set' },
 ];
 
-export function InsuranceSection({ form, autoFocus }: FocusableSectionProps): ReactElement {
+type InsuranceSectionProps = FormSectionProps & { isInitiallyExpanded: boolean };
+
+export function InsuranceSection({
+  form,
+  isInitiallyExpanded,
+}: InsuranceSectionProps): ReactElement {
   const currency = useWatch({ control: form.control, name: 'currency' });
   const summaryValues = useWatch({ control: form.control, name: SUMMARY_FIELD_NAMES });
   return (
     <CollapsibleSection
       form={form}
       fieldNames={FIELD_NAMES}
-      isInitiallyExpanded={autoFocus}
+      isInitiallyExpanded={isInitiallyExpanded}
       icon={ShieldCheck}
       title="For insurance"
-      summary={joinDetails(...summaryValues) || 'Room, brand, model, serial, warranty'}
+      description="Room, brand, model, serial, warranty"
+      summary={joinDetails(...summaryValues)}
     >
-      <RoomField form={form} autoFocus={autoFocus} />
+      <RoomField form={form} />
       <IdentifierFields form={form} />
       <ControlledField
         form={form}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { TextField } from '../../components';
 import { ControlledField } from '../../forms';
-import type { FocusableSectionProps } from './useAssetForm';
+import type { FormSectionProps } from './useAssetForm';
 
-export function NameSection({ form, autoFocus }: FocusableSectionProps): ReactElement {
+type NameSectionProps = FormSectionProps & { autoFocus: boolean };
+
+export function NameSection({ form, autoFocus }: NameSectionProps): ReactElement {
   return (
     <ControlledField
       form={form}

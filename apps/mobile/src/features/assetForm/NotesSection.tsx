@@ -16,12 +16,13 @@ export function NotesSection({ form }: FormSectionProps): ReactElement {
       fieldNames={FIELD_NAMES}
       icon={NotebookPen}
       title="Notes"
-      summary={notes.trim() || 'Anything else worth remembering'}
+      description="Anything else worth remembering"
+      summary={notes.trim()}
     >
       <ControlledField
         form={form}
         name="notes"
-        render={(field) => <TextField {...field} label="Your notes" type="multiline" />}
+        render={(field) => <TextField {...field} label="Your notes" type="multiline" autoFocus />}
       />
     </CollapsibleSection>
   );

@@ -3,11 +3,11 @@ import { TextField } from '../../components';
 import { ControlledField } from '../../forms';
 import { useAssets } from '../../sync';
 import { rankEntries } from './suggestions';
-import type { FocusableSectionProps } from './useAssetForm';
+import type { FormSectionProps } from './useAssetForm';
 
 const COMMON_ROOMS = ['Living room', 'Kitchen', 'Bedroom', 'Office', 'Garage'];
 
-export function RoomField({ form, autoFocus }: FocusableSectionProps): ReactElement {
+export function RoomField({ form }: FormSectionProps): ReactElement {
   const assets = useAssets().data;
   const rooms = useMemo(
     () => rankEntries([...(assets ?? []).map(({ room }) => room), ...COMMON_ROOMS]),
@@ -22,7 +22,7 @@ export function RoomField({ form, autoFocus }: FocusableSectionProps): ReactElem
           {...field}
           label="Room"
           suggestions={rooms}
-          autoFocus={autoFocus}
+          autoFocus
           onNext={() => form.setFocus('brand')}
         />
       )}

@@ -16,7 +16,7 @@ export function ValueSection({ form }: FormSectionProps): ReactElement {
       fieldNames={FIELD_NAMES}
       icon={TrendingDown}
       title="Value"
-      summary={text.trim() === '' ? 'Estimated automatically' : 'Set by you'}
+      description={text.trim() === '' ? 'Estimated automatically' : 'Set by you'}
     >
       <ControlledField
         form={form}
@@ -28,6 +28,7 @@ export function ValueSection({ form }: FormSectionProps): ReactElement {
             placeholder="Automatic"
             hint="Leave it empty to use the estimate, which follows its age and market price."
             currency={currency}
+            autoFocus
           />
         )}
       />

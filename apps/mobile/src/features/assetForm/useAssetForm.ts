@@ -34,8 +34,11 @@ type AssetSchemaForm = SchemaForm<AssetFormValues, AssetFormOutput>;
 
 export type FormSectionProps = { form: AssetSchemaForm };
 
-export type FocusableSectionProps = FormSectionProps & { autoFocus: boolean };
-
 export function useAssetForm(initialValues: AssetFormValues): AssetSchemaForm {
-  return useSchemaForm<AssetFormValues, AssetFormOutput>(assetFormSchema, initialValues);
+  const { purchaseDate } = initialValues;
+  // A date that was saved in a time zone further east can still be in the future on this device.
+  const schema = assetFormSchema.fork('purchaseDate', (dateSchema) =>
+    purchaseDate === null ? dateSchema : dateSchema.allow(purchaseDate),
+  );
+  return useSchemaForm<AssetFormValues, AssetFormOutput>(schema, initialValues);
 }

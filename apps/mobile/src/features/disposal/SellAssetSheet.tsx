@@ -24,8 +24,9 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
   const today = getToday();
   const form = useSaleForm(asset, today, sheetProps.isOpen);
   const soldQuantity = useWatch({ control: form.control, name: 'quantity' });
-  const { unitValueMinor, totalValueMinor } = calculateAssetValue(asset, today);
-  const estimate = formatEstimate({ amountMinor: totalValueMinor, currency: asset.currency });
+  const { unitValueMinor } = calculateAssetValue(asset, today);
+  const estimate = formatEstimate({ amountMinor: unitValueMinor, currency: asset.currency });
+  const worthText = asset.quantity > 1 ? `Worth about ${estimate} each` : `Worth about ${estimate}`;
 
   function createMutation({ saleTotal, currency, ...sale }: SaleOutput): SellAsset {
     return {
@@ -41,7 +42,7 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
     <MutationSheet
       {...sheetProps}
       title="Mark as sold"
-      subtitle={joinDetails(asset.name, `worth about ${estimate}`)}
+      subtitle={joinDetails(worthText, asset.name)}
       form={form}
       createMutation={createMutation}
       submitLabel="Mark as sold"

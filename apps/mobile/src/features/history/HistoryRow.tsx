@@ -33,6 +33,7 @@ export const HistoryRow = memo(function HistoryRow({
     leading: <AssetThumbnail asset={asset} />,
     name: asset.quantity > 1 ? `${asset.quantity} × ${asset.name}` : asset.name,
     subtitle: joinDetails(formatDate(date, 'monthDay'), `paid ${paid}`),
+    isSubtitleWrapped: true,
     onPress: () => navigation.navigate('AssetDetail', { assetId: asset.id }),
   };
 

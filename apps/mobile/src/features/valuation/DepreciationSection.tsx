@@ -7,7 +7,7 @@ import {
 } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { DetailRow, ListGroup, SectionHeader } from '../../components';
-import { joinDetails, useFormatters } from '../../formatting';
+import { useFormatters } from '../../formatting';
 import { PurchaseDateRow } from '../asset/PurchaseDateRow';
 
 type DepreciationSectionProps = { asset: PricedAsset; today: CalendarDate };
@@ -30,8 +30,8 @@ export function DepreciationSection({ asset, today }: DepreciationSectionProps):
         />
         <PurchaseDateRow label="Bought" asset={asset} today={today} />
         <DetailRow
-          label="Loses each year"
-          value={joinDetails(CATEGORY_LABELS[category], formatPercent(annualRate))}
+          label={`Rate for ${CATEGORY_LABELS[category]}`}
+          value={`${formatPercent(-annualRate)} a year`}
         />
         {annualRate > 0 && (
           <DetailRow

@@ -1,6 +1,6 @@
 import { addDays, MAX_MARKET_PRICE_AGE_DAYS, type Asset, type CalendarDate } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { DetailRow } from '../../components';
+import { DetailRow, ListGroup } from '../../components';
 import { useFormatters } from '../../formatting';
 
 type MarketPriceRowsProps = { asset: Asset; today: CalendarDate };
@@ -16,7 +16,7 @@ export function MarketPriceRows({ asset, today }: MarketPriceRowsProps): ReactEl
   const lastValidDate = addDays(marketPriceDate, MAX_MARKET_PRICE_AGE_DAYS);
   const isExpired = today > lastValidDate;
   return (
-    <>
+    <ListGroup>
       <DetailRow label="Sells for" value={asset.quantity > 1 ? `${price} each` : price} />
       <DetailRow
         label={asset.marketPriceSource === 'user' ? 'Recorded by you' : 'From our price list'}
@@ -27,6 +27,6 @@ export function MarketPriceRows({ asset, today }: MarketPriceRowsProps): ReactEl
         value={formatDate(lastValidDate)}
         valueColor={isExpired ? 'warning' : 'text'}
       />
-    </>
+    </ListGroup>
   );
 }

@@ -33,8 +33,8 @@ export function MarketPriceSection({ asset, today }: MarketPriceSectionProps): R
   return (
     <>
       <SectionHeader title="Market price" />
+      <MarketPriceRows asset={asset} today={today} />
       <ListGroup>
-        <MarketPriceRows asset={asset} today={today} />
         <ListRow
           icon={Search}
           title="Check sold listings"

@@ -14,6 +14,16 @@ export const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
   manual: 'Set by you',
 };
 
+/** Returns "4 × $66", or null for a quantity of 1. */
+export function describeUnitValue(
+  { quantity, currency }: PricedAsset,
+  value: AssetValue,
+  { formatEstimate }: Formatters,
+): string | null {
+  const unitValue = formatEstimate({ amountMinor: value.unitValueMinor, currency });
+  return quantity > 1 ? `${quantity} × ${unitValue}` : null;
+}
+
 /** Returns, for the whole quantity, a text such as "$499 less than the $1,999 you paid". */
 export function describeDifferenceFromPaid(
   asset: PricedAsset,
@@ -42,5 +52,5 @@ export function explainValue({ category }: PricedAsset, value: AssetValue): stri
   }
   return CATEGORY_RULES[category].annualRate === 0
     ? `${CATEGORY_LABELS[category]} holds its value, so this is what you paid.`
-    : 'Estimated from what you paid, its age and its category.';
+    : 'Estimated from its price, age and category.';
 }
