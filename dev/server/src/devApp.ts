@@ -1,4 +1,6 @@
 import type { RequestListener } from 'node:http';
+import { MAX_FILE_BYTES } from '@inventory/core';
+import { recognizeText } from '@inventory/fakes/ocr/recognizeText';
 import cors from 'cors';
 import express from 'express';
 
@@ -11,6 +13,10 @@ export function createDevApp(apiListener: RequestListener): RequestListener {
   app.use(
     cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SECONDS }),
   );
+  const readBody = express.raw({ type: () => true, limit: MAX_FILE_BYTES });
+  app.post('/dev/ocr', readBody, async (request, response) => {
+    response.json(await recognizeText(request.body as Buffer));
+  });
   app.use((request, response) => apiListener(request, response));
   return app;
 }

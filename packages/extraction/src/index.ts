@@ -6,3 +6,5 @@ export {
   type TextDocument,
 } from './email/textDocument';
 export type { Sender } from './fields/merchant';
+export { extractFromImage } from './extractFromImage';
+export { extractFromPdfPages } from './receipt/extractReceipt';

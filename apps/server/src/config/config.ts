@@ -21,6 +21,7 @@ export type HourlyLimits = {
   wrongCodesPerEmail: number;
   wrongPasswordsPerEmail: number;
   messagesPerAlias: number;
+  extractionsPerUser: number;
 };
 
 export type InboundSmtpConfig = {
@@ -122,6 +123,7 @@ export function loadConfig(environment: Environment): Config {
     hourlyLimits: {
       authRequestsPerIp: readVariable('HOURLY_AUTH_REQUESTS_PER_IP', countSchema.default(200)),
       messagesPerAlias: readVariable('HOURLY_MESSAGES_PER_ALIAS', countSchema.default(500)),
+      extractionsPerUser: readVariable('HOURLY_EXTRACTIONS_PER_USER', countSchema.default(600)),
       codesPerEmail: readVariable('HOURLY_CODES_PER_EMAIL', countSchema.default(10)),
       wrongCodesPerEmail: readVariable('HOURLY_WRONG_CODES_PER_EMAIL', countSchema.default(10)),
       wrongPasswordsPerEmail: readVariable(

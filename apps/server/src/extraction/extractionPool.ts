@@ -78,6 +78,8 @@ export function createExtractionPool({
 
   return {
     extractFromText: bindTask('extractFromText'),
+    extractFromImage: bindTask('extractFromImage'),
+    extractFromPdf: bindTask('extractFromPdf'),
     parseMessage: bindTask('parseMimeMessage'),
     close: () => piscina.destroy(),
   };

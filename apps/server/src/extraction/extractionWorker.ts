@@ -1,8 +1,9 @@
-import { extractFromText } from '@inventory/extraction';
+import { extractFromImage, extractFromText } from '@inventory/extraction';
 
+import { extractFromPdf } from './extractFromPdf';
 import { parseMimeMessage } from './mimeMessage';
 
-const TASKS = { extractFromText, parseMimeMessage };
+const TASKS = { extractFromText, extractFromImage, extractFromPdf, parseMimeMessage };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskParameters<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>;

@@ -4,6 +4,7 @@ import { createFileRouter } from '../attachments/fileRoutes';
 import { createSessionRouter } from '../auth/sessionRoutes';
 import { createSignInRouter } from '../auth/signInRoutes';
 import type { Dependencies } from '../dependencies';
+import { createExtractionRouter } from '../extraction/extractionRoutes';
 import { createForwardingRouter } from '../forwarding/forwardingRoutes';
 import { createGmailCallbackRouter, createGmailRouter } from '../gmail/gmailRoutes';
 import { createHealthRouter } from '../health/healthRoutes';
@@ -24,6 +25,7 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createSessionRouter,
   createAccountRouter,
   createFileRouter,
+  createExtractionRouter,
   createForwardingRouter,
   createGmailRouter,
   createEmailActivityRouter,

@@ -1,0 +1,59 @@
+import type { ExtractionResponse, ExtractionResult, ImageEvidence, Money } from '@inventory/core';
+import { fileTypeFromBuffer } from 'file-type';
+import { getUserDate } from '../accounts/userDate';
+import { getUser, type User } from '../accounts/userRepository';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/apiError';
+import { findMarketPrices, type MarketPriceDependencies } from '../valuation/marketPriceService';
+import { ExtractionError } from './extractionError';
+
+export type ExtractionDependencies = MarketPriceDependencies &
+  Pick<Dependencies, 'clock' | 'database' | 'itemExtractor' | 'rateLimiter'>;
+
+function throwApiError(error: unknown): never {
+  throw error instanceof ExtractionError ? new ApiError('unreadable_file', error.message) : error;
+}
+
+async function findSuggestedPrice(
+  dependencies: ExtractionDependencies,
+  user: User,
+  { items: [item], currency }: ExtractionResult,
+): Promise<Money | null> {
+  if (item?.unitPriceMinor !== null) {
+    return null;
+  }
+  const product = { name: item.name, brand: item.brand ?? null, currency };
+  const today = getUserDate(user, dependencies.clock.getNow());
+  const [marketPrice] = await findMarketPrices(dependencies, [product], today);
+  return marketPrice ? { amountMinor: marketPrice.amountMinor, currency } : null;
+}
+
+export async function extractImage(
+  dependencies: ExtractionDependencies,
+  userId: string,
+  evidence: ImageEvidence,
+): Promise<ExtractionResponse> {
+  const user = await getUser(dependencies.database, userId);
+  const result = await dependencies.itemExtractor
+    .extractFromImage(evidence, { homeCurrency: user.homeCurrency })
+    .catch(throwApiError);
+  const suggestedPrice =
+    evidence.mode === 'item' ? await findSuggestedPrice(dependencies, user, result) : null;
+  return { result, suggestedPrice };
+}
+
+export async function extractPdf(
+  { database, itemExtractor }: ExtractionDependencies,
+  userId: string,
+  pdfBytes: Buffer,
+): Promise<ExtractionResponse> {
+  const detectedType = (await fileTypeFromBuffer(pdfBytes))?.mime ?? 'unknown';
+  if (detectedType !== 'application/pdf') {
+    throw new ApiError('unsupported_file_type', `Expected a PDF: detectedType=${detectedType}`);
+  }
+  const { homeCurrency } = await getUser(database, userId);
+  const result = await itemExtractor
+    .extractFromPdf(pdfBytes, { homeCurrency })
+    .catch(throwApiError);
+  return { result, suggestedPrice: null };
+}
