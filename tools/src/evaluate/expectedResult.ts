@@ -1,5 +1,5 @@
 /** `price` is a decimal unit price. A null field is one that the document does not show. */
-export type ExpectedItem = {
+type ExpectedItem = {
   name: string;
   price: string | null;
   quantity: number | null;

@@ -19,21 +19,33 @@ const SYMBOL = Object.keys(CURRENCIES_BY_SYMBOL)
   .map((symbol) => symbol.replace(/[$.]/g, '\\$&'))
   .join('|');
 
-// A space groups thousands only before a decimal comma or a trailing mark, and never in "x 2 149,00".
-const SPACE_GROUPED_NUMBER = String.raw`(?<![x×] ?)\d{1,3}(?: \d{3}){1,2}(?:,\d\d|(?= ?(?:€|kr|zł|Kč)))`;
+// A space groups thousands only before a decimal comma or a trailing mark, and not after "×".
+const SPACE_GROUPED_END = String.raw`(?:,\d\d|(?= ?(?:€|kr|zł|Kč)))`;
+const SPACE_GROUPED_NUMBER = String.raw`(?<![x×] ?)\d{1,3}(?: \d{3}){1,2}${SPACE_GROUPED_END}`;
 const NUMBER = String.raw`\d{1,12}(?:[.,'’]\d{1,3}){0,4}`;
 const NUMBER_PATTERN = new RegExp(
   String.raw`(?<!\d[.,]?)(?:${SPACE_GROUPED_NUMBER}|${NUMBER})(?![.,]?\d)`,
   'g',
 );
-// A dash with a space on both sides separates a name from its price, so it is not a minus sign.
-const MINUS = String.raw`(?:^|(?<=[:(] ?))- |(?<![\p{L}\d])-`;
+
+/** Matches the end of the text before a number. Every part is optional. */
 const PREFIX_PATTERN = new RegExp(
-  String.raw`(?<minus>${MINUS})?(?:(?<!\p{L})(?<code>${CODE}) ?)?(?:(?:(?<!\p{L})|(?=\p{Sc}))(?<symbol>${SYMBOL}) ?)?(?<innerMinus>(?<=\p{Sc} ?|[A-Z]{3} )-)?$`,
+  [
+    // A dash with a space on both sides separates a name from its price, and is not a minus sign.
+    String.raw`(?<minus>(?:^|(?<=[:(] ?))- |(?<![\p{L}\d])-)?`,
+    String.raw`(?:(?<!\p{L})(?<code>${CODE}) ?)?`,
+    String.raw`(?:(?:(?<!\p{L})|(?=\p{Sc}))(?<symbol>${SYMBOL}) ?)?`,
+    String.raw`(?<innerMinus>(?<=\p{Sc} ?|[A-Z]{3} )-)?$`,
+  ].join(''),
   'u',
 );
+/** Matches the start of the text after a number. `noCents` is the ",-" of "49,-". */
 const SUFFIX_PATTERN = new RegExp(
-  String.raw`^(?<noCents>[.,:]--?(?![\d\p{Sc}]))?(?: ?(?<symbol>${SYMBOL})(?![\p{L}\d]))?(?: ?(?<code>${CODE})(?![\p{L}\d]))?`,
+  [
+    String.raw`^(?<noCents>[.,:]--?(?![\d\p{Sc}]))?`,
+    String.raw`(?: ?(?<symbol>${SYMBOL})(?![\p{L}\d]))?`,
+    String.raw`(?: ?(?<code>${CODE})(?![\p{L}\d]))?`,
+  ].join(''),
   'u',
 );
 const MAX_AFFIX_LENGTH = 12;
@@ -67,7 +79,7 @@ function readAmount(
   };
 }
 
-/** A mark between two numbers belongs to the first in "9,99 € 2", and to the second in "2 € 9,99". */
+/** The mark belongs to the first number in "9,99 € 2", and to the second in "2 € 9,99". */
 function findSuffix(textAfter: string, isMarkExpected: boolean): RegExpExecArray | null {
   const suffix = SUFFIX_PATTERN.exec(textAfter);
   const isBeforeAmount = /^ ?\p{Sc}?\d+[.,]\d/u.test(textAfter.slice(suffix?.[0].length));

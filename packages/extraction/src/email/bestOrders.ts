@@ -18,7 +18,8 @@ function scoreOrder({ items, agreement, totals }: Order): number {
 
 /**
  * Selects the orders of the part that reconciles best, and fills their missing fields from the
- * other parts. Markup is the first source of fields, but the last of items: it often lacks quantities.
+ * other parts. Markup is the first source of fields, but the last of items, because it often lacks
+ * quantities.
  * @param ordersByPart - Of two equally good parts, the first is selected.
  */
 export function selectBestOrders(ordersByPart: Order[][], markupOrders: Order[]): Order[] {

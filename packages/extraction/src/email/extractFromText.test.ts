@@ -57,6 +57,12 @@ test('returns no purchase for an advertisement that thanks for an earlier order'
   expect(extractEmail(email)).toMatchObject([{ isPurchase: false }]);
 });
 
+test('sends the items of an order to review when no purchase is stated', () => {
+  expect(extractEmail({ subject: 'News', html: ORDER_HTML })).toMatchObject([
+    { isPurchase: true, items: [{ reviewReason: 'low_confidence' }] },
+  ]);
+});
+
 test('returns a refund as a reversal with its order ID and items', () => {
   expect(extractEmail({ subject: 'Your refund', html: ORDER_HTML })).toMatchObject([
     {

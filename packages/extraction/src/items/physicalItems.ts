@@ -25,7 +25,7 @@ function getHeadKey(name: string): string {
   return PREPOSITIONS.splitKey(createKey(firstPart))[0] ?? '';
 }
 
-/** Returns false for subscriptions, gift cards, downloads, services, warranties, tickets and food. */
+/** Returns false for digital goods, gift cards, services, warranties, tickets and food. */
 export function isPhysicalItem(name: string, orderNature: OrderNature): boolean {
   if (orderNature === 'services' || DIGITAL_FORMATS.matchesPart(createKey(name))) {
     return false;

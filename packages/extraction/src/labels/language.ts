@@ -18,7 +18,7 @@ export type Language = {
   reversalStatement: string;
   /** Shipping, delivery, review, marketing and account mail. */
   otherStatement: string;
-  /** The `...Subject` phrases decide only in a subject. In a body they also name links and steps. */
+  /** The `...Subject` phrases decide only in a subject. In a body they also name links. */
   purchaseSubject: string;
   reversalSubject: string;
   otherSubject: string;

@@ -39,6 +39,10 @@ function createLabelKey(text: string): string {
   return INCLUSIONS.splitKey(createKey(label)).find(hasLetter) ?? '';
 }
 
+function removeKnownWords(key: string): string {
+  return CURRENCY_WORDS.removePhrases(SUMMARY_VOCABULARY.removePhrases(key));
+}
+
 function findKind(key: string): SummaryKind | undefined {
   if (countWords(key) > MAX_LABEL_WORD_COUNT) {
     return undefined;
@@ -49,8 +53,8 @@ function findKind(key: string): SummaryKind | undefined {
 /** Recognizes a label of the totals block whose words are all known, unlike "Total Gym XLS". */
 export function findSummaryKind(text: string): SummaryKind | undefined {
   const key = createLabelKey(text);
-  const unknownWords = CURRENCY_WORDS.removePhrases(SUMMARY_VOCABULARY.removePhrases(key));
-  return hasLetter(unknownWords) ? undefined : findKind(key);
+  const kind = findKind(key);
+  return kind !== undefined && !hasLetter(removeKnownWords(key)) ? kind : undefined;
 }
 
 export function isMaskedCardNumber(text: string): boolean {
@@ -66,14 +70,14 @@ function findLooseKind(text: string, key: string): SummaryKind | undefined {
   return isMaskedCardNumber(text) || TOTAL_LABELS.matchesStart(key) ? 'payment' : undefined;
 }
 
-/** Recognizes a charge or payment with unknown words ("UPS shipping"), unless they name a product. */
+/** Recognizes a charge with unknown words ("UPS shipping"), unless they name a product. */
 export function findChargeKind(text: string): SummaryKind | undefined {
   const key = createLabelKey(text);
   const kind = findLooseKind(text, key);
   if (kind === undefined) {
     return undefined;
   }
-  const unknownWords = SUMMARY_VOCABULARY.removePhrases(key).split(' ');
+  const unknownWords = removeKnownWords(key).split(' ');
   const name = unknownWords.filter((word) => word.length > 1 && !/\d/.test(word)).join(' ');
   return categorizeItem({ name }).isMatched ? undefined : kind;
 }

@@ -52,22 +52,26 @@ function isVariant({ name, line }: NameToken): boolean {
   return /^[^:]{1,20}: |^.{1,20} \/ /.test(name) || ATTRIBUTE_LABELS.matchesStart(line.key);
 }
 
-function isCodeOrAddress({ name }: NameToken): boolean {
-  return /^\S*\d\S*$|\b[A-Z]{2},? \d{5}\b|^\d{4,5} \p{Lu}\p{Ll}+$/u.test(name);
+function isCode({ name }: NameToken): boolean {
+  return !name.includes(' ') && /\d/.test(name);
+}
+
+function namesKnownProduct(candidate: NameToken): boolean {
+  return !isSentence(candidate) && categorizeItem({ name: candidate.name }).isMatched;
 }
 
 const NAME_SIGNALS: NameSignal[] = [
   { weight: 6, isPresent: ({ isLabelled }) => isLabelled },
   { weight: 5, isPresent: ({ multiplied }) => multiplied !== null },
   { weight: 4, isPresent: repeatsImageText },
-  { weight: 2, isPresent: ({ name }) => categorizeItem({ name }).isMatched },
+  { weight: 2, isPresent: namesKnownProduct },
   { weight: 2, isPresent: isTruncated },
   { weight: 2, isPresent: sharesRowWithPrice },
   { weight: 1.5, isPresent: isFirstInRow },
   { weight: 1.5, isPresent: ({ line }) => line.style === 'emphasized' },
   { weight: 1, isPresent: followsImage },
   { weight: -3, isPresent: isVariant },
-  { weight: -3, isPresent: isCodeOrAddress },
+  { weight: -3, isPresent: isCode },
   { weight: -4, isPresent: isSentence },
 ];
 
@@ -94,12 +98,13 @@ export function appendDescription(selected: NameToken, candidates: NameToken[]):
   const isDescribed =
     next !== undefined &&
     countWords(selected.name) <= MAX_BRAND_WORD_COUNT &&
-    ![isVariant, isSentence, isCodeOrAddress].some((isOtherText) => isOtherText(next)) &&
-    categorizeItem({ name: next.name }).isMatched;
+    !isVariant(next) &&
+    !isCode(next) &&
+    namesKnownProduct(next);
   return isDescribed ? `${selected.name} ${next.name}` : selected.name;
 }
 
-/** Removes a leading unit price or barcode, enclosing quotes and separators that led to other fields. */
+/** Removes a leading unit price or barcode, enclosing quotes and leftover separators. */
 export function cleanName(name: string): string {
   return name
     .replace(/^\(\p{Sc}[\d.,]+\) |^\d{8,14} /u, '')

@@ -12,7 +12,7 @@ function findNameBelowHeading(tokens: Token[]): string | undefined {
   return headingIndex !== -1 && token?.kind === 'name' ? token.name : undefined;
 }
 
-/** Names one item of an order that has no item list: below "Your item", or quoted in the subject. */
+/** Names one item of an order without a list: below "Your item", or quoted in the subject. */
 export function findUnpricedItem(subject: string, tokens: Token[]): ItemRow | null {
   const quoted = QUOTED_ITEM_PATTERN.exec(subject)?.groups;
   const name = findNameBelowHeading(tokens) ?? quoted?.name?.trim();

@@ -28,7 +28,7 @@ function joinNumberAndSign(number: Line, sign: Line): string | null {
   return joinSignAndNumber(sign, number);
 }
 
-/** Drops a remark such as "(2 items)" or "****1234" that separates a totals label from its amount. */
+/** Drops a remark such as "(2 items)" or "****1234" between a totals label and its amount. */
 function dropLabelRemark(label: Line, remark: Line): string | null {
   const isRemark =
     remark.text.startsWith('(') ||

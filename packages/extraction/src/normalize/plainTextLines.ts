@@ -8,7 +8,7 @@ const BOLD_MARKER_PATTERN = /(?<!\S)\*([^*]+)\*/g;
 const CELL_SEPARATOR_PATTERN = /\t| {2,}|\.{5,}|[-_=]{4,}/;
 const IMAGE_PATTERN = /^\[(?:image: )?([^\]]*)\]$/;
 
-/** Text is wrapped at a word boundary before 80 characters, so a line in this range may continue. */
+/** Text is wrapped before 80 characters, so a line in this range may continue. */
 const WRAPPED_LENGTH = { min: 45, max: 80 };
 const QUANTITY_SUFFIX_PATTERN = /× ?\d+$/;
 

@@ -27,7 +27,7 @@ export const PRICE_READINGS: PriceReading[] = [false, true].flatMap((isDiscountS
 );
 
 /** Returns the basis that the row itself shows, by a label or as unit price x quantity = total. */
-export function findBasis(price: Price, { prices, quantity }: ItemRow): PriceBasis | null {
+function findBasis(price: Price, { prices, quantity }: ItemRow): PriceBasis | null {
   if (quantity === null || quantity === 1) {
     return 'lineTotal';
   }

@@ -1,3 +1,4 @@
+import { findDate } from '../dates/dates';
 import { findColumnKind } from '../labels/columnLabel';
 import { compileLabels } from '../labels/labels';
 import { countWords, createKey, hasLetter } from '../labels/phraseSet';
@@ -10,6 +11,7 @@ import type { Token } from './token';
 const NAME_LABELS = compileLabels('nameLabel');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'productCode', 'sectionHeading', 'orderDate');
 const PRODUCT_CODE_LABELS = compileLabels('productCode', 'nameLabel');
+const DATE_LABELS = compileLabels('orderDate', 'otherDate');
 const REMARKS = compileLabels('remark');
 const NON_PHYSICAL_PRODUCTS = compileLabels('nonPhysicalProduct');
 const PRICE_CONNECTORS = compileLabels('priceQualifier', 'priceLabel', 'unitPriceLabel');
@@ -17,7 +19,19 @@ const PRICE_CONNECTORS = compileLabels('priceQualifier', 'priceLabel', 'unitPric
 const LABELLED_TEXT_PATTERN = /^(?<label>[^:#]{1,30})(?<separator>[:#]) ?(?<value>.*)$/;
 const MAX_ATTRIBUTE_WORD_COUNT = 2;
 const CODE_PATTERN = /^[^\s\d]*\d\S*$/;
-const EMAIL_ADDRESS_PATTERN = /\w@[\w-]+\.\w/;
+/** Item names are stored and addresses must not be: email, street, and US, UK and EU postcodes. */
+const ADDRESS_PATTERNS = [
+  /\w@[\w-]+\.\w/,
+  /^\d{1,5} (?:\w+ ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Blvd)\b/,
+  /, [A-Z]{2},? \d{5}\b/,
+  /(?:^|, )[A-Z]{1,2}\d\w? \d[A-Z]{2}$/,
+  /^\d{5} \p{Lu}\p{Ll}+$/u,
+];
+
+function isDateField(text: string): boolean {
+  const labelKey = findDate(text, { referenceDate: null, isMonthFirst: false })?.precedingKey;
+  return labelKey !== undefined && (labelKey === '' || DATE_LABELS.matchesStart(labelKey));
+}
 
 function isNeverName(text: string): boolean {
   const key = createKey(text);
@@ -26,8 +40,9 @@ function isNeverName(text: string): boolean {
     // "Gift card" is both a product and a label of the totals block.
     (isLabel && !NON_PHYSICAL_PRODUCTS.matchesPart(key)) ||
     isPriceWording(text) ||
+    isDateField(text) ||
     REMARKS.matchesStart(key) ||
-    EMAIL_ADDRESS_PATTERN.test(text) ||
+    ADDRESS_PATTERNS.some((pattern) => pattern.test(text)) ||
     /^\([^()]*\)$|^\+ /.test(text)
   );
 }

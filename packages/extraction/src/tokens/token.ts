@@ -21,7 +21,7 @@ type TokenContent =
   | { kind: 'summary'; summaryKind: SummaryKind; amountMinor: number }
   | { kind: 'productCode' }
   | { kind: 'image' }
-  /** A heading or salutation ends an item. A weak one, such as an order number, can be inside one. */
+  /** A heading ends an item. A weak boundary, such as an order number, can be inside one. */
   | { kind: 'boundary'; isWeak: boolean };
 
 /** The meaning of a line or of a part of it. */

@@ -49,7 +49,14 @@ test('finds no price in a sentence', () => {
   expect(tokenizeText('Spend $50.00 to earn a gift')).toMatchObject([{ kind: 'name' }]);
 });
 
-test.each(['Colour: Red', 'Sold by Larch Goods', 'View order'])('gives "%s" no token', (text) => {
+test.each([
+  'Colour: Red',
+  'Sold by Larch Goods',
+  'View order',
+  'Placed on May 3, 2026',
+  '12 Oak Street',
+  'Salem, OR 97301',
+])('gives "%s" no token', (text) => {
   expect(tokenizeText(text)).toEqual([]);
 });
 
