@@ -110,17 +110,18 @@ export function createAsset(
   { isPossibleDuplicate = false } = {},
 ): Asset {
   const asset: Asset = {
-    ...ASSET_DEFAULTS,
     id: randomUUID(),
     purchaseId: purchase.id,
     name: item.name,
     category: item.category,
-    quantity: item.quantity,
     unitPriceMinor: item.unitPriceMinor,
     currency: purchase.currency,
     purchaseDate: purchase.orderDate,
-    confidence: item.confidence,
     createdAt: purchase.createdAt,
+    // Not first, because V8 is several times slower at adding properties after a leading spread.
+    ...ASSET_DEFAULTS,
+    quantity: item.quantity,
+    confidence: item.confidence,
     ...item.details,
   };
   return selectStatus(asset, findReviewReason(item, purchase, isPossibleDuplicate));

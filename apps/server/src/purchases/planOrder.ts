@@ -43,7 +43,7 @@ function listItems(order: CleanOrder): IncomingItem[] {
 
 function createPurchase(order: CleanOrder, { source, createdAt }: PlanningContext): Purchase {
   const { orderKey, items, ...fields } = order;
-  return { ...fields, id: randomUUID(), source, gmailUrl: null, createdAt };
+  return { id: randomUUID(), source, gmailUrl: null, createdAt, ...fields };
 }
 
 function planItems(
