@@ -1,5 +1,5 @@
 import type { EmailActivityEntry, EmailOutcome } from '@inventory/core';
-import type { Formatters } from '../../formatting/createFormatters';
+import type { Formatters } from '../../formatting';
 
 type OutcomeText = { summary: string; explanation: string };
 

@@ -2,7 +2,7 @@ import type { ForwardingConfirmation } from '@inventory/core';
 import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getApiErrorMessage } from '../../api';
 import {
   Button,
@@ -29,6 +29,8 @@ export function ConfirmationCard({
   const apiClient = useApiClient();
   const syncNow = useSyncNow();
   const openUrl = useOpenUrl();
+  // Gmail does not report whether the user confirmed, so only the user can remove the request.
+  const [hasOpenedUrl, setHasOpenedUrl] = useState(false);
   const dismissal = useMutation({
     async mutationFn() {
       await apiClient.sendRequest({ method: 'DELETE', path: '/account/forwarding-confirmation' });
@@ -52,10 +54,18 @@ export function ConfirmationCard({
       {code !== null && <CopyableText name="code" text={code} variant="title" />}
       <ButtonRow>
         {url !== null && (
-          <Button label="Confirm" icon={ExternalLink} isCompact onPress={() => openUrl(url)} />
+          <Button
+            label="Confirm"
+            icon={ExternalLink}
+            isCompact
+            onPress={() => {
+              openUrl(url);
+              setHasOpenedUrl(true);
+            }}
+          />
         )}
         <Button
-          label="Dismiss"
+          label={hasOpenedUrl ? 'Done' : 'Dismiss'}
           variant="neutral"
           isCompact
           isLoading={dismissal.isPending}

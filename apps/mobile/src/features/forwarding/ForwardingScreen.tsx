@@ -48,7 +48,7 @@ export function ForwardingScreen(): ReactElement {
           onPress={() => copyText(forwardingAddress)}
         />
       </Card>
-      <GroupLabel title="Set it up once, and new orders add themselves" />
+      <GroupLabel title="Set it up once, in three steps" />
       <SegmentedControl
         options={MAIL_PROVIDER_OPTIONS}
         value={mailProvider}
