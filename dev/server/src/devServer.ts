@@ -15,17 +15,21 @@ import { seedDemoAccount } from './demo/demoAccount';
 import { createDemoPriceLookup } from './demo/demoPrices';
 import { createDevApp } from './devApp';
 import { DEV_ENVIRONMENT } from './devEnvironment';
+import { createRedirectRouter, getGoogleEnvironment, startDevGoogleServer } from './devGoogle';
 import { prepareServices } from './prepareServices';
 
 type DevServerOptions = {
   /** Overrides the variables of DEV_ENVIRONMENT. */
   environment?: Environment;
   adapters?: Partial<Adapters>;
+  /** The origin to which a Gmail authorization in a desktop browser returns. */
+  previewUrl?: string;
   onMail?: (mail: OutgoingMail) => void;
 };
 
 export type DevServer = RunningServer & {
   apiUrl: string;
+  googleUrl: string;
   demoAccount: Account;
   sentMails: OutgoingMail[];
   getLatestCode: (email: string) => string | undefined;
@@ -47,9 +51,13 @@ async function startComponents(
   );
   shutdownStack.addStep(ecbServer.close);
 
+  const googleServer = await startDevGoogleServer(options.environment?.HTTP_HOST || undefined);
+  shutdownStack.addStep(googleServer.close);
+
   const config = loadConfig({
     ...DEV_ENVIRONMENT,
     ...options.environment,
+    ...getGoogleEnvironment(googleServer),
     OUTGOING_SMTP_URL: mailServer.url,
     ECB_RATES_URL: ecbServer.url,
   });
@@ -61,14 +69,17 @@ async function startComponents(
   const adapters = {
     ...createAdapters(config, logger, extractionPool),
     ...(config.priceFilePath === undefined && { priceLookup: createDemoPriceLookup(new Date()) }),
+    googleEndpoints: googleServer.endpoints,
     ...options.adapters,
   };
 
   const server = await startServer(config, adapters, { wrapRequestListener: createDevApp });
   shutdownStack.addStep(server.stop);
+  googleServer.addRouter(createRedirectRouter(Number(server.httpPort), options.previewUrl));
   return {
     ...server,
     apiUrl: `http://127.0.0.1:${String(server.httpPort)}`,
+    googleUrl: googleServer.url,
     demoAccount: await seedDemoAccount(server.dependencies),
     sentMails,
     getLatestCode: (email) => findLatestSignInCode(sentMails, email),

@@ -7,17 +7,20 @@ import { formatStartupMessage } from './startupMessage';
 // Not Metro's default port, which `npm run ios` and `npm run android` use at the same time.
 const DEFAULT_PREVIEW_PORT = '8080';
 
+const previewPort = process.env.PREVIEW_PORT ?? DEFAULT_PREVIEW_PORT;
+const previewUrl = `http://localhost:${previewPort}`;
+
 const server = await startDevServer({
   environment: process.env,
+  previewUrl,
   onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
 }).catch((error: unknown) => {
   console.error(error instanceof ConfigError ? error.message : error);
   process.exit(1);
 });
 
-const previewPort = process.env.PREVIEW_PORT ?? DEFAULT_PREVIEW_PORT;
 const previewProcess = startPreviewProcess(server.apiUrl, previewPort);
-console.log(formatStartupMessage(server, previewPort));
+console.log(formatStartupMessage(server, previewUrl));
 
 process.on('SIGINT', () => previewProcess.kill());
 process.on('SIGTERM', () => previewProcess.kill());

@@ -1,19 +1,11 @@
-import { networkInterfaces } from 'node:os';
 import { DEFAULT_INBOUND_SMTP_PORT } from '@inventory/server/config/config';
 import { DEMO_PASSWORD } from './demo/demoAccount';
 import type { DevServer } from './devServer';
-
-const ALL_INTERFACES_HOST = '0.0.0.0';
-
-function findNetworkAddress(): string | undefined {
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-}
+import { ALL_INTERFACES_HOST, findNetworkAddress } from './networkAddress';
 
 export function formatStartupMessage(
-  { apiUrl, httpPort, smtpPort, demoAccount, dependencies }: DevServer,
-  previewPort: string,
+  { apiUrl, googleUrl, httpPort, smtpPort, demoAccount, dependencies }: DevServer,
+  previewUrl: string,
 ): string {
   const phoneApiUrl = `http://${findNetworkAddress() ?? '<this computer>'}:${String(httpPort)}`;
   const phoneInstruction =
@@ -23,10 +15,11 @@ export function formatStartupMessage(
   const smtpPortAssignment =
     smtpPort === DEFAULT_INBOUND_SMTP_PORT ? '' : `INBOUND_SMTP_PORT=${String(smtpPort)} `;
   return `
-  App preview         http://localhost:${previewPort}
+  App preview         ${previewUrl}
   API                 ${apiUrl}
   Demo sign-in        ${demoAccount.email} / ${DEMO_PASSWORD}
   Forwarding address  ${demoAccount.forwardingAddress}
+  Fake Gmail mailbox  ${googleUrl}/mailbox
 
   To forward a sample order, or your own .eml files, over SMTP:
     ${smtpPortAssignment}npm run send-email -- ${demoAccount.forwardingAddress}    # FILE.eml...

@@ -32,6 +32,7 @@ export function startPreviewEnvironment(metroUrl?: string): Promise<PreviewEnvir
 
     const server = await startDevServer({
       environment: { ...TEST_ENVIRONMENT, ...storage.environment },
+      previewUrl,
     });
     shutdownStack.addStep(server.stop);
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { deliverEmail } from '../emailDelivery';
+import { startGmailTestServer } from '../gmail';
 import { revalueWithPriceFile } from '../priceFile';
 import { startTestServer } from '../testServer';
+import { createGmailCommands } from './gmailCommands';
 
 /**
  * Starts the server that all of the app's tests share. A test calls one of `commands` with
  * `callTestServer`. Test files run in parallel, so a command must affect only one user.
  */
 export async function startRemoteServer() {
-  const server = await startTestServer();
+  const server = await startGmailTestServer();
   const smallPageServer = await startTestServer({
     storage: server.storage,
     environment: { ROLES: 'api', PULL_PAGE_SIZE: '3' },
@@ -16,6 +18,8 @@ export async function startRemoteServer() {
   const { database } = server;
 
   const commands = {
+    ...createGmailCommands(server),
+
     getApiUrl: () => server.url,
 
     /** Returns the address of an API on the same database whose pull pages have 3 rows. */
