@@ -8,7 +8,6 @@ const PRICE_AGE_DAYS = 2;
 const PRICE_MINOR_BY_NAME = {
   'Dell UltraSharp 27 Monitor': 21_000,
   'Sonos Beam Soundbar': 19_500,
-  'Kindle Paperwhite': 7_200,
   'Nintendo Switch 2': 36_500,
   'iPhone 15': 38_000,
 };

@@ -1,4 +1,5 @@
 import type { DemoItem, DemoOrder } from '@inventory/dev-server/demo/demoOrder';
+import { writeDemoRecaps } from '@inventory/dev-server/demo/demoRecaps';
 import { getUserDate } from '@inventory/server/accounts/userDate';
 import { updateUser } from '@inventory/server/accounts/userRepository';
 import { runUserTransaction } from '@inventory/server/sync/userTransaction';
@@ -35,6 +36,13 @@ const recapScenario = { prepare: setRecapDayToToday, taps: ['Weekly recap'] };
 
 export const scenarios: Scenario[] = [
   {
+    name: 'recap-earlier-week',
+    hasDemoInventory: true,
+    prepare: ({ server, session }) => writeDemoRecaps(server.dependencies, session.account.userId),
+    taps: ['Weekly recap', 'Earlier week'],
+    expectedText: 'What changed',
+  },
+  {
     ...recapScenario,
     name: 'recap',
     isMain: true,
@@ -53,7 +61,7 @@ export const scenarios: Scenario[] = [
     ...recapScenario,
     name: 'recap-sale',
     orders: [createOrder(90, TENT), SOLD_CAMERA_ORDER],
-    expectedText: 'What changed',
+    expectedText: 'Biggest changes',
   },
   {
     ...recapScenario,

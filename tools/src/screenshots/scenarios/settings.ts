@@ -4,10 +4,15 @@ async function scrollToEnd({ page }: ScenarioContext): Promise<void> {
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
 }
 
+async function enableRecap({ page, tapControl }: ScenarioContext): Promise<void> {
+  await tapControl('Weekly recap');
+  await page.getByRole('switch', { checked: true }).waitFor();
+}
+
 async function changeSettingOffline(context: ScenarioContext): Promise<void> {
   await context.waitForText('Forwarding address');
   await context.goOffline();
-  await context.tapControl('Weekly recap');
+  await enableRecap(context);
   await context.waitForText('Needs connection to regenerate');
 }
 
@@ -16,8 +21,8 @@ export const scenarios: Scenario[] = [
     name: 'settings',
     isMain: true,
     hasDemoInventory: true,
-    taps: ['Settings', 'Weekly recap'],
-    expectedText: 'Forwarding address',
+    taps: ['Settings'],
+    interact: enableRecap,
   },
   { name: 'settings-account', isMain: true, taps: ['Settings'], interact: scrollToEnd },
   { name: 'settings-offline', taps: ['Settings'], interact: changeSettingOffline },
@@ -93,5 +98,6 @@ export const scenarios: Scenario[] = [
     hasDemoInventory: true,
     taps: ['Settings', 'Delete account'],
     interact: ({ fillField }) => fillField('Type DELETE to confirm', 'DELETE'),
+    expectedText: /items, photos and receipts/,
   },
 ];

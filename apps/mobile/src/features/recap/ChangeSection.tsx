@@ -22,7 +22,6 @@ export function ChangeSection({ recap }: { recap: Recap }): ReactElement {
       )}
       <SectionHeader title="What changed" />
       <ListGroup>
-        <DetailRow label="Start of the week" value={texts.startValue} />
         {hasPurchases && (
           <DetailRow label="New purchases" value={texts.purchases} valueColor="positive" />
         )}

@@ -10,6 +10,7 @@ import { RecapAssetSections } from './RecapAssetSections';
 import { RecapHero } from './RecapHero';
 import { listRecapPages } from './recapPages';
 import { ReminderCard } from './ReminderCard';
+import { TotalsSection } from './TotalsSection';
 import { WarrantySection } from './WarrantySection';
 import { getWeekdayName } from './weekdays';
 
@@ -66,6 +67,7 @@ export function RecapContent({
       <ChangeSection recap={recap} />
       <RecapAssetSections recap={recap} assets={assets} purchaseById={purchaseById} />
       {pageIndex <= LAST_WEEK_INDEX && <WarrantySection assets={assets} today={today} />}
+      <TotalsSection recap={recap} />
       <ReminderCard />
     </Screen>
   );

@@ -100,14 +100,13 @@ describe('account', () => {
     expect(await screen.findByText('Tent')).toBeOnTheScreen();
   });
 
-  test('offline, an action that needs the server is disabled with the reason', async () => {
+  test('offline, an action that needs the server is replaced by "Needs connection"', async () => {
     const { device } = await renderSettings();
 
     device.goOffline();
 
-    expect(
-      await screen.findByRole('button', { name: 'Delete account, Needs connection' }),
-    ).toBeDisabled();
+    await screen.findAllByText('Needs connection');
+    expect(screen.queryByRole('button', { name: /^Delete account/ })).toBeNull();
   });
 
   test('signing out warns about unsent changes', async () => {
