@@ -8,6 +8,7 @@ import type { Dependencies } from '@inventory/server/dependencies';
 import { runUserTransaction, type UserTransaction } from '@inventory/server/sync/userTransaction';
 import { writeRowChanges } from '@inventory/server/sync/writeRowChanges';
 import type { DemoOrder } from './demoOrder';
+import { writeDemoRecaps } from './demoRecaps';
 import { createDemoRows } from './demoRows';
 
 const DEMO_EMAIL = 'demo@example.com';
@@ -48,6 +49,7 @@ export async function seedDemoAccount(dependencies: Dependencies): Promise<Accou
       await updateUser(transaction, { passwordHash });
       await writeDemoInventory(transaction, clock.getNow());
     });
+    await writeDemoRecaps(dependencies, userId);
   }
   return loadAccount(dependencies, userId);
 }
