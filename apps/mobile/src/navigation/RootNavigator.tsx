@@ -6,6 +6,7 @@ import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
 import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
 import { EmailActivityScreen } from '../features/emailActivity/EmailActivityScreen';
 import { ForwardingScreen } from '../features/forwarding/ForwardingScreen';
+import { ConnectGmailScreen } from '../features/gmail/ConnectGmailScreen';
 import { RecapScreen } from '../features/recap/RecapScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Spending" component={SpendingScreen} />
         <Stack.Screen name="SpendingItems" component={SpendingItemsScreen} />
+        <Stack.Screen name="ConnectGmail" component={ConnectGmailScreen} />
         <Stack.Screen name="Forwarding" component={ForwardingScreen} />
         <Stack.Screen name="EmailActivity" component={EmailActivityScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />

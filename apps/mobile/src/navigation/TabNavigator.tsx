@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useGmailDeepLink } from '../features/gmail/useGmailAuthorization';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { InventoryScreen } from '../features/inventory/InventoryScreen';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useRecapNotification();
+  useGmailDeepLink();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   Review: undefined;
   Spending: undefined;
   SpendingItems: { period: SpendingPeriod; filter: SpendingFilter };
+  ConnectGmail: undefined;
   Forwarding: undefined;
   EmailActivity: undefined;
   Password: undefined;

@@ -4,6 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCopyText } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useAccount } from '../../sync';
+import { useGmailAddOption } from '../gmail/useGmailAddOption';
 
 export type AddOption = { title: string; subtitle: string; icon: LucideIcon; onPress: () => void };
 
@@ -15,6 +16,7 @@ export function useAddOptions(): AddOptions {
   const { forwardingAddress } = useAccount();
   const copyText = useCopyText();
 
+  const gmailOption = useGmailAddOption();
   const forwardingOption: AddOption = {
     title: 'Copy forwarding address',
     subtitle: 'Forward any order confirmation',
@@ -29,7 +31,7 @@ export function useAddOptions(): AddOptions {
   };
 
   return {
-    emptyStateOptions: [forwardingOption, manualOption],
+    emptyStateOptions: [gmailOption, forwardingOption, manualOption],
     sheetOptions: [manualOption, forwardingOption],
   };
 }

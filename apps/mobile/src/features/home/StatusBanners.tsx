@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GmailNotice } from '../gmail/GmailNotice';
 import { SyncBanners } from '../sync/SyncBanners';
 import { FirstSyncCard } from './FirstSyncCard';
 
@@ -8,6 +9,7 @@ export function StatusBanners(): ReactElement {
     <>
       <SyncBanners />
       <FirstSyncCard />
+      <GmailNotice />
     </>
   );
 }

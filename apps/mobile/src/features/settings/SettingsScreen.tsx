@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { LargeTitleHeader, Screen } from '../../components';
 import { useSyncNow } from '../../sync';
 import { AccountGroup } from '../account/AccountGroup';
+import { GmailCard } from '../gmail/GmailCard';
 import { SyncBanners } from '../sync/SyncBanners';
 import { DataGroup } from './DataGroup';
 import { EmailImportGroup } from './EmailImportGroup';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<LargeTitleHeader title="Settings" />} onRefresh={syncNow}>
       <SyncBanners />
+      <GmailCard />
       <ForwardingAddressCard />
       <PreferencesGroup />
       <EmailImportGroup />

@@ -1,0 +1,69 @@
+import type { GmailImportPeriod } from '@inventory/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Footnote,
+  GroupLabel,
+  NavigationHeader,
+  Screen,
+  SegmentedControl,
+} from '../../components';
+import { useAccount, useIsOffline } from '../../sync';
+import { GmailDisclosure } from './GmailDisclosure';
+import { GmailUnavailableState } from './GmailUnavailableState';
+import { useGmailAuthorization } from './useGmailAuthorization';
+
+const IMPORT_PERIOD_OPTIONS: { value: GmailImportPeriod; label: string }[] = [
+  { value: 'one_year', label: '1 year' },
+  { value: 'three_years', label: '3 years' },
+  { value: 'everything', label: 'Everything' },
+];
+
+/** Google requires a disclosure with an explicit acceptance directly before its consent page. */
+export function ConnectGmailScreen(): ReactElement {
+  const { gmail } = useAccount();
+  const isOffline = useIsOffline();
+  const { startAuthorization, isPending } = useGmailAuthorization();
+  const [importPeriod, setImportPeriod] = useState<GmailImportPeriod>('one_year');
+  const header = (
+    <NavigationHeader title={gmail.status === 'error' ? 'Reconnect Gmail' : 'Connect Gmail'} />
+  );
+
+  if (gmail.status === 'unavailable') {
+    return (
+      <Screen header={header}>
+        <GmailUnavailableState />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {isOffline && (
+        <Footnote icon={CloudOff} align="center">
+          Needs connection
+        </Footnote>
+      )}
+      <Button
+        label="Agree and connect"
+        isLoading={isPending}
+        isDisabled={isOffline}
+        onPress={() => startAuthorization({ importPeriod })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <GmailDisclosure />
+      <GroupLabel title="How far back should we look?" />
+      <SegmentedControl
+        options={IMPORT_PERIOD_OPTIONS}
+        value={importPeriod}
+        onChange={setImportPeriod}
+      />
+      <Footnote>Next, Google asks you to choose an account and allow access.</Footnote>
+    </Screen>
+  );
+}

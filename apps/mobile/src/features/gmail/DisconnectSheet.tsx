@@ -1,0 +1,30 @@
+import Unplug from 'lucide-react-native/icons/unplug';
+import type { ReactElement } from 'react';
+import { useApiClient } from '../../session';
+import { useSyncNow } from '../../sync';
+import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
+
+type DisconnectSheetProps = { isOpen: boolean; onClose: () => void };
+
+export function DisconnectSheet(sheetProps: DisconnectSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const syncNow = useSyncNow();
+
+  async function disconnectMailbox(): Promise<void> {
+    await apiClient.sendRequest({ method: 'DELETE', path: '/gmail/connection' });
+    await syncNow();
+  }
+
+  return (
+    <ConfirmRequestSheet
+      {...sheetProps}
+      icon={Unplug}
+      title="Disconnect Gmail?"
+      message="We stop reading your order emails and give up our access. The items you already have stay in your inventory."
+      confirmLabel="Disconnect Gmail"
+      isDestructive
+      successMessage="Gmail disconnected"
+      sendRequest={disconnectMailbox}
+    />
+  );
+}
