@@ -1,4 +1,10 @@
-import { createNameKey, groupBy, type Asset, type Category } from '@inventory/core';
+import {
+  createNameKey,
+  createPaymentIndex,
+  groupBy,
+  type Asset,
+  type Category,
+} from '@inventory/core';
 import { isAnyOf } from '../database/isAnyOf';
 import { readRows } from '../sync/readRows';
 import type { UserScope } from '../sync/userTransaction';
@@ -6,7 +12,6 @@ import type { CleanOrder } from './cleanOrder';
 import { listKnownItemKeys } from './knownItemRepository';
 import { listKnownOrders } from './knownOrderRepository';
 import { listKnownReversals } from './knownReversalRepository';
-import { createPaymentIndex } from './possibleDuplicates';
 import { listPayments } from './purchaseRepository';
 import type { KnownOrder, KnownReversal } from './purchaseTables';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Asset, Purchase, Timestamp } from '@inventory/core';
+import { hasSimilarPayment, type Asset, type Purchase, type Timestamp } from '@inventory/core';
 import type { CleanOrder } from './cleanOrder';
 import {
   listAddedAssets,
@@ -18,7 +18,6 @@ import {
 import type { KeyIndex } from './keyIndex';
 import { createComparisonKey, hasItemKeys, hasShortId } from './orderKeys';
 import { createPlaceholderItem, replacePlaceholder } from './placeholders';
-import { hasSimilarPayment } from './possibleDuplicates';
 import type { KnownOrder } from './purchaseTables';
 import { applyReversal } from './reversalRules';
 

@@ -1,7 +1,7 @@
+import type { Payment } from '@inventory/core';
 import { isAnyOf } from '../database/isAnyOf';
 import type { UserScope, UserTransaction } from '../sync/userTransaction';
 import type { GmailLink } from './incomingOrder';
-import type { Payment } from './possibleDuplicates';
 
 /** Returns the payments of the user's purchases, from any source, that have one of `totalsMinor`. */
 export function listPayments(

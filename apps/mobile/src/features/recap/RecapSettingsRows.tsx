@@ -3,9 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { ListRow, OptionSheet, useSheet } from '../../components';
+import { usePermission } from '../../device/usePermission';
 import { useAccount } from '../../sync';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
-import { useNotificationPermission } from './useNotificationPermission';
 import { getWeekdayName, WEEKDAY_OPTIONS } from './weekdays';
 
 const PERMISSION_ADVICE = {
@@ -16,7 +16,7 @@ const PERMISSION_ADVICE = {
 export function RecapSettingsRows(): ReactElement {
   const { isRecapEnabled, recapWeekday } = useAccount().settings;
   const updateSettings = useUpdateSettings();
-  const permission = useNotificationPermission();
+  const permission = usePermission('notifications');
   const weekdaySheet = useSheet();
 
   function toggleRecap(): void {

@@ -1,15 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { Button, Card, CardHeader, Footnote, IconTile } from '../../components';
+import { usePermission } from '../../device/usePermission';
 import { useAccount } from '../../sync';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
-import { useNotificationPermission } from './useNotificationPermission';
 import { getWeekdayName } from './weekdays';
 
 export function ReminderCard(): ReactElement | null {
   const { isRecapEnabled, recapWeekday } = useAccount().settings;
   const updateSettings = useUpdateSettings();
-  const permission = useNotificationPermission();
+  const permission = usePermission('notifications');
   const schedule = `every ${getWeekdayName(recapWeekday)} at 9:00`;
 
   function enableReminder(): void {

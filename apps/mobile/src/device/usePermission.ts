@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { PermissionStatus } from '../../device/deviceServices';
-import { useDeviceServices } from '../../device/DeviceServicesContext';
+import type { PermissionStatus } from './deviceServices';
+import { useDeviceServices } from './DeviceServicesContext';
 
-type NotificationPermission = {
+type PermissionState = {
   /** Undefined until the system has answered. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt, unless the user has answered it before. */
@@ -12,14 +12,16 @@ type NotificationPermission = {
   requestOrOpenSettings: () => void;
 };
 
-export function useNotificationPermission(): NotificationPermission {
-  const { notifications, foreground, links } = useDeviceServices();
+export function usePermission(serviceName: 'camera' | 'notifications'): PermissionState {
+  const services = useDeviceServices();
+  const { foreground, links } = services;
+  const { permission } = services[serviceName];
   const { data: status, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: notifications.permission.getStatus,
+    queryKey: ['permission', serviceName],
+    queryFn: permission.getStatus,
   });
   const { mutate: request } = useMutation({
-    mutationFn: notifications.permission.request,
+    mutationFn: permission.request,
     onSettled: () => refetch(),
   });
 

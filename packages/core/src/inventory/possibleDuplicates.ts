@@ -1,4 +1,5 @@
-import { convertToEpochDay, type Purchase } from '@inventory/core';
+import { convertToEpochDay } from '../dates';
+import type { Purchase } from './purchase';
 
 /** A payment service can send its receipt up to 3 days before or after the shop. */
 const DAY_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
