@@ -5,6 +5,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { useListContentStyle, useRefreshControl } from '../../components';
 import { useSyncNow } from '../../sync';
 import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
+import { ImportSkeleton } from '../gmail/ImportSkeleton';
 import type { InventoryEntry } from './inventoryEntries';
 import { InventoryListHeader } from './InventoryListHeader';
 import { InventoryRow } from './InventoryRow';
@@ -46,6 +47,7 @@ export function InventoryList({
           />
         )}
         ListHeaderComponent={entries.length > 0 ? <InventoryListHeader entries={entries} /> : null}
+        ListFooterComponent={entries.length > 0 ? ImportSkeleton : null}
         ListEmptyComponent={emptyState}
         // The default would scroll to follow the top row when the sort order changes.
         maintainVisibleContentPosition={{ disabled: true }}
