@@ -41,6 +41,14 @@ test('classifies a message with a tracking number as other', () => {
   expect(classifyBody('Thanks for your order.\nTracking number: 1Z0042')).toBe('other');
 });
 
+test('ignores numbers and adverbs inside a statement', () => {
+  expect(classifyBody('Your order LG-1042 is now on its way')).toBe('other');
+});
+
+test('does not read a cancel link as a cancellation', () => {
+  expect(classifyBody('Thanks for your order\nOrder 1042 Cancel')).toBe('purchase');
+});
+
 test('finds a cancellation after a negated clause', () => {
   expect(classifyBody('We could not charge your card, so the order was cancelled.')).toBe(
     'reversal',

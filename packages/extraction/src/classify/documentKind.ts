@@ -21,12 +21,19 @@ const BODY_RULES: Rule[] = [
   { kind: 'other', phrases: compileLabels('otherStatement') },
   { kind: 'purchase', phrases: compileLabels('purchaseStatement') },
 ];
+const ADVERBS = compileLabels('adverb');
 const CONDITIONS = compileLabels('condition');
 
 /** A message states its purpose at the top; policies and links further down mention every kind. */
 const OPENING_LINE_COUNT = 40;
 const STATEMENT_LINE_COUNT = 3;
 const QUOTED_NAME_PATTERN = /["“„«][^"“”»]*["“”»]/g;
+
+/** "Order 1042 has just shipped" becomes "order has shipped". */
+function createClauseKey(clause: string): string {
+  const words = clause.split(' ').filter((word) => !/\d/.test(word));
+  return ADVERBS.removePhrases(createKey(words.join(' ')));
+}
 
 function isStated(clause: string, { kind, phrases }: Rule): boolean {
   const [textBefore = '', textAfter] = phrases.splitKey(clause);
@@ -37,7 +44,7 @@ function isStated(clause: string, { kind, phrases }: Rule): boolean {
 function listStatedKinds(text: string, rules: Rule[]): DocumentKind[] {
   return text
     .split(/[.!?:,;] /)
-    .map(createKey)
+    .map(createClauseKey)
     .flatMap((clause) => rules.find((rule) => isStated(clause, rule))?.kind ?? []);
 }
 

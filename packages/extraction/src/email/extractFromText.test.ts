@@ -63,6 +63,12 @@ test('sends the items of an order to review when no purchase is stated', () => {
   ]);
 });
 
+test('returns no purchase for a confirmation code', () => {
+  const email = { subject: 'Confirmation', text: 'Confirmation code: 123456' };
+
+  expect(extractEmail(email)).toMatchObject([{ isPurchase: false }]);
+});
+
 test('returns a refund as a reversal with its order ID and items', () => {
   expect(extractEmail({ subject: 'Your refund', html: ORDER_HTML })).toMatchObject([
     {

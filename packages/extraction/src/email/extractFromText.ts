@@ -2,33 +2,15 @@ import type { ExtractionResult } from '@inventory/core';
 
 import { classifyDocument, type DocumentKind } from '../classify/documentKind';
 import { createExtractedItems } from '../items/extractedItems';
-import { compileLabels } from '../labels/labels';
 import { readOrderMarkup } from '../markup/orderMarkup';
 import type { Line } from '../normalize/line';
 import { selectBestOrders } from './bestOrders';
 import { listMessageParts } from './messageParts';
 import { convertMarkupToOrder, readOrders, type Order } from './orders';
 import { MAX_ORDER_COUNT } from './orderSections';
+import { isPurchase } from './purchaseEvidence';
 import type { ExtractionOptions, TextDocument } from './textDocument';
 import { restoreTruncatedNames } from './truncatedNames';
-
-const ITEM_LABELS = compileLabels('nameLabel', 'quantityLabel', 'itemsHeading');
-
-function isItemLabel({ key }: Line): boolean {
-  return ITEM_LABELS.matchesStart(key);
-}
-
-/** A stated purchase needs one sign of an order. A document that states nothing needs two. */
-function isPurchase(kind: DocumentKind, order: Order): boolean {
-  const hasId = order.transactionId !== null;
-  const hasTotal = order.totals.totalMinor !== null;
-  if (kind === 'purchase') {
-    const hasItemList =
-      order.agreement === 'exact' || (order.items.length > 0 && order.lines.some(isItemLabel));
-    return hasId || hasTotal || hasItemList;
-  }
-  return kind === 'unknown' && hasTotal && (hasId || order.totals.isCheckedOut);
-}
 
 function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): ExtractionResult {
   const { merchant, orderDate, transactionId, currency, totals } = order;

@@ -24,6 +24,8 @@ export type Language = {
   otherSubject: string;
   /** Words that make a statement hypothetical, future or negated. */
   condition: string;
+  /** Ignored inside a statement, as in "has now been successfully cancelled". */
+  adverb: string;
 
   // Fields
   orderId: string;
@@ -69,6 +71,8 @@ export type Language = {
   /** Labels of an item's properties. */
   attribute: string;
   productCode: string;
+  /** Colours, sizes and formats. A line that is mostly these words is a variant and not a name. */
+  variantWord: string;
   /** Starts a line that is not a product name: a seller, a delivery estimate or a button. */
   remark: string;
   /** Starts a salutation. */

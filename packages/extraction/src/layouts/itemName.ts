@@ -11,8 +11,10 @@ type NameToken = TokenOfKind<'name'>;
 type NameSignal = { weight: number; isPresent: (candidate: NameToken, card: Token[]) => boolean };
 
 const PRONOUNS = compileLabels('pronoun');
+const VARIANT_WORDS = compileLabels('variantWord');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'nameLabel');
 
+const VARIANT_PATTERN = /^(?:[^:]{1,20}:|.{1,20} \/|by) /;
 const COMPARED_PREFIX_LENGTH = 20;
 const MAX_BRAND_WORD_COUNT = 2;
 const WEIGHT_PER_WORD = 0.4;
@@ -47,9 +49,14 @@ function isSentence({ name, line }: NameToken): boolean {
   return PRONOUNS.matchesPart(line.key) || /(?:\p{L}{4}\.|[!?:])$/u.test(name);
 }
 
-/** Matches "Finish: matte", "Size 10" and "Blue / Large". */
+/** Matches "Finish: matte", "Oak / 80 cm", "by Ann Lee", "Size 10" and "Dark grey". */
 function isVariant({ name, line }: NameToken): boolean {
-  return /^[^:]{1,20}: |^.{1,20} \/ /.test(name) || ATTRIBUTE_LABELS.matchesStart(line.key);
+  const otherWordCount = countWords(VARIANT_WORDS.removePhrases(line.key));
+  return (
+    VARIANT_PATTERN.test(name) ||
+    ATTRIBUTE_LABELS.matchesStart(line.key) ||
+    otherWordCount < countWords(line.key) / 2
+  );
 }
 
 function isCode({ name }: NameToken): boolean {
@@ -69,8 +76,8 @@ const NAME_SIGNALS: NameSignal[] = [
   { weight: 2, isPresent: sharesRowWithPrice },
   { weight: 1.5, isPresent: isFirstInRow },
   { weight: 1.5, isPresent: ({ line }) => line.style === 'emphasized' },
-  { weight: 1, isPresent: followsImage },
-  { weight: -3, isPresent: isVariant },
+  { weight: 1.5, isPresent: followsImage },
+  { weight: -3.5, isPresent: isVariant },
   { weight: -3, isPresent: isCode },
   { weight: -4, isPresent: isSentence },
 ];

@@ -106,6 +106,12 @@ test('does not read an unlabelled size as the quantity', () => {
   expect(extractItemTuples({ html })).toEqual([['Running shoes', 1, 9_000]]);
 });
 
+test('prefers a title to its author and format', () => {
+  const text = joinLines('Saltmarsh', 'by Ann Lee', 'Paperback', '$9.00', 'Subtotal $9.00');
+
+  expect(extractItemTuples({ text })).toEqual([['Saltmarsh', 1, 900]]);
+});
+
 test('keeps a pack size in the name', () => {
   const html = buildTable(['2x HDMI cable', 'Qty: 1', '$9.00'], ['Subtotal', '$9.00']);
 

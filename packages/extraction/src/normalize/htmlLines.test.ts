@@ -37,6 +37,10 @@ test('puts a decimal point before superscript cents', () => {
   expect(readTexts('<sup>$</sup>18<sup>75</sup>')).toEqual(['$18.75']);
 });
 
+test('separates words in adjacent inline elements', () => {
+  expect(readTexts('<span>Lamp</span><span>Qty: 2</span>')).toEqual(['Lamp Qty: 2']);
+});
+
 test('removes zero-width characters inside words', () => {
   expect(readTexts('To&#8203;tal&nbsp;due')).toEqual(['Total due']);
 });

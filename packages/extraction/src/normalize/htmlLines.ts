@@ -40,6 +40,19 @@ const ROOT_ELEMENT: OpenElement = {
 const MIN_IMAGE_SIZE_PX = 20;
 const WHOLE_AMOUNT_END_PATTERN = /(?<![.,]\d?)\d$/;
 
+/** Adds the decimal point or the space that only styling shows between two inline elements. */
+function formatFragment(text: string, previousText: string, tagName: string): string {
+  if (
+    tagName === 'sup' &&
+    /^\d\d$/.test(text.trim()) &&
+    WHOLE_AMOUNT_END_PATTERN.test(previousText)
+  ) {
+    return `.${text.trim()}`;
+  }
+  const startsNewWord = /^\p{Lu}\p{L}/u.test(text) && /\p{Ll}{2}/u.test(previousText.slice(-2));
+  return startsNewWord ? ` ${text}` : text;
+}
+
 /** Collects lines from parser events. It builds no tree, so deep nesting needs no recursion. */
 class LineCollector implements Partial<Handler> {
   readonly lines: Line[] = [];
@@ -116,11 +129,7 @@ class LineCollector implements Partial<Handler> {
   }
 
   private addText(text: string): void {
-    const isSuperscriptCents =
-      this.element.tagName === 'sup' &&
-      /^\d\d$/.test(text.trim()) &&
-      WHOLE_AMOUNT_END_PATTERN.test(this.fragments.at(-1) ?? '');
-    this.fragments.push(isSuperscriptCents ? `.${text.trim()}` : text);
+    this.fragments.push(formatFragment(text, this.fragments.at(-1) ?? '', this.element.tagName));
     if (this.firstTextElement === null && hasContent(text)) {
       this.firstTextElement = this.element;
     }

@@ -41,6 +41,10 @@ test.each(['$3.00 each', 'Unit price: $3.00', '2 @ $3.00'])(
   },
 );
 
+test('omits an instalment offer after the price', () => {
+  expect(tokenizeText('$90.00 or $7.50 a month')).toMatchObject([{ amountMinor: 9_000 }]);
+});
+
 test('omits a former price', () => {
   expect(tokenizeText('Was $9.00 Now $7.00')).toMatchObject([{ amountMinor: 700 }]);
 });

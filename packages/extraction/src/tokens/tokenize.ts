@@ -10,6 +10,7 @@ import type { Token } from './token';
 import { convertUnknownCharges } from './unknownCharges';
 
 const MIN_BARE_AMOUNT_FRACTION = 1 / 3;
+const PRICE_REMARK_PATTERN = /^ (?:\+|or |with |via |\(\p{L})/u;
 const MAX_FIELD_LABEL_WORD_COUNT = 2;
 
 const FREE_WORDS = compileLabels('free');
@@ -29,6 +30,13 @@ function isOrderFieldOrColumnHeader({ text, key, amounts }: Line): boolean {
   return isOrderField || findColumnKind(key) === 'lineTotalLabel';
 }
 
+/** Shortens "$899.00 or $75.00 a month" and "$9.00 + free shipping" to the price. */
+function removePriceRemark({ text, amounts: [amount] }: Line): string {
+  const hasRemark =
+    amount?.startIndex === 0 && PRICE_REMARK_PATTERN.test(text.slice(amount.endIndex));
+  return hasRemark ? text.slice(0, amount.endIndex) : text;
+}
+
 function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
   if (FREE_WORDS.matchesWhole(line.key)) {
     return [{ kind: 'price', amountMinor: 0, basis: null, line }];
@@ -41,7 +49,7 @@ function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
   const quantityTokens: Token[] = labelled
     ? [{ kind: 'quantity', quantity: labelled.quantity, line }]
     : [];
-  const prices = splitTrailingPrices(labelled?.rest ?? line.text, line, amountFormat);
+  const prices = splitTrailingPrices(labelled?.rest ?? removePriceRemark(line), line, amountFormat);
   return [...tokenizeText(prices.rest, line), ...quantityTokens, ...prices.tokens];
 }
 

@@ -25,6 +25,7 @@ export const SPANISH: Language = {
   otherSubject: `enviado, entregado, en camino, en reparto, paquete, opinión, valora, contraseña,
     tu carrito, tu cesta`,
   condition: `si, cuando, en cuanto, una vez, tan pronto, será, pronto, puedes, puede`,
+  adverb: `ya, hoy, correctamente`,
 
   orderId: `pedido, orden, compra`,
   receiptId: `factura, recibo, transacción`,
@@ -61,6 +62,7 @@ export const SPANISH: Language = {
   free: `gratis, gratuito`,
   attribute: `talla, tamaño, referencia, marca, modelo, estado, vendedor`,
   productCode: `código de producto, número de artículo`,
+  variantWord: `negro, blanco, azul, rojo, verde, talla única, tapa blanda, tapa dura`,
   remark: `vendido por, vendido y, enviado por, entrega, llega, ver, seguir, gestionar, haz clic`,
   greeting: `hola, estimado, estimada, gracias`,
   pronoun: `tu, tus, usted, hemos, nuestro, nuestra`,

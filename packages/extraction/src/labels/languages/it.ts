@@ -24,6 +24,7 @@ export const ITALIAN: Language = {
   otherSubject: `spedito, spedizione, consegnato, in consegna, pacco, recensione, valuta,
     tuo carrello`,
   condition: `quando, appena, una volta, qualora, sarà, verrà, presto, puoi, non`,
+  adverb: `già, oggi, correttamente`,
 
   orderId: `ordine`,
   receiptId: `fattura, ricevuta, transazione`,
@@ -63,6 +64,7 @@ export const ITALIAN: Language = {
   attribute: `taglia, colore, misura, codice, cod, riferimento, marca, modello, condizione,
     venditore`,
   productCode: `codice articolo, codice prodotto`,
+  variantWord: `nero, bianco, grigio, blu, rosso, taglia unica, copertina`,
   remark: `venduto da, venduto e, spedito da, consegna, in arrivo, disponibilità, visualizza,
     traccia, gestisci, clicca`,
   greeting: `ciao, gentile, buongiorno, grazie`,
