@@ -6,11 +6,19 @@ import { waitUntil } from './waitUntil';
 type Recipient = { account: Account };
 
 /** Waits until none of the user's messages is queued, and returns the user's email activity. */
-export function waitUntilProcessed({ database }: TestServer, { account }: Recipient) {
-  return waitUntil(async () => {
-    const entries = await listEmailActivity(database, account.userId);
-    return entries.every(({ outcome }) => outcome !== 'queued') ? entries : undefined;
-  });
+export async function waitUntilProcessed(
+  { database }: TestServer,
+  { account }: Recipient,
+  timeoutMs?: number,
+) {
+  const queuedMessageQuery = database
+    .selectFrom('inboundMessages')
+    .select('id')
+    .where('userId', '=', account.userId)
+    .where('outcome', '=', 'queued')
+    .limit(1);
+  await waitUntil(async () => !(await queuedMessageQuery.executeTakeFirst()), timeoutMs);
+  return listEmailActivity(database, account.userId);
 }
 
 /** Sends a message to the user's forwarding address, and returns its entry once it is processed. */
