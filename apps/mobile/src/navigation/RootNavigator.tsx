@@ -4,10 +4,15 @@ import type { ReactElement } from 'react';
 import { PasswordScreen } from '../features/account/PasswordScreen';
 import { AssetDetailScreen } from '../features/assetDetail/AssetDetailScreen';
 import { AssetFormScreen } from '../features/assetForm/AssetFormScreen';
+import { AttachmentViewerScreen } from '../features/attachments/viewer/AttachmentViewerScreen';
+import { NewFileViewerScreen } from '../features/attachments/viewer/NewFileViewerScreen';
+import { CapturedItemFormScreen } from '../features/capture/CapturedItemFormScreen';
+import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { EmailActivityScreen } from '../features/emailActivity/EmailActivityScreen';
 import { ForwardingScreen } from '../features/forwarding/ForwardingScreen';
 import { ConnectGmailScreen } from '../features/gmail/ConnectGmailScreen';
 import { RecapScreen } from '../features/recap/RecapScreen';
+import { ReceiptFormScreen } from '../features/receiptForm/ReceiptFormScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { SpendingItemsScreen } from '../features/spending/SpendingItemsScreen';
@@ -33,6 +38,15 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="Valuation" component={ValuationScreen} />
+        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+          <Stack.Screen name="AttachmentViewer" component={AttachmentViewerScreen} />
+          <Stack.Screen name="NewFileViewer" component={NewFileViewerScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Screen name="Capture" component={CaptureScreen} />
+          <Stack.Screen name="CapturedItemForm" component={CapturedItemFormScreen} />
+          <Stack.Screen name="ReceiptForm" component={ReceiptFormScreen} />
+        </Stack.Group>
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Spending" component={SpendingScreen} />
         <Stack.Screen name="SpendingItems" component={SpendingItemsScreen} />

@@ -2,6 +2,9 @@ import type { SpendingFilter, SpendingPeriod } from '@inventory/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AssetDraft } from '../features/assetForm/assetFormValues';
+import type { Capture } from '../features/capture/extractFile';
+import type { CaptureProgress } from '../features/capture/itemDraft';
+import type { NewFile } from '../uploads';
 
 export type TabParamList = {
   Home: undefined;
@@ -20,6 +23,11 @@ export type RootStackParamList = {
     | { initialValues?: AssetDraft }
     | undefined;
   Valuation: { assetId: string };
+  AttachmentViewer: { parentId: string; fileId: string };
+  NewFileViewer: { file: NewFile };
+  Capture: CaptureProgress | undefined;
+  CapturedItemForm: { capture: Capture; progress: CaptureProgress };
+  ReceiptForm: { capture: Capture };
   Review: undefined;
   Spending: undefined;
   SpendingItems: { period: SpendingPeriod; filter: SpendingFilter };

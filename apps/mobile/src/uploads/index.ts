@@ -1,2 +1,2 @@
-export type { NewFile, StoredFile } from './localFiles';
+export { isNewFile, type NewFile, type StoredFile } from './localFiles';
 export * from './uploadHooks';

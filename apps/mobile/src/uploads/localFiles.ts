@@ -37,6 +37,10 @@ export type LocalFiles = {
 
 type LocalFileDependencies = { replica: Replica; fileStore: FileStore; apiClient: ApiClient };
 
+export function isNewFile(file: Attachment | NewFile): file is NewFile {
+  return 'uri' in file;
+}
+
 function getFileName(fileId: string, variant: FileVariant): string {
   return `${fileId}.${variant}`;
 }

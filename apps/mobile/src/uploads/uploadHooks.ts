@@ -3,7 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useUserSession } from '../session';
 import { useCommitMutations } from '../sync';
-import type { NewFile, StoredFile } from './localFiles';
+import { isNewFile, type NewFile, type StoredFile } from './localFiles';
 import type { RefusedUpload } from './uploadRepository';
 
 const LOAD_RETRY_INTERVAL_MS = 5_000;
@@ -14,10 +14,6 @@ type CommitWithFiles = (
 ) => Promise<void>;
 
 type FileUri = { uri: string | undefined; hasFailed: boolean };
-
-export function isNewFile(file: Attachment | NewFile): file is NewFile {
-  return 'uri' in file;
-}
 
 /** Returns a function that stores `files` on the device and commits the mutations that attach them. */
 export function useCommitWithFiles(): CommitWithFiles {

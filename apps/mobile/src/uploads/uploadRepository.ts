@@ -1,5 +1,5 @@
 import type { Attachment } from '@inventory/core';
-import type { ApiFailureCode } from '../api/apiError';
+import type { ApiFailureCode } from '../api';
 import { selectDocuments } from '../database/selectDocuments';
 import type { SqlDatabase } from '../device/deviceServices';
 

@@ -1,7 +1,6 @@
 import type { Attachment } from '@inventory/core';
 import { Mutex } from 'async-mutex';
-import { ApiError, type ApiClient } from '../api';
-import type { ApiFailureCode } from '../api/apiError';
+import { ApiError, type ApiClient, type ApiFailureCode } from '../api';
 import type { DatabaseOperation } from '../database/localDatabase';
 import { getSyncState } from '../database/syncStateRepository';
 import type { Replica } from '../sync/replica';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Camera from 'lucide-react-native/icons/camera';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCopyText } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
@@ -23,6 +24,12 @@ export function useAddOptions(): AddOptions {
     icon: AtSign,
     onPress: () => copyText(forwardingAddress),
   };
+  const photoOption: AddOption = {
+    title: 'Add by photo',
+    subtitle: 'Snap an item or a paper receipt',
+    icon: Camera,
+    onPress: () => navigation.navigate('Capture'),
+  };
   const manualOption: AddOption = {
     title: 'Add manually',
     subtitle: 'Just a name, a price and a date',
@@ -31,7 +38,7 @@ export function useAddOptions(): AddOptions {
   };
 
   return {
-    emptyStateOptions: [gmailOption, forwardingOption, manualOption],
-    sheetOptions: [manualOption, forwardingOption],
+    emptyStateOptions: [gmailOption, forwardingOption, photoOption, manualOption],
+    sheetOptions: [photoOption, manualOption, forwardingOption],
   };
 }

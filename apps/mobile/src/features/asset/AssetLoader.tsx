@@ -1,11 +1,22 @@
-import type { Asset, Purchase, Snapshot } from '@inventory/core';
+import type { Asset, Attachment, Purchase, Snapshot } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
-import { combineQueries, useAsset, usePurchaseById, useSnapshots } from '../../sync';
+import {
+  combineQueries,
+  useAsset,
+  useAttachments,
+  usePurchaseById,
+  useSnapshots,
+} from '../../sync';
 import { DeletedAssetScreen } from './DeletedAssetScreen';
 
 /** `purchase` is undefined while a sync has delivered the asset but not yet its purchase. */
-export type LoadedAsset = { asset: Asset; purchase: Purchase | undefined; snapshots: Snapshot[] };
+export type LoadedAsset = {
+  asset: Asset;
+  purchase: Purchase | undefined;
+  snapshots: Snapshot[];
+  photos: readonly Attachment[];
+};
 
 type AssetLoaderProps = { assetId: string; render: (loadedAsset: LoadedAsset) => ReactElement };
 
@@ -15,6 +26,7 @@ export function AssetLoader({ assetId, render }: AssetLoaderProps): ReactElement
     asset: useAsset(assetId),
     purchaseById: usePurchaseById(),
     snapshots: useSnapshots(),
+    photos: useAttachments(assetId),
   });
 
   if (query.status === 'pending') {
@@ -31,7 +43,7 @@ export function AssetLoader({ assetId, render }: AssetLoaderProps): ReactElement
       </Screen>
     );
   }
-  const { asset, purchaseById, snapshots } = query.data;
+  const { asset, purchaseById, snapshots, photos } = query.data;
   if (asset === null || asset.status === 'discarded') {
     return <DeletedAssetScreen />;
   }
@@ -39,5 +51,6 @@ export function AssetLoader({ assetId, render }: AssetLoaderProps): ReactElement
     asset,
     purchase: purchaseById.get(asset.purchaseId),
     snapshots: snapshots.filter((snapshot) => snapshot.assetId === assetId),
+    photos,
   });
 }

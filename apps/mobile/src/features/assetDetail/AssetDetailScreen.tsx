@@ -5,6 +5,7 @@ import type { RootScreenProps } from '../../navigation';
 import { useToday } from '../../session';
 import { useSyncNow } from '../../sync';
 import { AssetLoader, type LoadedAsset } from '../asset/AssetLoader';
+import { ReceiptsCard } from '../attachments/ReceiptsCard';
 import { SyncBanners } from '../sync/SyncBanners';
 import { AssetActions } from './AssetActions';
 import { AssetHeading } from './AssetHeading';
@@ -17,7 +18,7 @@ import { RemoveSection } from './RemoveSection';
 import { SaleCard } from './SaleCard';
 import { ValueCard } from './ValueCard';
 
-function AssetDetail({ asset, purchase, snapshots }: LoadedAsset): ReactElement {
+function AssetDetail({ asset, purchase, snapshots, photos }: LoadedAsset): ReactElement {
   const today = useToday();
   const syncNow = useSyncNow();
   return (
@@ -26,13 +27,14 @@ function AssetDetail({ asset, purchase, snapshots }: LoadedAsset): ReactElement 
       footer={isAcceptedAsset(asset) && <AssetActions asset={asset} />}
       onRefresh={syncNow}
     >
-      <AssetHeading asset={asset} purchase={purchase} />
+      <AssetHeading asset={asset} purchase={purchase} photos={photos} />
       <SyncBanners />
       {asset.status === 'pending_review' && <PendingReviewBanner />}
       {isActiveAsset(asset) && <ValueCard asset={asset} snapshots={snapshots} today={today} />}
       {isSoldAsset(asset) && <SaleCard asset={asset} />}
       {isRemovedAsset(asset) && <RemovalCard asset={asset} snapshots={snapshots} />}
       <ProofSection asset={asset} purchase={purchase} today={today} />
+      <ReceiptsCard purchaseId={asset.purchaseId} />
       <DetailsSection asset={asset} today={today} />
       {isAcceptedAsset(asset) && <RemoveSection asset={asset} />}
     </Screen>

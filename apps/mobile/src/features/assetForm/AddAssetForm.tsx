@@ -4,11 +4,15 @@ import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useCurrencyConversion } from '../../sync';
-import { AssetForm } from './AssetForm';
+import { AssetForm, type AssetFormProps } from './AssetForm';
 import { createFormValues, type AssetDraft } from './assetFormValues';
 import { createAddMutation } from './assetMutations';
 
-export function AddAssetForm({ draft = {} }: { draft?: AssetDraft }): ReactElement {
+type AddAssetFormProps = Partial<Pick<AssetFormProps, 'capture' | 'onSaved'>> & {
+  draft?: AssetDraft;
+};
+
+export function AddAssetForm({ draft = {}, capture, onSaved }: AddAssetFormProps): ReactElement {
   const { createUuid } = useDeviceServices();
   const { locale } = useFormatters();
   const { homeCurrency } = useCurrencyConversion();
@@ -23,12 +27,14 @@ export function AddAssetForm({ draft = {} }: { draft?: AssetDraft }): ReactEleme
 
   return (
     <AssetForm
+      assetId={ids.assetId}
       title="Add item"
       saveLabel="Save"
       initialValues={createFormValues({ ...draft, currency }, locale)}
       focusedField={draft.name ? undefined : 'name'}
-      createMutations={(output) => [createAddMutation(output, ids)]}
-      onSaved={showAddedAsset}
+      capture={capture}
+      createMutations={(output) => [createAddMutation(output, ids, capture ? 'photo' : 'manual')]}
+      onSaved={onSaved ?? showAddedAsset}
     />
   );
 }

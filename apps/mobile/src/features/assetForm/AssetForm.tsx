@@ -10,7 +10,10 @@ import {
 } from '../../components';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useSaveHandler } from '../../forms';
-import { useCommitMutations } from '../../sync';
+import { isNewFile, useCommitWithFiles } from '../../uploads';
+import { createPhotoMutations } from '../attachments/photoMutations';
+import type { Capture } from '../capture/extractFile';
+import { ExtractionFailureBanner } from '../capture/ExtractionFailureBanner';
 import type { AssetFormOutput, AssetFormValues } from './assetFormValues';
 import { CategorySection } from './CategorySection';
 import { InsuranceSection } from './InsuranceSection';
@@ -18,39 +21,55 @@ import { MerchantSection } from './MerchantSection';
 import { NameSection } from './NameSection';
 import { NotesSection } from './NotesSection';
 import { PriceSection } from './PriceSection';
+import { PriceSuggestion } from './PriceSuggestion';
 import { PurchaseDateSection } from './PurchaseDateSection';
+import { RoomField } from './RoomField';
 import { useAssetForm } from './useAssetForm';
 import { ValueSection } from './ValueSection';
 
 export type AssetFormProps = {
+  assetId: string;
   title: string;
   saveLabel: string;
   initialValues: AssetFormValues;
   /** The field that has the keyboard focus when the form opens. */
   focusedField?: 'name' | 'room';
+  /** The photo from which `initialValues` were extracted. */
+  capture?: Capture;
   createMutations: (output: AssetFormOutput) => MutationInput[];
   /** Called after the mutations are committed. It must navigate away. */
-  onSaved: () => void;
+  onSaved: (output: AssetFormOutput) => void;
 };
 
 export function AssetForm({
+  assetId,
   title,
   saveLabel,
   initialValues,
   focusedField,
+  capture,
   createMutations,
   onSaved,
 }: AssetFormProps): ReactElement {
   const { haptics } = useDeviceServices();
-  const commitMutations = useCommitMutations();
+  const commitWithFiles = useCommitWithFiles();
   const form = useAssetForm(initialValues);
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const suggestedPrice = capture?.response?.suggestedPrice;
 
   const saveForm = useSaveHandler(form, async (output) => {
-    await commitMutations(createMutations(output));
+    const { photos } = output;
+    await commitWithFiles(photos.filter(isNewFile), (storedFiles) => [
+      ...createMutations(output),
+      ...createPhotoMutations(assetId, {
+        initialPhotos: initialValues.photos,
+        photos,
+        storedFiles,
+      }),
+    ]);
     haptics.playFeedback('success');
     allowLeaving();
-    onSaved();
+    onSaved(output);
   });
 
   function handleSavePress(): void {
@@ -64,14 +83,21 @@ export function AssetForm({
       header={<NavigationHeader title={title} leading="close" />}
       footer={<Button label={saveLabel} onPress={handleSavePress} />}
     >
+      {capture && <ExtractionFailureBanner capture={capture} />}
       <NameSection form={form} autoFocus={focusedField === 'name'} />
       <CategorySection form={form} initialValues={initialValues} />
       <PriceSection form={form} />
+      {suggestedPrice && <PriceSuggestion form={form} price={suggestedPrice} />}
       <PurchaseDateSection form={form} />
+      {capture && <RoomField form={form} />}
       <MerchantSection form={form} />
       <ListGroup>
         <ValueSection form={form} />
-        <InsuranceSection form={form} isInitiallyExpanded={focusedField === 'room'} />
+        <InsuranceSection
+          form={form}
+          hasRoomField={!capture}
+          isInitiallyExpanded={focusedField === 'room'}
+        />
         <NotesSection form={form} />
       </ListGroup>
       {discardSheet}

@@ -22,8 +22,13 @@ export function EditAssetForm({
   const { locale } = useFormatters();
   const navigation = useRootNavigation();
   const [initialRows] = useState(loadedAsset);
-  const { asset, purchase } = initialRows;
-  const draft = { ...asset, merchant: purchase?.merchant, transactionId: purchase?.transactionId };
+  const { asset, purchase, photos } = initialRows;
+  const draft = {
+    ...asset,
+    photos,
+    merchant: purchase?.merchant,
+    transactionId: purchase?.transactionId,
+  };
 
   function createMutations(output: AssetFormOutput): MutationInput[] {
     const mutations = createEditMutations(output, initialRows);
@@ -40,6 +45,7 @@ export function EditAssetForm({
 
   return (
     <AssetForm
+      assetId={asset.id}
       title={isReview ? 'Review item' : 'Edit item'}
       saveLabel={isReview ? 'Save and accept' : 'Save'}
       initialValues={{ ...createFormValues(draft, locale), isCategorySelected: !isReview }}

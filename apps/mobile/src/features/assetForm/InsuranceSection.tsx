@@ -24,11 +24,15 @@ const CONDITION_OPTIONS: Option<Condition | null>[] = [
   { value: null, label: 'Not set' },
 ];
 
-type InsuranceSectionProps = FormSectionProps & { isInitiallyExpanded: boolean };
+type InsuranceSectionProps = FormSectionProps & {
+  isInitiallyExpanded: boolean;
+  hasRoomField: boolean;
+};
 
 export function InsuranceSection({
   form,
   isInitiallyExpanded,
+  hasRoomField,
 }: InsuranceSectionProps): ReactElement {
   const currency = useWatch({ control: form.control, name: 'currency' });
   const summaryValues = useWatch({ control: form.control, name: SUMMARY_FIELD_NAMES });
@@ -42,7 +46,7 @@ export function InsuranceSection({
       description="Room, brand, model, serial, warranty"
       summary={joinDetails(...summaryValues)}
     >
-      <RoomField form={form} />
+      {hasRoomField && <RoomField form={form} autoFocus onNext={() => form.setFocus('brand')} />}
       <IdentifierFields form={form} />
       <ControlledField
         form={form}

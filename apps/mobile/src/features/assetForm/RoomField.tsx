@@ -7,7 +7,9 @@ import type { FormSectionProps } from './useAssetForm';
 
 const COMMON_ROOMS = ['Living room', 'Kitchen', 'Bedroom', 'Office', 'Garage'];
 
-export function RoomField({ form }: FormSectionProps): ReactElement {
+type RoomFieldProps = FormSectionProps & { autoFocus?: boolean; onNext?: () => void };
+
+export function RoomField({ form, ...inputProps }: RoomFieldProps): ReactElement {
   const assets = useAssets().data;
   const rooms = useMemo(
     () => rankEntries([...(assets ?? []).map(({ room }) => room), ...COMMON_ROOMS]),
@@ -17,15 +19,7 @@ export function RoomField({ form }: FormSectionProps): ReactElement {
     <ControlledField
       form={form}
       name="room"
-      render={(field) => (
-        <TextField
-          {...field}
-          label="Room"
-          suggestions={rooms}
-          autoFocus
-          onNext={() => form.setFocus('brand')}
-        />
-      )}
+      render={(field) => <TextField {...field} label="Room" suggestions={rooms} {...inputProps} />}
     />
   );
 }

@@ -1,14 +1,18 @@
 import {
   formatAmountInput,
+  type Attachment,
   type CalendarDate,
   type EditableAssetFields,
   type Purchase,
 } from '@inventory/core';
+import type { NewFile } from '../../uploads';
 
 export type EditablePurchaseFields = Pick<Purchase, 'merchant' | 'transactionId'>;
 
+type PhotoFields = { photos: readonly (Attachment | NewFile)[] };
+
 /** The stored or extracted fields that a form starts with. Amounts are in `currency`. */
-export type AssetDraft = Partial<EditableAssetFields & EditablePurchaseFields>;
+export type AssetDraft = Partial<EditableAssetFields & EditablePurchaseFields & PhotoFields>;
 
 type TextFieldName =
   keyof EditablePurchaseFields | 'room' | 'brand' | 'modelNumber' | 'serialNumber' | 'notes';
@@ -22,10 +26,11 @@ type UnconvertedFields = Pick<
   | 'isPurchaseDateEstimated'
   | 'condition'
   | 'warrantyEndDate'
-> & {
-  /** While false, `category` follows the suggestion for `name`. */
-  isCategorySelected: boolean;
-};
+> &
+  PhotoFields & {
+    /** While false, `category` follows the suggestion for `name`. */
+    isCategorySelected: boolean;
+  };
 
 export type AssetFormValues = UnconvertedFields &
   Record<TextFieldName | 'unitPrice' | 'replacementCost' | 'manualValue', string> & {
@@ -71,5 +76,6 @@ export function createFormValues(
     warrantyEndDate: draft.warrantyEndDate ?? null,
     replacementCost: formatAmount(draft.replacementCostMinor),
     notes: draft.notes ?? '',
+    photos: draft.photos ?? [],
   };
 }

@@ -11,7 +11,7 @@ import type { AssetFormOutput, EditablePurchaseFields } from './assetFormValues'
 const AMOUNT_FIELDS = ['unitPriceMinor', 'replacementCostMinor', 'manualValueMinor'] as const;
 
 function getAssetFields(output: AssetFormOutput): Pick<PricedAsset, keyof EditableAssetFields> {
-  const { merchant, transactionId, isCategorySelected, ...assetOutput } = output;
+  const { merchant, transactionId, isCategorySelected, photos, ...assetOutput } = output;
   const { unitPrice, replacementCost, manualValue, ...fields } = assetOutput;
   return {
     ...fields,
@@ -24,13 +24,14 @@ function getAssetFields(output: AssetFormOutput): Pick<PricedAsset, keyof Editab
 export function createAddMutation(
   output: AssetFormOutput,
   { assetId, purchaseId }: { assetId: string; purchaseId: string },
+  source: CreatePurchase['purchase']['source'] = 'manual',
 ): CreatePurchase {
   const { currency, purchaseDate, ...fields } = getAssetFields(output);
   return {
     type: 'createPurchase',
     purchase: {
       id: purchaseId,
-      source: 'manual',
+      source,
       merchant: output.merchant,
       transactionId: output.transactionId,
       orderDate: purchaseDate,

@@ -1,10 +1,25 @@
 import type { Asset } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { CategoryTile, type TileSize } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { CategoryTile, TILE_SHAPES, type TileSize } from '../../components';
+import { useAttachments } from '../../sync';
+import { AttachmentImage } from '../attachments/AttachmentImage';
 
 type AssetThumbnailProps = { asset: Pick<Asset, 'id' | 'category'>; size?: TileSize };
 
-/** The image that represents `asset` in a row or card. */
-export function AssetThumbnail({ asset, size }: AssetThumbnailProps): ReactElement {
-  return <CategoryTile category={asset.category} size={size} />;
+/** The first photo of `asset`, or its category's tile until that has loaded. */
+export function AssetThumbnail({ asset, size = 'medium' }: AssetThumbnailProps): ReactElement {
+  const photo = useAttachments(asset.id).data?.[0];
+  const tile = <CategoryTile category={asset.category} size={size} />;
+  if (!photo) {
+    return tile;
+  }
+  return (
+    <View aria-hidden style={[TILE_SHAPES[size], styles.photo]}>
+      {tile}
+      <AttachmentImage file={photo} variant="thumbnail" />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ photo: { overflow: 'hidden' } });

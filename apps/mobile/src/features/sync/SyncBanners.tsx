@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useRejectedMutations, useSyncNow, useSyncStatus } from '../../sync';
+import { RefusedUploadBanner } from '../attachments/RefusedUploadBanner';
 import { describeRejection } from './describeRejection';
 
 function ConnectionBanner(): ReactElement | null {
@@ -51,12 +52,13 @@ function RejectionBanner(): ReactElement | null {
   );
 }
 
-/** Renders up to two banners with no wrapper, so the parent's `gap` separates them. */
+/** Renders up to three banners with no wrapper, so the parent's `gap` separates them. */
 export function SyncBanners(): ReactElement {
   return (
     <>
       <ConnectionBanner />
       <RejectionBanner />
+      <RefusedUploadBanner />
     </>
   );
 }

@@ -1,0 +1,127 @@
+import { quantitySchema } from '@inventory/core';
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import {
+  AmountField,
+  Button,
+  CategoryField,
+  FieldRow,
+  FormSheet,
+  QuantityStepper,
+  TextField,
+  type SheetVisibilityProps,
+} from '../../components';
+import { useFormatters } from '../../formatting';
+import {
+  amountTextSchema,
+  ControlledField,
+  itemNameSchema,
+  useSaveHandler,
+  useSchemaForm,
+} from '../../forms';
+import { useCategoryByNameKey } from '../../sync';
+import { selectSuggestedCategory } from '../assetForm/suggestions';
+import { replaceCurrency, type ReceiptRow } from './receiptRows';
+
+type RowFields = Omit<ReceiptRow, 'unitPrice'> & { currency: string };
+type RowValues = RowFields & { unitPrice: string };
+type RowOutput = RowFields & { unitPrice: number };
+
+const rowSchema = Joi.object<RowOutput>({
+  name: itemNameSchema,
+  unitPrice: amountTextSchema,
+  quantity: quantitySchema,
+});
+
+type ReceiptRowSheetProps = SheetVisibilityProps & {
+  /** Read once, on mount. */
+  row: ReceiptRow;
+  merchant: string;
+  currency: string;
+  onSave: (row: ReceiptRow) => void;
+};
+
+export function ReceiptRowSheet({
+  row,
+  merchant,
+  currency,
+  onSave,
+  ...sheetProps
+}: ReceiptRowSheetProps): ReactElement {
+  const { formatAmountInput } = useFormatters();
+  const categoryByNameKey = useCategoryByNameKey().data;
+  const form = useSchemaForm<RowValues, RowOutput>(rowSchema, {
+    ...row,
+    currency,
+    unitPrice: row.unitPrice ? formatAmountInput(replaceCurrency(row.unitPrice, currency)) : '',
+  });
+  const isNewRow = row.name === '';
+
+  const handleSave = useSaveHandler(form, ({ unitPrice, currency, ...fields }) => {
+    onSave({ ...fields, unitPrice: { amountMinor: unitPrice, currency } });
+    sheetProps.onClose();
+    return Promise.resolve();
+  });
+
+  function updateSuggestedCategory(name: string): void {
+    if (categoryByNameKey && !form.getValues('isCategorySelected')) {
+      form.setValue(
+        'category',
+        selectSuggestedCategory({ name, merchant }, row, categoryByNameKey),
+      );
+    }
+  }
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      title={isNewRow ? 'Add item' : 'Edit item'}
+      isDirty={form.formState.isDirty}
+      footer={<Button label="Done" onPress={handleSave} />}
+    >
+      <ControlledField
+        form={form}
+        name="name"
+        render={(field) => (
+          <TextField
+            {...field}
+            label="Name"
+            placeholder="What is it?"
+            autoFocus={isNewRow}
+            onChange={(name) => {
+              field.onChange(name);
+              updateSuggestedCategory(name);
+            }}
+            onNext={() => form.setFocus('unitPrice')}
+          />
+        )}
+      />
+      <FieldRow isSecondNarrow>
+        <ControlledField
+          form={form}
+          name="unitPrice"
+          render={(field) => <AmountField {...field} label="Price each" currency={currency} />}
+        />
+        <ControlledField
+          form={form}
+          name="quantity"
+          render={(field) => <QuantityStepper {...field} label="Quantity" />}
+        />
+      </FieldRow>
+      <ControlledField
+        form={form}
+        name="category"
+        render={(field) => (
+          <CategoryField
+            {...field}
+            label="Category"
+            onChange={(category) => {
+              form.setValue('isCategorySelected', true);
+              field.onChange(category);
+            }}
+          />
+        )}
+      />
+    </FormSheet>
+  );
+}
