@@ -11,7 +11,7 @@ export function DeletedAssetScreen(): ReactElement {
         icon={PackageX}
         tone="neutral"
         title="This item was deleted"
-        message="It was deleted here or on another of your devices."
+        message="It’s no longer in your inventory. You may have deleted it on another device."
       >
         <Button
           label="Go to Inventory"

@@ -11,7 +11,7 @@ const ASSETS = [
 test('lists sold and removed assets under their month, newest first', () => {
   const keys = listHistoryEntries(ASSETS).map(({ key }) => key);
 
-  expect(keys).toEqual(['2026-12', 'phone', 'bike', '2025-12', 'camera']);
+  expect(keys).toEqual(['2026-12-01', 'phone', 'bike', '2025-12-01', 'camera']);
 });
 
 test('marks the first and the last row of each month', () => {

@@ -1,5 +1,6 @@
 import {
   compareText,
+  getIntervalStart,
   groupBy,
   isRemovedAsset,
   isSoldAsset,
@@ -8,8 +9,6 @@ import {
   type RemovedAsset,
   type SoldAsset,
 } from '@inventory/core';
-
-const MONTH_KEY_LENGTH = 'YYYY-MM'.length;
 
 export type DisposedAsset = SoldAsset | RemovedAsset;
 
@@ -23,7 +22,10 @@ function compareNewestFirst(first: Disposal, second: Disposal): number {
   return compareText(second.date, first.date) || compareText(first.asset.name, second.asset.name);
 }
 
-function listMonthEntries(monthKey: string, disposals: readonly Disposal[]): HistoryEntry[] {
+function listMonthEntries(
+  monthStart: CalendarDate,
+  disposals: readonly Disposal[],
+): HistoryEntry[] {
   const assetEntries = disposals.map(({ asset, date }, index): HistoryEntry => ({
     type: 'asset',
     key: asset.id,
@@ -32,7 +34,7 @@ function listMonthEntries(monthKey: string, disposals: readonly Disposal[]): His
     isFirst: index === 0,
     isLast: index === disposals.length - 1,
   }));
-  return [{ type: 'month', key: monthKey, date: `${monthKey}-01` }, ...assetEntries];
+  return [{ type: 'month', key: monthStart, date: monthStart }, ...assetEntries];
 }
 
 /** Returns the sold and removed `assets`, newest first, with a heading before each month. */
@@ -41,8 +43,8 @@ export function listHistoryEntries(assets: readonly Asset[]): HistoryEntry[] {
     ...assets.filter(isSoldAsset).map((asset) => ({ asset, date: asset.saleDate })),
     ...assets.filter(isRemovedAsset).map((asset) => ({ asset, date: asset.removalDate })),
   ].sort(compareNewestFirst);
-  const disposalsByMonth = groupBy(disposals, ({ date }) => date.slice(0, MONTH_KEY_LENGTH));
-  return [...disposalsByMonth].flatMap(([monthKey, monthDisposals]) =>
-    listMonthEntries(monthKey, monthDisposals),
+  const disposalsByMonth = groupBy(disposals, ({ date }) => getIntervalStart(date, 'month'));
+  return [...disposalsByMonth].flatMap(([monthStart, monthDisposals]) =>
+    listMonthEntries(monthStart, monthDisposals),
   );
 }
