@@ -45,6 +45,8 @@ export async function captureScreenshots(phonePage: PhonePage, scenario: Scenari
   await captureBothThemes(phonePage, scenario.name);
   if (scenario.isMain) {
     await phonePage.setSize(SMALL_PHONE);
+    // react-native-web misses a color scheme change that arrives in the same frame as a resize.
+    await phonePage.page.evaluate(waitUntilDocumentIsIdle, DOCUMENT_IDLE_OPTIONS);
     await captureBothThemes(phonePage, `${scenario.name}-small`);
   }
 }
