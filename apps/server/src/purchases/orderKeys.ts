@@ -1,5 +1,10 @@
 import { hash } from 'node:crypto';
-import { countDaysBetween, normalizeText, type CalendarDate } from '@inventory/core';
+import {
+  countDaysBetween,
+  normalizeMerchant,
+  normalizeText,
+  type CalendarDate,
+} from '@inventory/core';
 import type { IncomingOrder } from './incomingOrder';
 
 /** Shorter IDs, such as "1001", recur: a shop restarts its numbering, or two shops share a name. */
@@ -8,25 +13,10 @@ const MIN_UNIQUE_ID_LENGTH = 7;
 export const DATE_TOLERANCE_DAYS = 1;
 
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
-const DOMAIN_AFFIX_PATTERN = /\bwww\.|\.(?:com|net|org|shop|store|[a-z]{2})\b/g;
-const GENERIC_MERCHANT_WORDS = new Set(
-  `the and official online shop store marketplace
-  inc llc ltd limited co corp company plc gmbh ag kg bv nv sa sas sarl sl spa srl
-  us usa uk eu de fr es it nl ca au`.split(/\s+/),
-);
 
 /** Retains only letters and digits, without case or accents: "#A-12" becomes "a12". */
 export function createComparisonKey(text: string | null): string {
   return normalizeText(text ?? '').replace(SEPARATOR_PATTERN, '');
-}
-
-/** "Amazon.com", "Amazon.de", "Amazon EU S.à.r.l." and "Amazon" all become "amazon". */
-export function normalizeMerchant(merchant: string | null): string {
-  const words = normalizeText(merchant ?? '')
-    .replace(DOMAIN_AFFIX_PATTERN, '')
-    .replace(/[.']/g, '')
-    .split(SEPARATOR_PATTERN);
-  return words.filter((word) => !GENERIC_MERCHANT_WORDS.has(word)).join('') || words.join('');
 }
 
 /** Returns true if the order's key identifies it only together with its date. */

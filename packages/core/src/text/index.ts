@@ -1,2 +1,3 @@
 export * from './compareText';
+export * from './normalizeMerchant';
 export * from './normalizeText';

@@ -1,7 +1,7 @@
 import type { Category } from '../categories/category';
 import type { CalendarDate } from '../dates';
 import type { PricedAsset, Purchase } from '../inventory';
-import { compareText, createNameKey } from '../text';
+import { compareText, normalizeMerchant } from '../text';
 import type { CurrencyConversion } from './moneyTotal';
 import { groupSpending, type SpendingGroup } from './spending';
 import { getIntervalStart, type IntervalUnit } from './spendingPeriod';
@@ -18,9 +18,15 @@ function getMerchant(asset: PricedAsset | undefined, purchaseById: PurchaseById)
   return (asset && purchaseById.get(asset.purchaseId)?.merchant) ?? null;
 }
 
-/** Spellings that differ only in case or accents share a key. */
-function createMerchantKey(merchant: string | null): string {
-  return createNameKey(merchant ?? '');
+/** Returns a function that normalizes each spelling of a merchant only once. */
+function createMerchantKeyGetter(purchaseById: PurchaseById): (asset: PricedAsset) => string {
+  const keyByMerchant = new Map<string | null, string>();
+  return (asset) => {
+    const merchant = getMerchant(asset, purchaseById);
+    const key = keyByMerchant.get(merchant) ?? normalizeMerchant(merchant);
+    keyByMerchant.set(merchant, key);
+    return key;
+  };
 }
 
 /** Groups by category or merchant, largest first, or by month, newest first. */
@@ -36,8 +42,7 @@ export function calculateSpendingBreakdown(
       return groups.map((group) => ({ ...group, key: { type, category: group.key } }));
     }
     case 'merchant': {
-      const getKey = (asset: PricedAsset): string =>
-        createMerchantKey(getMerchant(asset, purchaseById));
+      const getKey = createMerchantKeyGetter(purchaseById);
       return groupSpending(assets, getKey, conversion).map((group) => ({
         ...group,
         key: { type, merchant: getMerchant(group.assets[0], purchaseById) },
@@ -62,10 +67,9 @@ export function filterSpendingAssets(
     case 'category':
       return assets.filter(({ category }) => category === filter.category);
     case 'merchant': {
-      const merchantKey = createMerchantKey(filter.merchant);
-      return assets.filter(
-        (asset) => createMerchantKey(getMerchant(asset, purchaseById)) === merchantKey,
-      );
+      const getKey = createMerchantKeyGetter(purchaseById);
+      const merchantKey = normalizeMerchant(filter.merchant);
+      return assets.filter((asset) => getKey(asset) === merchantKey);
     }
     case 'interval':
       return assets.filter(

@@ -1,4 +1,4 @@
-import { normalizeMerchant } from './orderKeys';
+import { normalizeMerchant } from './normalizeMerchant';
 
 test.each([
   ['Amazon', 'amazon'],
