@@ -3,8 +3,11 @@ import { registerRootComponent } from 'expo';
 import { forwardAppUrl, isAppUrl } from './src/browserLinks';
 import { createPreviewServices } from './src/createPreviewServices';
 import { storeInitialSession } from './src/initialSession';
+import { ignoreClicksAfterDrags, retainCoveredScreenLayout } from './src/phoneBehavior';
 
 async function startApp(): Promise<void> {
+  retainCoveredScreenLayout();
+  ignoreClicksAfterDrags();
   const services = createPreviewServices();
   await storeInitialSession(services);
   registerRootComponent(() => <App services={services} />);
