@@ -23,7 +23,7 @@ export function MoneyTotalNote({
     notes.push(`Plus ${amounts.join(' and ')} with no exchange rate`);
   }
   if (rateDate !== null) {
-    notes.push(`Rates of ${formatDate(rateDate, 'monthDay')}`);
+    notes.push(`Exchange rates of ${formatDate(rateDate, 'monthDay')}`);
   }
 
   if (notes.length === 0) {
