@@ -22,7 +22,10 @@ export const scenarios: Scenario[] = [
     name: 'home-add-sheet',
     isMain: true,
     hasDemoInventory: true,
-    taps: [/^Add/],
+    async interact({ tapControl, waitForText }) {
+      await waitForText('Where your money went');
+      await tapControl(/^Add/);
+    },
     expectedText: 'Add to your inventory',
   },
   { name: 'home-empty', isMain: true, expectedText: 'No items yet' },

@@ -31,7 +31,11 @@ export function Dashboard({ assets, snapshots, today, conversion }: DashboardInp
       trailing={<RecapButton />}
       chart={<TotalValueChart input={deferredInput} />}
     >
-      <MoneyTotalNote total={totals.value} isEstimate color="onHeroSecondary" />
+      <MoneyTotalNote
+        total={{ ...totals.value, rateDate: null }}
+        isEstimate
+        color="onHeroSecondary"
+      />
       <WeeklyChange change={weeklyChange} />
     </HomeHero>
   );
@@ -46,6 +50,7 @@ export function Dashboard({ assets, snapshots, today, conversion }: DashboardInp
           <RecentAssetsSection assets={deferredInput.assets} />
         </>
       )}
+      <MoneyTotalNote total={{ ...totals.value, unconverted: [] }} align="center" />
     </HomeLayout>
   );
 }

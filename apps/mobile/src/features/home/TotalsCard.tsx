@@ -18,7 +18,6 @@ export function TotalsCard({ totals }: { totals: InventoryTotals }): ReactElemen
           { label: 'Items', value: formatNumber(assetCount) },
         ]}
       />
-      {/* The hero already shows the date of the exchange rates. */}
       <MoneyTotalNote total={{ ...paid, rateDate: null }} />
     </Card>
   );

@@ -30,6 +30,12 @@ test('charts the 52 weeks that end today', () => {
   ]);
 });
 
+test('charts every fourth week up to today for more than 2,000 assets', () => {
+  const points = calculateChartPoints(buildInput(...Array(2_001).fill({})));
+
+  expect(points.slice(-2).map(({ date }) => date)).toEqual(['2026-12-11', '2027-01-08']);
+});
+
 test('lists the five most recently created assets, newest first', () => {
   const assets = [3, 1, 6, 2, 5, 4].map((day) =>
     buildAsset({ name: `Day ${day}`, createdAt: `2027-01-0${day}T12:00:00.000Z` }),

@@ -15,6 +15,9 @@ import {
 
 const DAYS_PER_WEEK = 7;
 const CHART_WEEK_COUNT = 52;
+// The chart values every asset at every point, and the curve of a large inventory is smooth.
+const MAX_ASSET_COUNT_FOR_WEEKLY_POINTS = 2_000;
+const LARGE_INVENTORY_STEP_WEEKS = 4;
 const RECENT_ASSET_COUNT = 5;
 
 export type DashboardInput = InventoryHistory & {
@@ -27,22 +30,33 @@ export function calculateWeeklyChange(input: DashboardInput): ValueChange {
   return calculateValueChange(input, period, input.conversion);
 }
 
-/** Returns one point per week for 12 months, oldest first. The last point is today's. */
+/** Returns the points of the last 12 months, oldest first. The last point is today's. */
 export function calculateChartPoints(input: DashboardInput): ValuePoint[] {
-  const dates = Array.from({ length: CHART_WEEK_COUNT + 1 }, (_element, weekIndex) =>
-    addDays(input.today, (weekIndex - CHART_WEEK_COUNT) * DAYS_PER_WEEK),
-  );
+  const isLargeInventory = input.assets.length > MAX_ASSET_COUNT_FOR_WEEKLY_POINTS;
+  const stepWeeks = isLargeInventory ? LARGE_INVENTORY_STEP_WEEKS : 1;
+  const dates: CalendarDate[] = [];
+  for (let ageWeeks = CHART_WEEK_COUNT; ageWeeks >= 0; ageWeeks -= stepWeeks) {
+    dates.push(addDays(input.today, -ageWeeks * DAYS_PER_WEEK));
+  }
   return calculateValueSeries(input, dates, input.conversion);
 }
 
 /** The assets of one import share `createdAt`, so `purchaseDate` orders them. */
+function compareNewestFirst(first: PricedAsset, second: PricedAsset): number {
+  return (
+    compareText(second.createdAt, first.createdAt) ||
+    compareText(second.purchaseDate, first.purchaseDate)
+  );
+}
+
+/** Returns the most recently added assets, newest first, without sorting all of `assets`. */
 export function listRecentAssets(assets: readonly Asset[]): PricedAsset[] {
-  return assets
-    .filter(isActiveAsset)
-    .sort(
-      (first, second) =>
-        compareText(second.createdAt, first.createdAt) ||
-        compareText(second.purchaseDate, first.purchaseDate),
-    )
-    .slice(0, RECENT_ASSET_COUNT);
+  let recentAssets: PricedAsset[] = [];
+  for (const asset of assets.filter(isActiveAsset)) {
+    const oldestAsset = recentAssets[RECENT_ASSET_COUNT - 1];
+    if (!oldestAsset || compareNewestFirst(asset, oldestAsset) < 0) {
+      recentAssets = [asset, ...recentAssets].sort(compareNewestFirst).slice(0, RECENT_ASSET_COUNT);
+    }
+  }
+  return recentAssets;
 }

@@ -1,6 +1,6 @@
 import type { Asset, Purchase } from '@inventory/core';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChipRow, Screen, SearchField } from '../../components';
@@ -52,12 +52,7 @@ export function InventoryContent(props: InventoryContentProps): ReactElement {
 
   function changeFilter(changes: Partial<InventoryFilter>): void {
     setFilter({ ...filter, ...changes });
-    listRef.current?.scrollToTop();
-  }
-
-  function changeSortOrder(nextSortOrder: SortOrder): void {
-    setSortOrder(nextSortOrder);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   return (
@@ -74,19 +69,19 @@ export function InventoryContent(props: InventoryContentProps): ReactElement {
           onChange={(query) => changeFilter({ query })}
         />
         <ChipRow>
-          <SortChip value={sortOrder} onChange={changeSortOrder} />
+          <SortChip value={sortOrder} onChange={setSortOrder} />
           <FilterChips filter={filter} rooms={rooms} onChange={changeFilter} />
         </ChipRow>
       </View>
       <InventoryList
+        // A new sort order starts a new list, at the top.
+        key={sortOrder}
         ref={listRef}
         entries={matchingEntries}
         selection={selection}
         emptyState={<NoResultsState filter={filter} onChange={changeFilter} />}
       />
-      {selectedIds && (
-        <SelectionActions assets={selectedAssets} rooms={rooms} onEnd={selection.endSelection} />
-      )}
+      {selectedIds && <SelectionActions assets={selectedAssets} onEnd={selection.endSelection} />}
     </Screen>
   );
 }

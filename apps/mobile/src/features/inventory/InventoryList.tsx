@@ -1,15 +1,19 @@
-import type { Asset } from '@inventory/core';
+import { sumMoney, type Asset } from '@inventory/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useListContentStyle, useRefreshControl } from '../../components';
-import { useSyncNow } from '../../sync';
+import { useCurrencyConversion, useSyncNow } from '../../sync';
 import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
-import { ImportSkeleton } from '../gmail/ImportSkeleton';
 import type { InventoryEntry } from './inventoryEntries';
+import { InventoryListFooter } from './InventoryListFooter';
 import { InventoryListHeader } from './InventoryListHeader';
 import { InventoryRow } from './InventoryRow';
 import type { Selection } from './useSelection';
+
+// A keystroke can replace every mounted row, so few are mounted beyond the viewport.
+const DRAW_DISTANCE = 200;
 
 type InventoryListProps = {
   ref: Ref<FlashListRef<InventoryEntry>>;
@@ -28,6 +32,12 @@ export function InventoryList({
   const refreshControl = useRefreshControl(useSyncNow());
   const openSwipeableRef = useRef<SwipeableMethods>(null);
   const [assetToDelete, setAssetToDelete] = useState<Asset | null>(null);
+  const conversion = useCurrencyConversion();
+  const totalValue = useMemo(
+    () => sumMoney(entries, ({ value }) => value.totalValueMinor, conversion),
+    [entries, conversion],
+  );
+  const hasEntries = entries.length > 0;
 
   return (
     <>
@@ -46,15 +56,22 @@ export function InventoryList({
             onDelete={setAssetToDelete}
           />
         )}
-        ListHeaderComponent={entries.length > 0 ? <InventoryListHeader entries={entries} /> : null}
-        ListFooterComponent={entries.length > 0 ? ImportSkeleton : null}
+        ListHeaderComponent={
+          hasEntries ? (
+            <InventoryListHeader assetCount={entries.length} totalValue={totalValue} />
+          ) : null
+        }
+        ListFooterComponent={
+          hasEntries ? <InventoryListFooter rateDate={totalValue.rateDate} /> : null
+        }
         ListEmptyComponent={emptyState}
         // The default would scroll to follow the top row when the sort order changes.
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, styles.content]}
       />
       <DeleteAssetsSheet
         isOpen={assetToDelete !== null}
@@ -64,3 +81,5 @@ export function InventoryList({
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

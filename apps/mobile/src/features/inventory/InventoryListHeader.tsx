@@ -1,32 +1,32 @@
-import { sumMoney } from '@inventory/core';
-import { useMemo, type ReactElement } from 'react';
+import type { MoneyTotal } from '@inventory/core';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GroupLabel, MoneyTotalNote } from '../../components';
 import { useFormatters } from '../../formatting';
-import { useCurrencyConversion } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { StatusBanners } from '../home/StatusBanners';
 import { ReviewBanner } from '../review/ReviewBanner';
-import type { InventoryEntry } from './inventoryEntries';
 
-type InventoryListHeaderProps = { entries: readonly InventoryEntry[] };
+type InventoryListHeaderProps = { assetCount: number; totalValue: MoneyTotal };
 
-/** The banners, then the count and the total value of `entries`. */
-export function InventoryListHeader({ entries }: InventoryListHeaderProps): ReactElement {
+export function InventoryListHeader({
+  assetCount,
+  totalValue,
+}: InventoryListHeaderProps): ReactElement {
   const styles = useStyles();
   const { formatCount, formatEstimate } = useFormatters();
-  const conversion = useCurrencyConversion();
-  const totalValue = useMemo(
-    () => sumMoney(entries, ({ value }) => value.totalValueMinor, conversion),
-    [entries, conversion],
-  );
 
   return (
     <View style={styles.header}>
       <StatusBanners />
       <ReviewBanner />
-      <GroupLabel title={formatCount(entries.length, 'item')} value={formatEstimate(totalValue)} />
-      <MoneyTotalNote total={totalValue} isEstimate align="right" style={styles.note} />
+      <GroupLabel title={formatCount(assetCount, 'item')} value={formatEstimate(totalValue)} />
+      <MoneyTotalNote
+        total={{ ...totalValue, rateDate: null }}
+        isEstimate
+        align="right"
+        style={styles.note}
+      />
     </View>
   );
 }

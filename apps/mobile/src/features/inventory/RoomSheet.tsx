@@ -10,10 +10,12 @@ import {
   TextField,
   type SheetVisibilityProps,
 } from '../../components';
+import { useRoomSuggestions } from '../assetForm/useRoomSuggestions';
 
-type RoomPickerProps = { rooms: readonly string[]; onChange: (room: string | null) => void };
+type RoomPickerProps = { onChange: (room: string | null) => void };
 
-function RoomPicker({ rooms, onChange }: RoomPickerProps): ReactElement {
+function RoomPicker({ onChange }: RoomPickerProps): ReactElement {
+  const rooms = useRoomSuggestions();
   const [text, setText] = useState('');
   const typedRoom = text.trim();
   const typedKey = createNameKey(typedRoom);
@@ -72,7 +74,7 @@ function RoomPicker({ rooms, onChange }: RoomPickerProps): ReactElement {
 type RoomSheetProps = SheetVisibilityProps & RoomPickerProps & { title: string };
 
 /** Selecting a room closes the sheet. */
-export function RoomSheet({ rooms, onChange, ...sheetProps }: RoomSheetProps): ReactElement {
+export function RoomSheet({ onChange, ...sheetProps }: RoomSheetProps): ReactElement {
   function selectRoom(room: string | null): void {
     sheetProps.onClose();
     onChange(room);
@@ -80,7 +82,7 @@ export function RoomSheet({ rooms, onChange, ...sheetProps }: RoomSheetProps): R
 
   return (
     <BottomSheet {...sheetProps}>
-      <RoomPicker rooms={rooms} onChange={selectRoom} />
+      <RoomPicker onChange={selectRoom} />
     </BottomSheet>
   );
 }

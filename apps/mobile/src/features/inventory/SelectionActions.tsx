@@ -13,12 +13,11 @@ import { useHardwareBack } from './useHardwareBack';
 
 type SelectionActionsProps = {
   assets: Asset[];
-  rooms: readonly string[];
   /** Ends selection mode. */
   onEnd: () => void;
 };
 
-export function SelectionActions({ assets, rooms, onEnd }: SelectionActionsProps): ReactElement {
+export function SelectionActions({ assets, onEnd }: SelectionActionsProps): ReactElement {
   const commitWithToast = useCommitWithToast();
   const { formatCount } = useFormatters();
   const categorySheet = useSheet();
@@ -56,7 +55,7 @@ export function SelectionActions({ assets, rooms, onEnd }: SelectionActionsProps
       <RoomSheet
         {...roomSheet.props}
         title={`Room for ${countText}`}
-        rooms={rooms}
+
         onChange={changeRoom}
       />
       <DeleteAssetsSheet {...deleteSheet.props} assets={assets} onDeleted={onEnd} />

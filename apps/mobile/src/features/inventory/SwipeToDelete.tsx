@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {
   useCallback,
@@ -38,15 +39,18 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The button mounts on the first drag, so that scrolling and searching do not render it.
+  const [hasBeenDragged, setHasBeenDragged] = useRecyclingState(false, [recyclingKey]);
 
   useLayoutEffect(() => swipeableRef.current?.reset(), [recyclingKey, isEnabled]);
 
-  const closePreviousRow = useCallback(() => {
+  const handleDragStart = useCallback(() => {
+    setHasBeenDragged(true);
     if (openSwipeableRef.current !== swipeableRef.current) {
       openSwipeableRef.current?.close();
     }
     openSwipeableRef.current = swipeableRef.current;
-  }, [openSwipeableRef]);
+  }, [openSwipeableRef, setHasBeenDragged]);
 
   function handleDeletePress(): void {
     swipeableRef.current?.close();
@@ -58,16 +62,18 @@ export function SwipeToDelete({
       ref={swipeableRef}
       enabled={isEnabled}
       overshootRight={false}
-      onSwipeableOpenStartDrag={closePreviousRow}
-      containerStyle={[isFirst && styles.first, isLast && styles.last]}
+      onSwipeableOpenStartDrag={handleDragStart}
+      containerStyle={[styles.container, isFirst && styles.first, isLast && styles.last]}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
-          <PressableOpacity onPress={handleDeletePress} style={styles.button}>
-            <Icon icon={Trash2} color="onNegative" />
-            <Text variant="label" color="onNegative">
-              Delete
-            </Text>
-          </PressableOpacity>
+          {hasBeenDragged && (
+            <PressableOpacity onPress={handleDeletePress} style={styles.button}>
+              <Icon icon={Trash2} color="onNegative" />
+              <Text variant="label" color="onNegative">
+                Delete
+              </Text>
+            </PressableOpacity>
+          )}
         </View>
       )}
     >
@@ -77,6 +83,7 @@ export function SwipeToDelete({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
+  container: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   action: { width: 88, backgroundColor: colors.negative },

@@ -1,7 +1,10 @@
 import {
   calculateAmountPaid,
+  countDaysBetween,
   PURCHASE_SOURCE_LABELS,
   type Asset,
+  type CalendarDate,
+  type DateStyle,
   type Purchase,
 } from '@inventory/core';
 import { memo, type ReactElement } from 'react';
@@ -12,6 +15,12 @@ import { createThemedStyles } from '../../theme';
 import { AssetThumbnail } from '../assetRows/AssetThumbnail';
 import { describeReviewReason } from './describeReviewReason';
 import { ReviewCardActions } from './ReviewCardActions';
+
+const MAX_AGE_DAYS_WITHOUT_YEAR = 180;
+
+function selectDateStyle(date: CalendarDate, today: CalendarDate): DateStyle {
+  return countDaysBetween(date, today) > MAX_AGE_DAYS_WITHOUT_YEAR ? 'full' : 'monthDay';
+}
 
 function AmountPaid({ asset }: { asset: Asset }): ReactElement | null {
   const { formatPrice } = useFormatters();
@@ -34,15 +43,16 @@ function AmountPaid({ asset }: { asset: Asset }): ReactElement | null {
   );
 }
 
-type ReviewCardProps = { asset: Asset; purchase: Purchase | undefined };
+type ReviewCardProps = { asset: Asset; purchase: Purchase | undefined; today: CalendarDate };
 
-function UnmemoizedReviewCard({ asset, purchase }: ReviewCardProps): ReactElement {
+function UnmemoizedReviewCard({ asset, purchase, today }: ReviewCardProps): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const { label, explanation } = describeReviewReason(asset.reviewReason, purchase?.source);
   const subtitle = joinDetails(
     purchase?.merchant,
-    asset.purchaseDate && formatDate(asset.purchaseDate),
+    asset.purchaseDate &&
+      formatDate(asset.purchaseDate, selectDateStyle(asset.purchaseDate, today)),
     purchase && PURCHASE_SOURCE_LABELS[purchase.source],
   );
 

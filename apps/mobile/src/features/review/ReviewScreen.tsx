@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
+import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { BulkDecisionButton } from './BulkDecisionButton';
@@ -40,6 +41,7 @@ type ReviewContentProps = { assets: readonly Asset[]; purchaseById: ReadonlyMap<
 function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactElement {
   const navigation = useRootNavigation();
   const contentStyle = useListContentStyle();
+  const today = useToday();
   const reviewAssets = useMemo(() => listReviewAssets(assets), [assets]);
 
   if (reviewAssets.length === 0) {
@@ -72,7 +74,7 @@ function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactEleme
         data={reviewAssets}
         keyExtractor={({ id }) => id}
         renderItem={({ item: asset }) => (
-          <ReviewCard asset={asset} purchase={purchaseById.get(asset.purchaseId)} />
+          <ReviewCard asset={asset} purchase={purchaseById.get(asset.purchaseId)} today={today} />
         )}
         ListHeaderComponent={<ReviewIntroduction assetCount={reviewAssets.length} />}
         // The default would leave a card that Undo restores at the top outside the viewport.
