@@ -5,6 +5,7 @@ export * from './collections';
 export * from './dates';
 export * from './emailActivity';
 export * from './extraction';
+export * from './fileImport';
 export * from './gmail';
 export * from './inventory';
 export * from './money';
