@@ -1,16 +1,54 @@
 import type { ExtractionResult, OcrPage } from '@inventory/core';
 
-import { extractFromText } from '../email/extractFromText';
+import { listMessageParts } from '../email/messageParts';
+import { readOrders, type Order } from '../email/orders';
 import { createTextDocument, type ExtractionOptions } from '../email/textDocument';
+import { createInventoryItems } from './items/inventoryItems';
+import { readLevelReceipt, readPhotographedReceipt } from './tillReceipt';
 
+/** Reads `pages` with the layouts of an invoice that is attached to an email. */
+function readInvoice(pages: OcrPage[], homeCurrency: string): Order | undefined {
+  const [part] = listMessageParts(createTextDocument({ pdfAttachments: [pages] }));
+  const orders = part ? readOrders(part, homeCurrency) : [];
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+function createResult(order: Order): ExtractionResult {
+  const { merchant, orderDate, transactionId, currency, totals } = order;
+  const items = createInventoryItems(order, order);
+  return {
+    isPurchase: items.length > 0 || totals.totalMinor !== null,
+    isReversal: false,
+    merchant,
+    orderDate,
+    transactionId,
+    currency,
+    subtotalMinor: totals.subtotalMinor,
+    totalMinor: totals.totalMinor,
+    items,
+  };
+}
+
+export function extractFromReceiptPhoto(
+  page: OcrPage,
+  { homeCurrency }: ExtractionOptions,
+): ExtractionResult {
+  return createResult(readPhotographedReceipt(page, homeCurrency));
+}
+
+/** A PDF is an invoice or a copy of a till receipt, so it is read as both. */
 export function extractFromPdfPages(
   pages: OcrPage[],
-  options: ExtractionOptions,
+  { homeCurrency }: ExtractionOptions,
 ): ExtractionResult {
-  const document = createTextDocument({ subject: 'Receipt', pdfAttachments: [pages] });
-  const [result] = extractFromText(document, options);
-  if (!result) {
-    throw new Error('Expected at least one extraction result');
-  }
-  return result;
+  const receipt = readLevelReceipt(pages, homeCurrency);
+  const invoice = readInvoice(pages, receipt.currency) ?? receipt;
+  const isReceipt =
+    invoice.agreement !== 'exact' && (receipt.agreement === 'exact' || invoice.items.length === 0);
+  return createResult({
+    ...(isReceipt ? receipt : invoice),
+    merchant: receipt.merchant ?? invoice.merchant,
+    orderDate: invoice.orderDate ?? receipt.orderDate,
+    transactionId: invoice.transactionId ?? receipt.transactionId,
+  });
 }

@@ -1,0 +1,66 @@
+import { resolveCurrency } from '../../amounts/currency';
+import { CURRENCY_CODES } from '../../amounts/currencyMarks';
+import { findMaximum } from '../../collections';
+import type { Line } from '../../normalize/line';
+
+/** Tax names, company forms, postcodes and domains. Of two equal matches, the first is selected. */
+const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
+  MYR: [/\bsdn\.? ?bhd\b/i, /\bRM(?![a-z])/i, /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i],
+  SGD: [/\bsingapore\b/i, /\bpte\.? ltd\b/i, /\bUEN\b/],
+  INR: [/\b(?:gstin|[csi]gst|hsn)\b/i, /\b(?:pvt\.? ltd|india)\b/i],
+  IDR: [/\b(?:npwp|ppn|tunai|kembali)\b/i, /\bRp\.? ?\d/, /\bjakarta\b/i],
+  CAD: [/\b(?:[HPQ]ST|TPS|TVQ)\b/, /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/, /\w\.ca\b|\b(?:canada|interac)\b/i],
+  NZD: [/\.co\.nz\b/i, /\b(?:new zealand|auckland|christchurch)\b/i],
+  AUD: [/\bA\.?B\.?N\b/, /\.com\.au\b/i, /\b(?:NSW|VIC|QLD) \d{4}\b/],
+  ZAR: [/\.co\.za\b/i, /\(pty\) ltd/i],
+  GBP: [/\.co\.uk\b/i, /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$/m, /£\d+\.\d\d/, /\bvat (?:no|number|reg)/i],
+  USD: [
+    /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]),? \d{5}\b/,
+    /\bsales tax\b/i,
+  ],
+  CHF: [/\bCHE-?\d{3}/, /\w\.ch\b/, /\bCHF\b/],
+  SEK: [/\b(?:kvitto|att betala)\b/i, /\bmoms\b/i, /\w\.se\b/],
+  DKK: [/\b(?:cvr|i alt)\b/i, /\bmoms\b/i, /\w\.dk\b/],
+  NOK: [/\bmva\b/i, /\bforetaksregisteret\b/i],
+  PLN: [/\bparagon fiskalny\b/i, /\bPTU\b/],
+  CZK: [/\bDPH\b/, /\bcelkem\b/i],
+  BRL: [/\bCNPJ\b/, /\.com\.br\b/i],
+  MXN: [/\bR\.?F\.?C\b/, /\.com\.mx\b/i],
+  JPY: [/[\p{Script=Hiragana}\p{Script=Katakana}]{2}/u, /\bT\d{13}\b/],
+  CNY: [/\bRMB\b|合计/, /\b(?:beijing|shanghai|shenzhen)\b/i],
+  EUR: [/\b(?:mwst|ust|tva|btw|iva)\b/i, /\bEURO?\b|€/],
+};
+/** Where these are the currency, a decimal comma shows that a receipt is from abroad. */
+const DECIMAL_POINT_CURRENCIES = ['USD', 'GBP', 'AUD', 'NZD', 'INR', 'MYR', 'SGD', 'JPY', 'CNY'];
+/** OCR reads a stray 5, S or 8 as a currency symbol, but not this many. */
+const MIN_RELIABLE_SYMBOL_COUNT = 3;
+
+function findLocalCurrency(lines: Line[], homeCurrency: string): string | undefined {
+  const text = lines.map((line) => line.text).join('\n');
+  const matches = Object.entries(SIGNS_BY_CURRENCY)
+    .map(([currency, signs]) => ({ currency, count: signs.filter((sign) => sign.test(text)).length }))
+    .filter(({ count }) => count > 0);
+  return findMaximum(matches, ({ currency, count }) => count + (currency === homeCurrency ? 0.5 : 0))
+    ?.currency;
+}
+
+/** Many receipts print no currency, so the country in which the shop is decides. */
+export function findReceiptCurrency(lines: Line[], homeCurrency: string): string {
+  const priceLines = lines.map((line) => ({
+    ...line,
+    amounts: line.amounts.filter(({ digits, mark }) => /[.,]\d/.test(digits) || !/[$£]/.test(mark ?? '')),
+  }));
+  const amounts = priceLines.flatMap((line) => line.amounts);
+  const marks = amounts.flatMap(({ mark }) => mark ?? []);
+  const hasDecimalComma =
+    amounts.filter(({ digits }) => /,\d\d$/.test(digits)).length > amounts.length / 2;
+  const isFromAbroad = hasDecimalComma && DECIMAL_POINT_CURRENCIES.includes(homeCurrency);
+  const localCurrency =
+    marks.find((mark) => CURRENCY_CODES.includes(mark)) ??
+    findLocalCurrency(lines, homeCurrency) ??
+    (isFromAbroad ? 'EUR' : undefined);
+  const areMarksReliable = marks.length >= Math.min(MIN_RELIABLE_SYMBOL_COUNT, amounts.length / 2);
+  return localCurrency !== undefined && (marks.length === 0 || !areMarksReliable)
+    ? localCurrency
+    : resolveCurrency(priceLines, { homeCurrency: localCurrency ?? homeCurrency });
+}

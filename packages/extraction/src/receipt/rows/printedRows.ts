@@ -1,0 +1,50 @@
+import type { OcrLine } from '@inventory/core';
+
+import { sumValues } from '../../collections';
+import { calculateMedian, getCenterY, overlapHorizontally } from '../boxes';
+
+/** The boxes of one row, from left to right. */
+export type PrintedRow = OcrLine[];
+
+/** As a fraction of the text's height. Curled paper moves a price this far from its name. */
+const MAX_ROW_OFFSET = 0.7;
+const NEIGHBOR_COUNT = 4;
+const MAX_CELL_COUNT = 30;
+
+function calculateRowY(row: PrintedRow): number {
+  return sumValues(row.map(getCenterY)) / row.length;
+}
+
+function canMerge(first: PrintedRow, second: PrintedRow): boolean {
+  const boxes = [...first, ...second];
+  const maxOffset = calculateMedian(boxes.map(({ height }) => height)) * MAX_ROW_OFFSET;
+  return (
+    boxes.length <= MAX_CELL_COUNT &&
+    Math.abs(calculateRowY(first) - calculateRowY(second)) <= maxOffset &&
+    !first.some((box) => second.some((other) => overlapHorizontally(box, other)))
+  );
+}
+
+/** Merges the best aligned boxes first, so that a price between two names joins the free one. */
+export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
+  const sortedBoxes = boxes.toSorted((first, second) => getCenterY(first) - getCenterY(second));
+  const pairs = sortedBoxes
+    .flatMap((upper, index) =>
+      sortedBoxes
+        .slice(index + 1, index + 1 + NEIGHBOR_COUNT)
+        .map((lower) => ({ upper, lower, offset: getCenterY(lower) - getCenterY(upper) })),
+    )
+    .sort((first, second) => first.offset - second.offset);
+  const rowByBox = new Map(sortedBoxes.map((box) => [box, [box]]));
+  for (const { upper, lower } of pairs) {
+    const upperRow = rowByBox.get(upper) ?? [];
+    const lowerRow = rowByBox.get(lower) ?? [];
+    if (upperRow !== lowerRow && canMerge(upperRow, lowerRow)) {
+      const row = [...upperRow, ...lowerRow].sort((first, second) => first.x - second.x);
+      row.forEach((box) => rowByBox.set(box, row));
+    }
+  }
+  return [...new Set(rowByBox.values())].sort(
+    (first, second) => calculateRowY(first) - calculateRowY(second),
+  );
+}

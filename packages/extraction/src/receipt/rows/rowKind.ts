@@ -1,0 +1,151 @@
+import { categorizeItem } from '@inventory/core';
+
+import { findDate } from '../../dates/dates';
+import { compileLabels } from '../../labels/labels';
+import { createKey, hasLetter, type PhraseSet } from '../../labels/phraseSet';
+import type { Line } from '../../normalize/line';
+import { correctLabelSpelling } from '../spelling';
+import * as vocabulary from '../vocabulary';
+import type { RowAmounts } from './rowAmounts';
+
+/**
+ * A `remark` is an item's attribute or an amount that was not charged.
+ * `metadata` is an address, a date, a labelled
+ * field or a column header. Any `text` row may be a part of an item.
+ */
+export type RowKind =
+  | 'subtotal'
+  | 'total'
+  | 'tax'
+  | 'rounding'
+  | 'payment'
+  | 'change'
+  | 'discount'
+  | 'void'
+  | 'remark'
+  | 'department'
+  | 'metadata'
+  | 'text';
+
+/** In order of precedence: "total savings" is a discount, and "total tax" is a tax. */
+const LABELS_BY_KIND: [RowKind, PhraseSet][] = [
+  ['text', vocabulary.GIFT_CARD_LABELS],
+  ['change', vocabulary.CHANGE_LABELS],
+  ['total', vocabulary.AMOUNT_DUE_LABELS],
+  ['rounding', vocabulary.ROUNDING_LABELS],
+  ['discount', vocabulary.DISCOUNT_LABELS],
+  ['remark', vocabulary.REMARK_LABELS],
+  ['subtotal', vocabulary.SUBTOTAL_LABELS],
+  ['tax', vocabulary.TAX_LABELS],
+  ['payment', vocabulary.PAYMENT_LABELS],
+  ['total', vocabulary.TOTAL_LABELS],
+];
+const SIGNED_KINDS: RowKind[] = ['change', 'rounding', 'payment', 'total', 'subtotal'];
+
+/** Unlike "items" or "net", these are labels of a sum even when their amount is illegible. */
+const SUM_LABELS = vocabulary.extendLabels(
+  ['grandTotal', 'total'],
+  'subtotal, sub total, balance due, amount due, zu zahlen',
+);
+const ATTRIBUTE_LABELS = vocabulary.extendLabels(
+  ['attribute', 'productCode', 'quantityLabel'],
+  'art, article, serial, imei, seriennr',
+);
+const QUANTITY_LABELS = compileLabels('quantityLabel');
+const INCLUSIONS = compileLabels('inclusion');
+const QUALIFIERS = vocabulary.extendLabels(['summaryQualifier', 'inclusion'], 'amt, adj');
+const KNOWN_PHRASES = [
+  ...LABELS_BY_KIND.map(([, labels]) => labels),
+  QUALIFIERS,
+  vocabulary.COLUMN_WORDS,
+];
+const COLUMN_HEADERS = vocabulary.extendLabels(
+  ['nameLabel', 'quantityLabel', 'priceLabel', 'unitPriceLabel', 'lineTotalLabel', 'tax'],
+  'desc, amt, disc, code, hsn, mrp, pos',
+);
+
+const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
+const CONTACT_PATTERN = /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
+
+function listWords(key: string): string[] {
+  return key.match(/\p{L}{3,}/gu) ?? [];
+}
+
+/** "Colgate Total" and "cash box" contain a label, but their other words name a product. */
+function isLabel(key: string, labels: PhraseSet): boolean {
+  const unknownKey = KNOWN_PHRASES.reduce((rest, phrases) => phrases.removePhrases(rest), key);
+  if (!/\p{L}{2}/u.test(unknownKey)) {
+    return true;
+  }
+  const isProminent = labels.matchesStart(key) || listWords(unknownKey).length <= 2;
+  return isProminent && !categorizeItem({ name: key }).isMatched;
+}
+
+function findLabelKind(label: string): RowKind | undefined {
+  const key = correctLabelSpelling(createKey(label));
+  const [kind, labels] = LABELS_BY_KIND.find(([, phrases]) => phrases.matchesPart(key)) ?? [];
+  const [headKey = '', includedKey] = INCLUSIONS.splitKey(key);
+  // "Total incl. VAT" is a total.
+  if (kind === 'tax' && includedKey !== undefined && hasLetter(headKey)) {
+    return findLabelKind(headKey) ?? kind;
+  }
+  return labels && isLabel(key, labels) ? kind : undefined;
+}
+
+function hasDate(text: string): boolean {
+  return findDate(text, { referenceDate: null, isMonthFirst: false }) !== null;
+}
+
+function isLabelledField({ text, key }: Line): boolean {
+  const value = vocabulary.FIELD_LABELS.removePhrases(key);
+  return (
+    /^[\p{L} ./-]{2,20}:/u.test(text) ||
+    (vocabulary.FIELD_LABELS.matchesStart(key) && (text.includes('#') || listWords(value).length === 0))
+  );
+}
+
+function isColumnHeader({ key }: Line): boolean {
+  return listWords(COLUMN_HEADERS.removePhrases(key)).length < listWords(key).length / 2;
+}
+
+export function isAddress({ text, key }: Line): boolean {
+  return CONTACT_PATTERN.test(text) || (/\d/.test(key) && vocabulary.STREET_WORDS.matchesPart(key));
+}
+
+function classifyUnpricedRow(line: Line): RowKind {
+  const { text, key } = line;
+  if ([vocabulary.FOOD_DEPARTMENTS, vocabulary.OTHER_DEPARTMENTS].some((names) => names.matchesWhole(key))) {
+    return 'department';
+  }
+  const labelKey = vocabulary.COLUMN_WORDS.removePhrases(listWords(key).join(' '));
+  if (SUM_LABELS.matchesWhole(correctLabelSpelling(labelKey)) && !QUANTITY_LABELS.matchesPart(key)) {
+    return findLabelKind(labelKey) ?? 'total';
+  }
+  if (ATTRIBUTE_LABELS.matchesStart(key) && isLabelledField(line)) {
+    return 'remark';
+  }
+  const isMetadata =
+    vocabulary.HEADER_WORDS.matchesPart(key) ||
+    [isAddress, isLabelledField, isColumnHeader].some((predicate) => predicate(line)) ||
+    hasDate(text);
+  if (isMetadata) {
+    return 'metadata';
+  }
+  return (findLabelKind(text) ?? 'text') === 'text' ? 'text' : 'remark';
+}
+
+export function classifyRow(line: Line, amounts: RowAmounts): RowKind {
+  const { label, amountMinor, isNegative, multiplier } = amounts;
+  if (vocabulary.VOID_LABELS.matchesPart(line.key)) {
+    return 'void';
+  }
+  if (amountMinor === null && multiplier === null) {
+    return classifyUnpricedRow(line);
+  }
+  const kind = findLabelKind(label) ?? 'text';
+  if (TIME_RANGE_PATTERN.test(line.text) || (kind === 'text' && hasDate(line.text))) {
+    return 'metadata';
+  }
+  const isReduction = isNegative || /[%\d] ?off\b/i.test(label);
+  return isReduction && !SIGNED_KINDS.includes(kind) ? 'discount' : kind;
+}

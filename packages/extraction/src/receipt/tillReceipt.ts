@@ -1,0 +1,51 @@
+import type { OcrPage } from '@inventory/core';
+
+import type { Order } from '../email/orders';
+import { convertRowsToLines } from '../normalize/line';
+import { listTextBoxes } from './boxes';
+import { findReceiptCurrency } from './fields/receiptCurrency';
+import { findReceiptDate } from './fields/receiptDate';
+import { findReceiptId } from './fields/receiptId';
+import { findReceiptMerchant } from './fields/receiptMerchant';
+import { findReceiptTotals } from './fields/receiptTotals';
+import { readReceiptItems } from './items/receiptItems';
+import { listLevelLayouts } from './rows/deskew';
+import { buildPrintedRows, type PrintedRow } from './rows/printedRows';
+import { parseRows } from './rows/receiptRow';
+import { splitIntoSections } from './sections';
+
+function readRows(printedRows: PrintedRow[], homeCurrency: string): Order {
+  const lines = convertRowsToLines(printedRows.map((row) => [row.map(({ text }) => text).join(' ')]));
+  const currency = findReceiptCurrency(lines, homeCurrency);
+  const rows = parseRows(printedRows, currency);
+  const sections = splitIntoSections(rows);
+  const totals = findReceiptTotals(sections);
+  return {
+    merchant: findReceiptMerchant(rows, sections.header),
+    orderDate: findReceiptDate(lines, currency),
+    transactionId: findReceiptId(lines),
+    currency,
+    totals,
+    // The footer advertises plans and memberships, which say nothing about this purchase.
+    lines: [...sections.header, ...sections.body].map(({ line }) => line),
+    ...readReceiptItems(sections.body, totals, currency),
+  };
+}
+
+/** Reads pages whose rows are level, as those of a PDF are. */
+export function readLevelReceipt(pages: OcrPage[], homeCurrency: string): Order {
+  return readRows(pages.map(listTextBoxes).flatMap(buildPrintedRows), homeCurrency);
+}
+
+/** Reads a photo with its likeliest skew, unless the items add up only with another one. */
+export function readPhotographedReceipt(page: OcrPage, homeCurrency: string): Order {
+  let likeliestOrder: Order | undefined;
+  for (const boxes of listLevelLayouts(listTextBoxes(page))) {
+    const order = readRows(buildPrintedRows(boxes), homeCurrency);
+    if (order.agreement === 'exact') {
+      return order;
+    }
+    likeliestOrder ??= order;
+  }
+  return likeliestOrder ?? readRows([], homeCurrency);
+}
