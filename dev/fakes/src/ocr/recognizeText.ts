@@ -13,7 +13,10 @@ export async function recognizeText(image: Buffer): Promise<OcrPage> {
   const { png, width, height, scale } = await prepareImage(image);
   const worker = await createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK, user_defined_dpi: '300' });
+    await worker.setParameters({
+      tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+      user_defined_dpi: '300',
+    });
     const { data } = await worker.recognize(png, {}, { blocks: true });
     const lines = (data.blocks ?? [])
       .flatMap((block) => block.paragraphs)

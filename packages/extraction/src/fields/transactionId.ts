@@ -53,7 +53,7 @@ export function findOrderId(text: string, previousText: string): string | null {
   return findLabelledId(text, previousText, ORDER_LABELS);
 }
 
-function findFirstId(texts: string[], labels: PhraseSet): string | null {
+export function findFirstId(texts: string[], labels: PhraseSet): string | null {
   for (const [index, text] of texts.entries()) {
     const id = findLabelledId(text, texts[index - 1] ?? '', labels);
     if (id !== null) {

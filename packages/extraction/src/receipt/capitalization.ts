@@ -1,7 +1,9 @@
 import { findBrand } from '@inventory/core';
 
 const ACRONYMS = new Set(
-  'AA AAA USB LED OLED QLED HDMI UHD WLAN LAN RAM CPU GPU DIY UV AC EU UK US USA II III IV OLED'.split(' '),
+  'AA AAA USB LED OLED QLED HDMI UHD WLAN LAN RAM CPU GPU DIY UV AC EU UK US USA II III IV OLED'.split(
+    ' ',
+  ),
 );
 const MINOR_WORDS = new Set('AND FOR OF THE WITH UND MIT FÜR DE ET CON EN'.split(' '));
 const WORD_PATTERN = /[\p{L}\d]+(?:['’]\p{L}+)?/gu;

@@ -9,7 +9,9 @@ const MAX_ROW_COUNT_ABOVE_PRICE = 3;
 
 /** A cashier can print a subtotal and scan more items, so the last one ends the body. */
 function findSummaryIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
-  const closingIndex = rows.findIndex(({ kind }, index) => index > firstPriceIndex && CLOSING_KINDS.includes(kind));
+  const closingIndex = rows.findIndex(
+    ({ kind }, index) => index > firstPriceIndex && CLOSING_KINDS.includes(kind),
+  );
   const endIndex = closingIndex === -1 ? rows.length : closingIndex;
   const isSubtotal = ({ kind }: ReceiptRow): boolean => kind === 'subtotal';
   const lastSubtotalIndex = rows.slice(0, endIndex).findLastIndex(isSubtotal);

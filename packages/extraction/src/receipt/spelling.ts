@@ -1,5 +1,6 @@
 /** The labels on which the structure of a receipt depends. */
-const STRUCTURAL_WORDS = `total totale totaal subtotal subtotale subtotaal summe zwischensumme gesamt
+const STRUCTURAL_WORDS =
+  `total totale totaal subtotal subtotale subtotaal summe zwischensumme gesamt
   balance discount savings coupon rabatt rounding mastercard ruckgeld regular return`.split(/\s+/);
 const MIN_CORRECTED_WORD_LENGTH = 4;
 

@@ -15,7 +15,9 @@ import { parseRows } from './rows/receiptRow';
 import { splitIntoSections } from './sections';
 
 function readRows(printedRows: PrintedRow[], homeCurrency: string): Order {
-  const lines = convertRowsToLines(printedRows.map((row) => [row.map(({ text }) => text).join(' ')]));
+  const lines = convertRowsToLines(
+    printedRows.map((row) => [row.map(({ text }) => text).join(' ')]),
+  );
   const currency = findReceiptCurrency(lines, homeCurrency);
   const rows = parseRows(printedRows, currency);
   const sections = splitIntoSections(rows);

@@ -5,15 +5,28 @@ import type { Line } from '../../normalize/line';
 
 /** Tax names, company forms, postcodes and domains. Of two equal matches, the first is selected. */
 const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
-  MYR: [/\bsdn\.? ?bhd\b/i, /\bRM(?![a-z])/i, /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i],
+  MYR: [
+    /\bsdn\.? ?bhd\b/i,
+    /\bRM(?![a-z])/i,
+    /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i,
+  ],
   SGD: [/\bsingapore\b/i, /\bpte\.? ltd\b/i, /\bUEN\b/],
   INR: [/\b(?:gstin|[csi]gst|hsn)\b/i, /\b(?:pvt\.? ltd|india)\b/i],
   IDR: [/\b(?:npwp|ppn|tunai|kembali)\b/i, /\bRp\.? ?\d/, /\bjakarta\b/i],
-  CAD: [/\b(?:[HPQ]ST|TPS|TVQ)\b/, /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/, /\w\.ca\b|\b(?:canada|interac)\b/i],
+  CAD: [
+    /\b(?:[HPQ]ST|TPS|TVQ)\b/,
+    /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/,
+    /\w\.ca\b|\b(?:canada|interac)\b/i,
+  ],
   NZD: [/\.co\.nz\b/i, /\b(?:new zealand|auckland|christchurch)\b/i],
   AUD: [/\bA\.?B\.?N\b/, /\.com\.au\b/i, /\b(?:NSW|VIC|QLD) \d{4}\b/],
   ZAR: [/\.co\.za\b/i, /\(pty\) ltd/i],
-  GBP: [/\.co\.uk\b/i, /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$/m, /£\d+\.\d\d/, /\bvat (?:no|number|reg)/i],
+  GBP: [
+    /\.co\.uk\b/i,
+    /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$/m,
+    /£\d+\.\d\d/,
+    /\bvat (?:no|number|reg)/i,
+  ],
   USD: [
     /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]),? \d{5}\b/,
     /\bsales tax\b/i,
@@ -38,17 +51,24 @@ const MIN_RELIABLE_SYMBOL_COUNT = 3;
 function findLocalCurrency(lines: Line[], homeCurrency: string): string | undefined {
   const text = lines.map((line) => line.text).join('\n');
   const matches = Object.entries(SIGNS_BY_CURRENCY)
-    .map(([currency, signs]) => ({ currency, count: signs.filter((sign) => sign.test(text)).length }))
+    .map(([currency, signs]) => ({
+      currency,
+      count: signs.filter((sign) => sign.test(text)).length,
+    }))
     .filter(({ count }) => count > 0);
-  return findMaximum(matches, ({ currency, count }) => count + (currency === homeCurrency ? 0.5 : 0))
-    ?.currency;
+  return findMaximum(
+    matches,
+    ({ currency, count }) => count + (currency === homeCurrency ? 0.5 : 0),
+  )?.currency;
 }
 
 /** Many receipts print no currency, so the country in which the shop is decides. */
 export function findReceiptCurrency(lines: Line[], homeCurrency: string): string {
   const priceLines = lines.map((line) => ({
     ...line,
-    amounts: line.amounts.filter(({ digits, mark }) => /[.,]\d/.test(digits) || !/[$£]/.test(mark ?? '')),
+    amounts: line.amounts.filter(
+      ({ digits, mark }) => /[.,]\d/.test(digits) || !/[$£]/.test(mark ?? ''),
+    ),
   }));
   const amounts = priceLines.flatMap((line) => line.amounts);
   const marks = amounts.flatMap(({ mark }) => mark ?? []);

@@ -20,7 +20,9 @@ export function findReceiptId(lines: Line[]): string | null {
   const texts = lines.map(({ text }) => text.replace(/(?<=\p{L})\$(?=\d{3})/gu, '#'));
   for (const labels of LABEL_TIERS) {
     const id = findFirstId(
-      texts.flatMap((text, index) => (labels.matchesPart(lines[index]?.key ?? '') ? [text, ''] : [])),
+      texts.flatMap((text, index) =>
+        labels.matchesPart(lines[index]?.key ?? '') ? [text, ''] : [],
+      ),
       labels,
     );
     if (id !== null) {

@@ -85,7 +85,8 @@ function readName({ cells }: ReceiptRow): string {
 
 function isPlausibleName(row: ReceiptRow): boolean {
   const name = readName(row);
-  const isIntroduced = LEGAL_FORM_PATTERN.test(row.line.text) || INTRODUCTIONS.matchesPart(row.line.key);
+  const isIntroduced =
+    LEGAL_FORM_PATTERN.test(row.line.text) || INTRODUCTIONS.matchesPart(row.line.key);
   return (
     (isIntroduced || (row.kind !== 'metadata' && !isAddress(row.line))) &&
     /\p{L}{3}|\p{Lu}\W\p{Lu}/u.test(name) &&
@@ -108,21 +109,32 @@ function findLetterheadName(rows: ReceiptRow[], header: ReceiptRow[]): string | 
     const hasLegalForm = LEGAL_FORM_PATTERN.test(row.line.text);
     const isLarge = getTextHeight(row) > textHeight * 1.4;
     const isWord = /\p{Lu}\p{L}{3}/u.test(row.line.text);
-    return 4 * Number(isMentioned) + 2.5 * Number(hasLegalForm) + 2 * Number(isWord) + Number(isLarge) - index;
+    return (
+      4 * Number(isMentioned) +
+      2.5 * Number(hasLegalForm) +
+      2 * Number(isWord) +
+      Number(isLarge) -
+      index
+    );
   });
   return bestRow && capitalizeName(readName(bestRow)).slice(0, MAX_SHORT_TEXT_LENGTH);
 }
 
 function findWebsiteName(rows: ReceiptRow[]): string | undefined {
-  const domain = rows.map(({ line }) => /www ?\. ?([a-z-]{3,40}) ?\./i.exec(line.text)?.[1]).find(Boolean);
+  const domain = rows
+    .map(({ line }) => /www ?\. ?([a-z-]{3,40}) ?\./i.exec(line.text)?.[1])
+    .find(Boolean);
   return domain && capitalizeName(domain.replaceAll('-', ' ').toUpperCase());
 }
 
 export function findReceiptMerchant(rows: ReceiptRow[], header: ReceiptRow[]): string | null {
   // Text below the address is a slogan or a cashier's name.
-  const addressIndex = header.findIndex(({ line }) => isAddress(line) || /^\d{4,5} \p{L}|\p{Ll} \d{1,3}$/u.test(line.text));
+  const addressIndex = header.findIndex(
+    ({ line }) => isAddress(line) || /^\d{4,5} \p{L}|\p{Ll} \d{1,3}$/u.test(line.text),
+  );
   const letterhead = header.filter(
-    ({ line }, index) => addressIndex === -1 || index < addressIndex || LEGAL_FORM_PATTERN.test(line.text),
+    ({ line }, index) =>
+      addressIndex === -1 || index < addressIndex || LEGAL_FORM_PATTERN.test(line.text),
   );
   return (
     findKnownRetailer(rows, header) ??

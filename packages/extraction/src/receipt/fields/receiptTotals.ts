@@ -44,7 +44,10 @@ function listTaxedSubtotals(rows: ReceiptRow[]): number[] {
 function selectTotal({ body, summary }: Sections): number | null {
   const rows = listRowsBeforePayment(summary);
   // A total with several amounts is the last row of a table.
-  const totals = listAmounts(rows.filter(({ columns }) => columns.every(Number.isInteger)), 'total');
+  const totals = listAmounts(
+    rows.filter(({ columns }) => columns.every(Number.isInteger)),
+    'total',
+  );
   const printedEvidence: Evidence[] = [
     { amountsMinor: totals.slice(-1), weight: 2 },
     { amountsMinor: listAmounts(summary, 'total'), weight: 2 },
@@ -57,8 +60,15 @@ function selectTotal({ body, summary }: Sections): number | null {
   ];
   const candidates = printedEvidence.flatMap(({ amountsMinor }) => amountsMinor);
   const scoreAmount = (amountMinor: number): number =>
-    sumValues(evidence.map(({ amountsMinor, weight }) => (amountsMinor.includes(amountMinor) ? weight : 0)));
-  return findMaximum(candidates.filter((amountMinor) => amountMinor > 0), scoreAmount) ?? null;
+    sumValues(
+      evidence.map(({ amountsMinor, weight }) => (amountsMinor.includes(amountMinor) ? weight : 0)),
+    );
+  return (
+    findMaximum(
+      candidates.filter((amountMinor) => amountMinor > 0),
+      scoreAmount,
+    ) ?? null
+  );
 }
 
 function findConfirmedSum(summary: ReceiptRow[], totalMinor: number): number | null {

@@ -62,7 +62,11 @@ function listOwnRows(entry: Entry, nameSide: Side, endsWithAmount: boolean): Rec
 function listContinuationRows({ row, below }: Entry, usedRows: Set<ReceiptRow>): ReceiptRow[] {
   const rows = row.hasName ? takeNameRows(below).slice(0, MAX_NAME_ROW_COUNT - 1) : [];
   const endIndex = rows.findIndex(
-    (next) => usedRows.has(next) || next.hasLeadingCode || next.cells.length > 2 || row.name.includes(next.name),
+    (next) =>
+      usedRows.has(next) ||
+      next.hasLeadingCode ||
+      next.cells.length > 2 ||
+      row.name.includes(next.name),
   );
   return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }
@@ -73,7 +77,9 @@ export function listEntryNames(entries: Entry[]): string[] {
   const hasTextAfterLast = entries.at(-1)?.below.some(isNameRow) ?? false;
   const endsWithAmount = entries.length > 1 && entries.every(({ above }) => above.some(isNameRow));
   const ownRows = entries.map((entry) =>
-    entry.row.hasName && hasTextAfterLast ? [entry.row] : listOwnRows(entry, nameSide, endsWithAmount),
+    entry.row.hasName && hasTextAfterLast
+      ? [entry.row]
+      : listOwnRows(entry, nameSide, endsWithAmount),
   );
   const usedRows = new Set(ownRows.flat());
   const continuations = entries.map((entry) => listContinuationRows(entry, usedRows));

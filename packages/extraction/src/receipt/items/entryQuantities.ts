@@ -11,7 +11,9 @@ const ADJUSTED_RATIO = { min: 0.5, max: 1.3 };
 const ROUNDING_TOLERANCE = 0.0051;
 
 function isQuantity(value: number | null | undefined): value is number {
-  return typeof value === 'number' && Number.isInteger(value) && value >= 1 && value <= MAX_QUANTITY;
+  return (
+    typeof value === 'number' && Number.isInteger(value) && value >= 1 && value <= MAX_QUANTITY
+  );
 }
 
 function dividesAmount(count: number | null | undefined, { amountMinor }: ReceiptRow): boolean {
@@ -68,7 +70,12 @@ function hasQuantityPrefixes(numbers: (number | null)[]): boolean {
 }
 
 function findLeadingNumber({ row, above }: Entry): number | null {
-  return row.leadingNumber ?? above.findLast(({ kind, leadingNumber }) => kind === 'text' && leadingNumber !== null)?.leadingNumber ?? null;
+  return (
+    row.leadingNumber ??
+    above.findLast(({ kind, leadingNumber }) => kind === 'text' && leadingNumber !== null)
+      ?.leadingNumber ??
+    null
+  );
 }
 
 function getStatedQuantity({ kind, multiplier, statedQuantity }: ReceiptRow): number | null {

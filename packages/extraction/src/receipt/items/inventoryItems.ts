@@ -1,4 +1,10 @@
-import { categorizeItem, groupBy, isFoodName, MAX_QUANTITY, type ExtractedItem } from '@inventory/core';
+import {
+  categorizeItem,
+  groupBy,
+  isFoodName,
+  MAX_QUANTITY,
+  type ExtractedItem,
+} from '@inventory/core';
 
 import { createExtractedItems } from '../../items/extractedItems';
 import type { OrderContext } from '../../items/orderNature';
@@ -68,7 +74,9 @@ export function createInventoryItems(
   { items, agreement }: Reconciliation,
   context: OrderContext,
 ): ExtractedItem[] {
-  const namedItems = mergeRepeatedItems(items.map((item) => ({ ...item, name: cleanName(item.name) })));
+  const namedItems = mergeRepeatedItems(
+    items.map((item) => ({ ...item, name: cleanName(item.name) })),
+  );
   const isAmongFood = sellsMostlyFood(namedItems, context);
   return createExtractedItems({ items: namedItems, agreement }, context).map((item) => ({
     ...item,

@@ -15,12 +15,18 @@ type AmountReading = (entry: Entry) => number | null;
 function subtractDiscounts({ amountMinor }: ReceiptRow, rowsBelow: ReceiptRow[]): number | null {
   const ownRows = rowsBelow.filter(({ line }) => !TOTAL_LABELS.matchesPart(line.key));
   const discountMinor = sumValues(listAmounts(ownRows, 'discount'));
-  return amountMinor !== null && discountMinor <= amountMinor ? amountMinor - discountMinor : amountMinor;
+  return amountMinor !== null && discountMinor <= amountMinor
+    ? amountMinor - discountMinor
+    : amountMinor;
 }
 
 /** The ways in which a till shows what was paid for an item. Only the totals tell them apart. */
 const AMOUNT_READINGS: AmountReading[] = [
-  ({ row, below }) => subtractDiscounts(row, below.filter(({ isNegative }) => isNegative)),
+  ({ row, below }) =>
+    subtractDiscounts(
+      row,
+      below.filter(({ isNegative }) => isNegative),
+    ),
   ({ row }) => row.amountMinor,
   ({ row, below }) => subtractDiscounts(row, below),
   ({ row, below }) => (below.findLast(isPricedText) ?? row).amountMinor,
@@ -60,7 +66,9 @@ export function readReceiptItems(
     listReadings(entries, currency),
   );
   const legibleReadings = readings.filter((rows) => rows.every((row) => row.amountMinor !== null));
-  const nearest = reconcileRows(findMaximum(legibleReadings, (rows) => -calculateDeviation(rows, totals)));
+  const nearest = reconcileRows(
+    findMaximum(legibleReadings, (rows) => -calculateDeviation(rows, totals)),
+  );
   const { confirmedSumMinor } = totals;
   if (nearest.agreement === 'exact' || confirmedSumMinor === null) {
     return nearest;

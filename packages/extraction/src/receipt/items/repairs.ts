@@ -6,7 +6,20 @@ export type PaidRow = { name: string; quantity: number; amountMinor: number | nu
 /** Returns `rows` with the row at `index` changed so that they add `differenceMinor`, or null. */
 type Repair = (rows: PaidRow[], index: number, differenceMinor: number) => PaidRow[] | null;
 
-const CONFUSED_DIGIT_PAIRS = ['08', '06', '09', '17', '14', '27', '38', '39', '56', '58', '68', '89'];
+const CONFUSED_DIGIT_PAIRS = [
+  '08',
+  '06',
+  '09',
+  '17',
+  '14',
+  '27',
+  '38',
+  '39',
+  '56',
+  '58',
+  '68',
+  '89',
+];
 /** What $, £ and € are read as. */
 const MISREAD_SYMBOL_PATTERN = /^[2-68]/;
 

@@ -5,7 +5,14 @@ import type { PrintedRow } from './printedRows';
 /** `decimalMark` is null on a receipt whose prices do not have two decimals. */
 export type NumberFormat = { currency: string; decimalMark: '.' | ',' | null };
 
-const DIGIT_BY_LOOKALIKE: Record<string, string> = { O: '0', o: '0', l: '1', I: '1', S: '5', B: '8' };
+const DIGIT_BY_LOOKALIKE: Record<string, string> = {
+  O: '0',
+  o: '0',
+  l: '1',
+  I: '1',
+  S: '5',
+  B: '8',
+};
 
 const LAST_AMOUNT_PATTERN = /(?<![.,]\d\d?)([.,])\d\d(?: ?\D{1,4}| \d)?$/;
 const LOOKALIKE_AMOUNT_PATTERN = /(?<=^|[ \p{Sc}])[\dOlI][\dOolISB]{0,4}[.,][\dOolISB]{2}(?= |$)/gu;

@@ -63,8 +63,12 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
   const nameIndex = words.findIndex(
     (word, index) =>
       index >= columnsIndex ||
-      !(isProductCode(word) || LEADING_NUMBER_PATTERN.test(word) || createKey(word) === '' ||
-        (word.length === 1 && isProductCode(words[index + 1] ?? ''))),
+      !(
+        isProductCode(word) ||
+        LEADING_NUMBER_PATTERN.test(word) ||
+        createKey(word) === '' ||
+        (word.length === 1 && isProductCode(words[index + 1] ?? ''))
+      ),
   );
   const leadingWords = words.slice(0, Math.max(nameIndex, 0));
   const leadingNumber = leadingWords.findLast((word) => LEADING_NUMBER_PATTERN.test(word));

@@ -61,7 +61,9 @@ function listLikelySkews(pairs: BoxPair[], maxOffset: number): Skew[] {
   const minScore = Math.max(...skews.map(({ score }) => score)) * MIN_CANDIDATE_SCORE_FRACTION;
   const getScore = (index: number): number => skews[index]?.score ?? -Infinity;
   return skews
-    .filter(({ score }, index) => score >= Math.max(minScore, getScore(index - 1), getScore(index + 1)))
+    .filter(
+      ({ score }, index) => score >= Math.max(minScore, getScore(index - 1), getScore(index + 1)),
+    )
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -5,7 +5,8 @@ import type { PrintedRow } from './printedRows';
 import { readRowAmounts, type RowAmounts } from './rowAmounts';
 import { classifyRow, type RowKind } from './rowKind';
 
-export type ReceiptRow = RowAmounts & Description & { kind: RowKind; line: Line; cells: PrintedRow };
+export type ReceiptRow = RowAmounts &
+  Description & { kind: RowKind; line: Line; cells: PrintedRow };
 
 function parseRow(cells: PrintedRow, rowIndex: number, format: NumberFormat): ReceiptRow {
   const line = createLine(createRowText(cells, format), { rowIndex, cellIndex: rowIndex });

@@ -65,7 +65,8 @@ const COLUMN_HEADERS = vocabulary.extendLabels(
 );
 
 const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
-const CONTACT_PATTERN = /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
+const CONTACT_PATTERN =
+  /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
 
 function listWords(key: string): string[] {
   return key.match(/\p{L}{3,}/gu) ?? [];
@@ -100,7 +101,8 @@ function isLabelledField({ text, key }: Line): boolean {
   const value = vocabulary.FIELD_LABELS.removePhrases(key);
   return (
     /^[\p{L} ./-]{2,20}:/u.test(text) ||
-    (vocabulary.FIELD_LABELS.matchesStart(key) && (text.includes('#') || listWords(value).length === 0))
+    (vocabulary.FIELD_LABELS.matchesStart(key) &&
+      (text.includes('#') || listWords(value).length === 0))
   );
 }
 
@@ -114,11 +116,18 @@ export function isAddress({ text, key }: Line): boolean {
 
 function classifyUnpricedRow(line: Line): RowKind {
   const { text, key } = line;
-  if ([vocabulary.FOOD_DEPARTMENTS, vocabulary.OTHER_DEPARTMENTS].some((names) => names.matchesWhole(key))) {
+  if (
+    [vocabulary.FOOD_DEPARTMENTS, vocabulary.OTHER_DEPARTMENTS].some((names) =>
+      names.matchesWhole(key),
+    )
+  ) {
     return 'department';
   }
   const labelKey = vocabulary.COLUMN_WORDS.removePhrases(listWords(key).join(' '));
-  if (SUM_LABELS.matchesWhole(correctLabelSpelling(labelKey)) && !QUANTITY_LABELS.matchesPart(key)) {
+  if (
+    SUM_LABELS.matchesWhole(correctLabelSpelling(labelKey)) &&
+    !QUANTITY_LABELS.matchesPart(key)
+  ) {
     return findLabelKind(labelKey) ?? 'total';
   }
   if (ATTRIBUTE_LABELS.matchesStart(key) && isLabelledField(line)) {
