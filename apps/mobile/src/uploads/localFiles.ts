@@ -7,7 +7,6 @@ import {
 } from '@inventory/core';
 import { Mutex } from 'async-mutex';
 import type { ApiClient } from '../api';
-import { getSyncState } from '../database/syncStateRepository';
 import type { Bytes, DeviceServices, FileStore } from '../device/deviceServices';
 import type { Replica } from '../sync/replica';
 import { deleteStoredFile, insertStoredFile, listUnlinkedFileIds } from './storedFileRepository';
@@ -90,11 +89,7 @@ export function createLocalFiles(
   }
 
   async function deleteUnlinkedFiles(): Promise<void> {
-    const fileIds = await replica.runQuery(async (connection) => {
-      const { isFirstSyncPending } = await getSyncState(connection);
-      return isFirstSyncPending ? [] : listUnlinkedFileIds(connection);
-    });
-    for (const fileId of fileIds) {
+    for (const fileId of await replica.runQuery(listUnlinkedFileIds)) {
       for (const variant of FILE_VARIANTS) {
         await fileStore.deleteFile(getFileName(fileId, variant));
       }

@@ -1,8 +1,10 @@
 import type { Attachment } from '@inventory/core';
 import { Mutex } from 'async-mutex';
 import { ApiError, type ApiClient, type ApiFailureCode } from '../api';
+import { listDirtyRows } from '../database/dirtyRowRepository';
 import type { DatabaseOperation } from '../database/localDatabase';
 import { getSyncState } from '../database/syncStateRepository';
+import type { SqlDatabase } from '../device/deviceServices';
 import type { Replica } from '../sync/replica';
 import { FILE_TRANSFER_TIMEOUT_MS, type LocalFiles } from './localFiles';
 import {
@@ -33,6 +35,12 @@ export type Uploader = {
   /** Aborts the running upload, waits for it to end and refuses later runs. */
   stop: () => Promise<void>;
 };
+
+/** While this is false, an attachment that the device lacks can still exist on the server. */
+async function hasConfirmedRows(connection: SqlDatabase): Promise<boolean> {
+  const { isFirstSyncPending } = await getSyncState(connection);
+  return !isFirstSyncPending && (await listDirtyRows(connection, 1)).length === 0;
+}
 
 export function createUploader(
   replica: Replica,
@@ -83,8 +91,7 @@ export function createUploader(
 
   async function attemptUploads(): Promise<UploadOutcome[]> {
     await updateQueue(async (connection) => {
-      // During a first sync, a missing attachment may only not have arrived yet.
-      if (!(await getSyncState(connection)).isFirstSyncPending) {
+      if (await hasConfirmedRows(connection)) {
         await deleteObsoleteUploads(connection);
       }
     });

@@ -2,10 +2,12 @@ import { SYNCED_TABLES, ValidationError } from '@inventory/core';
 import { buildAsset } from '@inventory/core/test';
 import fc from 'fast-check';
 import { signInHeadlessClient } from '../headlessClient';
+import { syncAndUpload, takePhoto } from '../photos';
 import { callTestServer } from '../server/callTestServer';
 import { createTestUser } from '../testUser';
 import {
   createInterceptedDevice,
+  FILES_PATH,
   loseRequest,
   loseResponse,
   PULL_PATH,
@@ -32,14 +34,26 @@ async function tryCommit(client, input) {
   }
 }
 
+/** Stores a new file with every edit, so an edit that attaches none leaves one to clean up. */
 async function commitEdit({ client, edit, committedIds }) {
-  await tryCommit(client, buildMutationInput(edit, await client.listRows('assets')));
+  const assets = await client.listRows('assets');
+  const attachments = await client.listRows('attachments');
+  const { localFiles } = client.getSession();
+  await localFiles.addFiles([await takePhoto(client.device)], ([newFile]) =>
+    tryCommit(client, buildMutationInput(edit, { assets, attachments, newFile })),
+  );
   (await client.listOutbox()).forEach(({ mutation }) => committedIds.add(mutation.id));
 }
 
 async function syncWithFault({ client }, path, intercept, skipCount) {
   client.device.interceptRequest(path, intercept, skipCount);
   await client.runSync();
+  client.device.clearInterceptors();
+}
+
+async function uploadWithFault({ client }, intercept) {
+  client.device.interceptRequest(FILES_PATH, intercept);
+  await syncAndUpload(client);
   client.device.clearInterceptors();
 }
 
@@ -52,6 +66,8 @@ const ACTIONS = {
     const intercept = runBeforeResponse(() => commitEdit(step));
     return syncWithFault(step, PULL_PATH, intercept, step.pageIndex);
   },
+  loseUploadRequest: (step) => uploadWithFault(step, loseRequest),
+  loseUploadResponse: (step) => uploadWithFault(step, loseResponse),
   restart: ({ client }) => client.restart(),
   resetEpoch: ({ user }) => callTestServer('resetSyncEpoch', user),
   commitEdit,
@@ -91,7 +107,17 @@ async function replayMutations(modelClient, mutations) {
       rejectionCodeById[mutation.id] = code;
     }
   }
-  return { content: await readContent(modelClient), rejectionCodeById };
+  const content = await readContent(modelClient);
+  for (const [id, attachment] of Object.entries(content.attachments)) {
+    content.attachments[id] = { ...attachment, isUploaded: true };
+  }
+  return { content, rejectionCodeById };
+}
+
+async function listUnlinkedFileNames(client) {
+  const attachments = await client.listRows('attachments');
+  const fileNames = client.device.listStoredFileNames(client.getSession().userId);
+  return fileNames.filter((name) => !attachments.some(({ fileId }) => name.startsWith(fileId)));
 }
 
 function collectRejectionCodes(clients) {
@@ -122,9 +148,9 @@ async function runSteps(steps) {
     await readContent(client);
     await ACTIONS[step.actionName]({ ...step, client, user, committedIds });
   }
-  // The first round sends every outbox, and the second distributes the results.
+  // The first round sends every outbox and file, and the second distributes the results.
   for (const client of [...clients, ...clients]) {
-    await client.runSync();
+    await syncAndUpload(client);
   }
   return { clients, modelClient, committedIds, mutations: listReceivedMutations(exchanges) };
 }
@@ -137,6 +163,8 @@ async function checkConvergence(steps) {
   expect(collectRejectionCodes(clients)).toEqual(expected.rejectionCodeById);
   for (const client of clients) {
     expect(await readContent(client)).toEqual(expected.content);
+    expect(client.getState().unsentChangeCount).toBe(0);
+    expect(await listUnlinkedFileNames(client)).toEqual([]);
     await client.restart();
     expect(await readContent(client)).toEqual(expected.content);
   }

@@ -3,6 +3,8 @@ import { callTestServer } from '../server/callTestServer';
 
 export const PUSH_PATH = '/sync/push';
 export const PULL_PATH = '/sync/pull';
+/** Stands for the path of any file. */
+export const FILES_PATH = '/files';
 
 export async function loseRequest() {
   throw new TypeError('fetch failed: the request was lost');
@@ -24,7 +26,7 @@ export function runBeforeResponse(operation) {
 
 /**
  * Returns a device whose pull pages have 3 rows and whose requests can be intercepted.
- * @param exchanges - Receives each request that reached the server, with its response.
+ * @param exchanges - Receives each sync request that reached the server, with its response.
  */
 export async function createInterceptedDevice(exchanges = []) {
   const apiUrl = await callTestServer('getSmallPageApiUrl');
@@ -33,9 +35,12 @@ export async function createInterceptedDevice(exchanges = []) {
   const interceptorsByPath = new Map();
 
   device.services.fetch = (url, options) => {
-    const path = url.slice(apiUrl.length);
+    const path = url.startsWith(apiUrl + FILES_PATH) ? FILES_PATH : url.slice(apiUrl.length);
     async function sendRequest() {
       const response = await fetch(url, options);
+      if (path === FILES_PATH) {
+        return response;
+      }
       const responseBody = await response.clone().json();
       exchanges.push({ path, request: JSON.parse(options.body), response: responseBody });
       return response;

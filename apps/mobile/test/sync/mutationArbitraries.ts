@@ -13,16 +13,21 @@ function buildDisposal(asset) {
   return { assetId: asset.id, quantity: 1, splitAssetId: randomUUID() };
 }
 
-/** Each parent has one possible file, so that adding and deleting it conflict across devices. */
-function buildAttachmentKey(asset, variant) {
-  const photo = { kind: 'photo', parentId: asset.id, fileId: asset.id };
-  const receipt = { kind: 'receipt', parentId: asset.purchaseId, fileId: asset.purchaseId };
+function pickAttachmentParent(asset, variant) {
+  const photo = { kind: 'photo', parentId: asset.id };
+  const receipt = { kind: 'receipt', parentId: asset.purchaseId };
   return pickItem([photo, receipt], variant);
 }
 
 const FIELD_BUILDER_BY_MUTATION_TYPE = {
-  createPurchase: (asset, variant) =>
-    buildCreatePurchase({ assets: [{ name: `New item ${variant}`, quantity: 3 }, {}] }),
+  createPurchase(asset, variant, { newFile }) {
+    const purchaseId = randomUUID();
+    return buildCreatePurchase({
+      purchase: { id: purchaseId },
+      assets: [{ name: `New item ${variant}`, quantity: 3 }, {}],
+      attachments: [{ ...newFile, kind: 'receipt', parentId: purchaseId }],
+    });
+  },
   updatePurchase: (asset, variant) => ({
     purchaseId: asset.purchaseId,
     changes: { merchant: `Shop ${variant}` },
@@ -61,10 +66,14 @@ const FIELD_BUILDER_BY_MUTATION_TYPE = {
     assetId: asset.id,
     marketPrice: { amountMinor: variant, currency: asset.currency },
   }),
-  addAttachment: (asset, variant) => ({
-    attachment: { ...buildAttachmentKey(asset, variant), contentType: 'image/jpeg' },
+  addAttachment: (asset, variant, { newFile }) => ({
+    attachment: { ...pickAttachmentParent(asset, variant), ...newFile },
   }),
-  deleteAttachment: (asset, variant) => ({ attachment: buildAttachmentKey(asset, variant) }),
+  deleteAttachment(asset, variant, { attachments, newFile }) {
+    const parent = pickAttachmentParent(asset, variant);
+    const { fileId } = attachments.find(({ parentId }) => parentId === parent.parentId) ?? newFile;
+    return { attachment: { ...parent, fileId } };
+  },
   updateSettings: (asset, variant) => ({ changes: { recapWeekday: (variant % 7) + 1 } }),
 };
 
@@ -82,9 +91,12 @@ function compareByContent(firstAsset, secondAsset) {
   return getContent(firstAsset).localeCompare(getContent(secondAsset));
 }
 
-/** Returns the mutation for `edit` on a device that has `assets`. */
-export function buildMutationInput(edit, assets) {
+/** Returns the mutation for `edit` on a device that has these rows and has stored `newFile`. */
+export function buildMutationInput(edit, { assets, attachments, newFile }) {
   const asset = pickItem([...assets].sort(compareByContent), edit.assetIndex);
   const type = asset ? edit.type : 'createPurchase';
-  return { type, ...FIELD_BUILDER_BY_MUTATION_TYPE[type](asset, edit.variant) };
+  return {
+    type,
+    ...FIELD_BUILDER_BY_MUTATION_TYPE[type](asset, edit.variant, { attachments, newFile }),
+  };
 }
