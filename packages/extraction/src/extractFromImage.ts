@@ -1,13 +1,15 @@
 import type { ExtractionResult, ImageEvidence } from '@inventory/core';
 
 import type { ExtractionOptions } from './email/textDocument';
+import { extractFromItemPhoto } from './itemPhoto/extractItemPhoto';
 import { extractFromReceiptPhoto } from './receipt/extractReceipt';
 
 /** The result has no items when nothing was read, and at most one in Item mode. */
 export function extractFromImage(
-  { mode, page }: ImageEvidence,
+  evidence: ImageEvidence,
   options: ExtractionOptions,
 ): ExtractionResult {
-  const result = extractFromReceiptPhoto(page, options);
-  return mode === 'item' ? { ...result, items: result.items.slice(0, 1) } : result;
+  return evidence.mode === 'item'
+    ? extractFromItemPhoto(evidence, options)
+    : extractFromReceiptPhoto(evidence.page, options);
 }

@@ -22,9 +22,10 @@ async function findSuggestedPrice(
   if (item?.unitPriceMinor !== null) {
     return null;
   }
-  const product = { name: item.name, brand: item.brand ?? null, currency };
+  const names = item.modelNumber === undefined ? [item.name] : [item.name, item.modelNumber];
+  const products = names.map((name) => ({ name, brand: item.brand ?? null, currency }));
   const today = getUserDate(user, dependencies.clock.getNow());
-  const [marketPrice] = await findMarketPrices(dependencies, [product], today);
+  const marketPrice = (await findMarketPrices(dependencies, products, today)).find(Boolean);
   return marketPrice ? { amountMinor: marketPrice.amountMinor, currency } : null;
 }
 

@@ -1,10 +1,18 @@
 import type { OcrLine } from '@inventory/core';
 import type { Word } from 'tesseract.js';
 
-type WordBox = Pick<Word, 'text' | 'bbox'>;
+type WordBox = Pick<Word, 'text' | 'bbox' | 'confidence'>;
 
 /** In widths of a character. */
 const MIN_COLUMN_GAP = 2.2;
+
+/** From 0 to 100. */
+const MIN_CONFIDENCE = 50;
+
+/** Tesseract reads the texture of a table or a barcode as short words of low confidence. */
+function isText({ text, confidence }: WordBox): boolean {
+  return confidence >= MIN_CONFIDENCE || /\d|\p{Lu}\p{L}{4}/u.test(text);
+}
 
 function joinWords(words: WordBox[], scale: number): OcrLine {
   const left = Math.min(...words.map(({ bbox }) => bbox.x0));
@@ -36,5 +44,5 @@ export function splitIntoLines(words: WordBox[], scale: number): OcrLine[] {
     groups.at(-1)?.push(word);
     previousRight = word.bbox.x1;
   }
-  return groups.map((group) => joinWords(group, scale));
+  return groups.filter((group) => group.some(isText)).map((group) => joinWords(group, scale));
 }

@@ -8,6 +8,10 @@ const ACRONYMS = new Set(
 const MINOR_WORDS = new Set('AND FOR OF THE WITH UND MIT FÜR DE ET CON EN'.split(' '));
 const WORD_PATTERN = /[\p{L}\d]+(?:['’]\p{L}+)?/gu;
 
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function capitalizeWord(word: string, index: number): string {
   if (index > 0 && MINOR_WORDS.has(word)) {
     return word.toLowerCase();
@@ -23,7 +27,7 @@ function capitalizeWord(word: string, index: number): string {
 /** Converts "SONY USB-C CABLE 2M" to "Sony USB-C Cable 2M". Mixed case stays as printed. */
 export function capitalizeName(name: string): string {
   if (/\p{Ll}{3}/u.test(name)) {
-    return /\p{Lu}/u.test(name) ? name : name.charAt(0).toUpperCase() + name.slice(1);
+    return /\p{Lu}/u.test(name) ? name : capitalizeFirstLetter(name);
   }
   return name.replace(WORD_PATTERN, capitalizeWord);
 }

@@ -4,7 +4,7 @@ import { listMessageParts } from '../email/messageParts';
 import { readOrders, type Order } from '../email/orders';
 import { createTextDocument, type ExtractionOptions } from '../email/textDocument';
 import { createInventoryItems } from './items/inventoryItems';
-import { readLevelReceipt, readPhotographedReceipt } from './tillReceipt';
+import { readLevelReceipt, readPhotographedReceipt, type Receipt } from './tillReceipt';
 
 /** Reads `pages` with the layouts of an invoice that is attached to an email. */
 function readInvoice(pages: OcrPage[], homeCurrency: string): Order | undefined {
@@ -13,9 +13,9 @@ function readInvoice(pages: OcrPage[], homeCurrency: string): Order | undefined 
   return orders.length === 1 ? orders[0] : undefined;
 }
 
-function createResult(order: Order): ExtractionResult {
-  const { merchant, orderDate, transactionId, currency, totals } = order;
-  const items = createInventoryItems(order, order);
+function createResult(receipt: Receipt): ExtractionResult {
+  const { merchant, orderDate, transactionId, currency, totals } = receipt;
+  const items = createInventoryItems(receipt, { merchant, lines: receipt.lines });
   return {
     isPurchase: items.length > 0 || totals.totalMinor !== null,
     isReversal: false,
@@ -46,7 +46,7 @@ export function extractFromPdfPages(
   const isReceipt =
     invoice.agreement !== 'exact' && (receipt.agreement === 'exact' || invoice.items.length === 0);
   return createResult({
-    ...(isReceipt ? receipt : invoice),
+    ...(isReceipt ? receipt : { ...receipt, ...invoice }),
     merchant: receipt.merchant ?? invoice.merchant,
     orderDate: invoice.orderDate ?? receipt.orderDate,
     transactionId: invoice.transactionId ?? receipt.transactionId,

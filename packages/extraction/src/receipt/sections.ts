@@ -32,7 +32,23 @@ function findBodyIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
   return Math.max(lastFieldIndex + 1, firstPriceIndex - MAX_ROW_COUNT_ABOVE_PRICE);
 }
 
-export function splitIntoSections(rows: ReceiptRow[]): Sections {
+/** In an unknown language, the total is the first amount that equals the sum of those above. */
+function markUnlabelledTotal(rows: ReceiptRow[]): ReceiptRow[] {
+  if (rows.some(({ kind }) => CLOSING_KINDS.includes(kind))) {
+    return rows;
+  }
+  let sumMinor = 0;
+  for (const row of rows.filter(isPricedText)) {
+    if (sumMinor > 0 && row.amountMinor === sumMinor) {
+      return rows.with(rows.indexOf(row), { ...row, kind: 'total' });
+    }
+    sumMinor += row.amountMinor ?? 0;
+  }
+  return rows;
+}
+
+export function splitIntoSections(parsedRows: ReceiptRow[]): Sections {
+  const rows = markUnlabelledTotal(parsedRows);
   const firstPriceIndex = rows.findIndex(isPricedText);
   const summaryIndex = findSummaryIndex(rows, firstPriceIndex);
   const bodyIndex = findBodyIndex(rows, firstPriceIndex === -1 ? summaryIndex : firstPriceIndex);

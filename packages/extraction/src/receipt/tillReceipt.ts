@@ -8,22 +8,22 @@ import { findReceiptDate } from './fields/receiptDate';
 import { findReceiptId } from './fields/receiptId';
 import { findReceiptMerchant } from './fields/receiptMerchant';
 import { findReceiptTotals } from './fields/receiptTotals';
-import { readReceiptItems } from './items/receiptItems';
+import { readReceiptItems, type ReceiptItems } from './items/receiptItems';
 import { listLevelLayouts } from './rows/deskew';
-import { buildPrintedRows, type PrintedRow } from './rows/printedRows';
+import { buildPrintedRows, joinCells, type PrintedRow } from './rows/printedRows';
 import { parseRows } from './rows/receiptRow';
 import { splitIntoSections } from './sections';
 
-function readRows(printedRows: PrintedRow[], homeCurrency: string): Order {
-  const lines = convertRowsToLines(
-    printedRows.map((row) => [row.map(({ text }) => text).join(' ')]),
-  );
+export type Receipt = Order & ReceiptItems;
+
+function readRows(printedRows: PrintedRow[], homeCurrency: string): Receipt {
+  const lines = convertRowsToLines(printedRows.map((row) => [joinCells(row)]));
   const currency = findReceiptCurrency(lines, homeCurrency);
   const rows = parseRows(printedRows, currency);
   const sections = splitIntoSections(rows);
   const totals = findReceiptTotals(sections);
   return {
-    merchant: findReceiptMerchant(rows, sections.header),
+    merchant: findReceiptMerchant(sections),
     orderDate: findReceiptDate(lines, currency),
     transactionId: findReceiptId(lines),
     currency,
@@ -35,19 +35,19 @@ function readRows(printedRows: PrintedRow[], homeCurrency: string): Order {
 }
 
 /** Reads pages whose rows are level, as those of a PDF are. */
-export function readLevelReceipt(pages: OcrPage[], homeCurrency: string): Order {
+export function readLevelReceipt(pages: OcrPage[], homeCurrency: string): Receipt {
   return readRows(pages.map(listTextBoxes).flatMap(buildPrintedRows), homeCurrency);
 }
 
 /** Reads a photo with its likeliest skew, unless the items add up only with another one. */
-export function readPhotographedReceipt(page: OcrPage, homeCurrency: string): Order {
-  let likeliestOrder: Order | undefined;
+export function readPhotographedReceipt(page: OcrPage, homeCurrency: string): Receipt {
+  let likeliestReceipt: Receipt | undefined;
   for (const boxes of listLevelLayouts(listTextBoxes(page))) {
-    const order = readRows(buildPrintedRows(boxes), homeCurrency);
-    if (order.agreement === 'exact') {
-      return order;
+    const receipt = readRows(buildPrintedRows(boxes), homeCurrency);
+    if (receipt.agreement === 'exact') {
+      return receipt;
     }
-    likeliestOrder ??= order;
+    likeliestReceipt ??= receipt;
   }
-  return likeliestOrder ?? readRows([], homeCurrency);
+  return likeliestReceipt ?? readRows([], homeCurrency);
 }

@@ -11,11 +11,11 @@ export function extendLabels(listNames: (keyof Language)[], ...phraseLists: stri
 
 export const SUBTOTAL_LABELS = extendLabels(
   ['subtotal'],
-  'subtot, subttl, sub ttl, net sales, gross amount, zw summe, zwsumme, nettowarenwert',
+  'subtot, subttl, sub ttl, net sales, gross amount, gross amt, zw summe, zwsumme, nettowarenwert',
 );
 
 export const AMOUNT_DUE_LABELS = createPhraseSet(
-  `balance due, amount due, total due, to pay, payable, net amount, nett, bill amount, total rounded,
+  `balance due, amount due, total due, to pay, payable, net amount, net amt, nett, bill amount, total rounded,
   rounded total, total after, total with, total gst incl*, total vat incl*, total tax incl*`,
   'zu zahlen, zahlbetrag, à payer, a pagar, da pagare, te betalen, att betala, å betale',
 );
@@ -33,7 +33,7 @@ export const TAX_LABELS = extendLabels(
 export const PAYMENT_LABELS = extendLabels(
   ['payment'],
   `tend, tender*, received, debit, credit, card, charge, master, mcard, maestro, eftpos, eft,
-  interac, contactless, upi, ebt`,
+  amount, interac, contactless, upi, ebt`,
   `bar, bargeld, barzahlung, gegeben, geg, betrag, karte, ec, girocard, kreditkarte, kartenzahlung,
   espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin, pinnen, contant`,
 );
@@ -62,7 +62,7 @@ export const VOID_LABELS = createPhraseSet(
 export const REMARK_LABELS = extendLabels(
   ['formerPriceLabel'],
   `return value, comparable value, mrp, item price, itemprice, yousave, new price, sale price,
-  price after, total includes, total qty, total quantity, items sold, item count, number of items,
+  price after, total includes, total qty, tot qty, total quantity, items sold, item count, number of items,
   points, qualifying, opening balance, closing balance, remaining balance, card balance`,
   'normalpreis, alter preis, originalpreis, punkte, prix initial, normale prijs',
 );
@@ -102,9 +102,10 @@ export const FOOD_DEPARTMENTS = createPhraseSet(
   liquor, food, refrigerated, lebensmittel, épicerie, alimentation, boissons, alimentación`,
 );
 
+/** A heading consists of these words, as "health and beauty" does. */
 export const OTHER_DEPARTMENTS = createPhraseSet(
-  `home, apparel, clothing, electronics, entertainment electronics, toys, toys sporting goods,
-  sporting goods, health and beauty, health beauty, health beauty cosmetics, cleaning supplies,
-  household, kitchen, hardware, pets, pet supplies, baby, stationery office, office supplies,
-  general merchandise, seasonal, miscellaneous, misc, non food, bazar, textile, hygiène`,
+  `and, supplies, goods, essentials, care, home, apparel, clothing, accessories, electronics,
+  entertainment, toys, sporting, health, beauty, cosmetics, personal, cleaning, laundry, closet,
+  household, kitchen, hardware, automotive, garden, pet, pets, baby, stationery, office, general,
+  merchandise, seasonal, miscellaneous, misc, non food, bazar, textile, hygiène`,
 );

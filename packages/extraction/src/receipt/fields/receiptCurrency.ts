@@ -28,7 +28,7 @@ const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
     /\bvat (?:no|number|reg)/i,
   ],
   USD: [
-    /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]),? \d{5}\b/,
+    /[A-Za-z][,.]? (?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]),? \d{5}\b/,
     /\bsales tax\b/i,
   ],
   CHF: [/\bCHE-?\d{3}/, /\w\.ch\b/, /\bCHF\b/],

@@ -71,8 +71,19 @@ function listContinuationRows({ row, below }: Entry, usedRows: Set<ReceiptRow>):
   return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }
 
+/** Where most names are beside their amounts, so are those that look like codes, such as "KS 68TC". */
+function acceptShortNames(entries: Entry[]): Entry[] {
+  const areNamesInline = entries.filter(({ row }) => row.hasName).length > entries.length / 2;
+  return entries.map((entry) =>
+    areNamesInline && /\p{L}{2}/u.test(entry.row.name) && !entry.row.multiplier
+      ? { ...entry, row: { ...entry.row, hasName: true } }
+      : entry,
+  );
+}
+
 /** Returns each entry's name, which can be beside, above or below its amount, on up to three rows. */
-export function listEntryNames(entries: Entry[]): string[] {
+export function listEntryNames(parsedEntries: Entry[]): string[] {
+  const entries = acceptShortNames(parsedEntries);
   const nameSide = selectNameSide(entries);
   const hasTextAfterLast = entries.at(-1)?.below.some(isNameRow) ?? false;
   const endsWithAmount = entries.length > 1 && entries.every(({ above }) => above.some(isNameRow));

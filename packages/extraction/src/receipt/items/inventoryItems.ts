@@ -8,11 +8,14 @@ import {
 
 import { createExtractedItems } from '../../items/extractedItems';
 import type { OrderContext } from '../../items/orderNature';
+import { isPhysicalItem } from '../../items/physicalItems';
 import { createKey, createPhraseSet } from '../../labels/phraseSet';
-import type { PricedItem, Reconciliation } from '../../reconcile/reconcile';
+import type { PricedItem } from '../../reconcile/reconcile';
 import { capitalizeName } from '../capitalization';
 import { GROCERS } from '../fields/retailers';
 import { createShapeKey } from '../spelling';
+import type { FoodMark } from './foodMarks';
+import type { ReceiptItems } from './receiptItems';
 
 const TILL_CHARGES = createPhraseSet(
   `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life, levy,
@@ -30,9 +33,17 @@ const RESTAURANT_WORDS = createPhraseSet(
 );
 const MIN_GROCERY_FOOD_FRACTION = 0.4;
 
+const FOOD_ABBREVIATIONS = createPhraseSet(
+  `ckn, chkn, chk, chs, chse, ched, choc, ckie*, crkr*, yog, ygrt, brd, mlk, bev, drnk, jce, wtr,
+  veg, frz, frzn, saus, sndwch, sweets, food`,
+);
+
 function cleanName(name: string): string {
-  // A tax flag, read as "x" or "*", can be attached to a name in capitals.
-  return capitalizeName(name.replace(/(?<=\p{Lu}{3})x$| <\w>|[ .,:;*+-]+$/gu, ''));
+  const printedName = name
+    // A tax flag, read as "x" or "*", can be attached to a name in capitals.
+    .replace(/(?<=\p{Lu}{3})x$| <\w>|[ .,:;*+-]+$/gu, '')
+    .replace(/\b[A-Z]+0[A-Z0]*[A-Z]\b/g, (word) => word.replaceAll('0', 'O'));
+  return capitalizeName(printedName);
 }
 
 /** A till prints one row for each scan, and OCR can read the rows differently. */
@@ -48,38 +59,48 @@ function mergeRepeatedItems(items: PricedItem[]): PricedItem[] {
   );
 }
 
-function sellsMostlyFood(items: PricedItem[], { merchant, lines }: OrderContext): boolean {
-  const foodCount = items.filter(({ name }) => isFoodName(name)).length;
+function isFoodShop({ merchant, lines }: OrderContext): boolean {
   return (
     GROCERS.includes(merchant ?? '') ||
-    lines.some(({ key, amounts }) => amounts.length === 0 && RESTAURANT_WORDS.matchesPart(key)) ||
-    (foodCount > 1 && foodCount >= items.length * MIN_GROCERY_FOOD_FRACTION)
+    lines.some(({ key, amounts }) => amounts.length === 0 && RESTAURANT_WORDS.matchesPart(key))
   );
 }
 
-/** Tills abbreviate names, so among groceries an unknown name is food too. */
-function isPhysicalGood({ name, isPhysical }: ExtractedItem, isAmongFood: boolean): boolean {
+/** Tills abbreviate names, so where food is likely, only a known product is not food. */
+function isPhysicalGood(item: ExtractedItem, foodMark: FoodMark): boolean {
+  const { name, unitPriceMinor } = item;
   const key = createKey(name);
-  if (TILL_CHARGES.matchesPart(key)) {
+  if (foodMark === 'food' || unitPriceMinor === 0 || TILL_CHARGES.matchesPart(key)) {
     return false;
   }
-  if (HOUSEHOLD_GOODS.matchesPart(key) && !isFoodName(name)) {
-    return true;
+  if (foodMark === 'nonFood' || HOUSEHOLD_GOODS.matchesPart(key)) {
+    return isFoodName(name) || isPhysicalItem(name, 'shippedGoods');
   }
-  return isPhysical && (!isAmongFood || categorizeItem({ name }).isMatched);
+  const isKnownProduct = categorizeItem({ name }).isMatched && !FOOD_ABBREVIATIONS.matchesPart(key);
+  return item.isPhysical && (foodMark === 'none' || isKnownProduct);
 }
 
 /** Gives the items readable names and categories, and marks food and charges as not physical. */
 export function createInventoryItems(
-  { items, agreement }: Reconciliation,
+  { items, agreement, foodMarkByName }: ReceiptItems,
   context: OrderContext,
 ): ExtractedItem[] {
+  const foodCount = items.filter(
+    ({ name }) => foodMarkByName.get(name) === 'food' || isFoodName(name),
+  ).length;
+  const isMostlyFood = foodCount > 1 && foodCount >= items.length * MIN_GROCERY_FOOD_FRACTION;
+  const defaultMark = isMostlyFood || isFoodShop(context) ? 'likelyFood' : 'none';
+  const markByCleanName = new Map(
+    [...foodMarkByName].map(([name, mark]) => [
+      cleanName(name),
+      mark === 'none' ? defaultMark : mark,
+    ]),
+  );
   const namedItems = mergeRepeatedItems(
     items.map((item) => ({ ...item, name: cleanName(item.name) })),
   );
-  const isAmongFood = sellsMostlyFood(namedItems, context);
   return createExtractedItems({ items: namedItems, agreement }, context).map((item) => ({
     ...item,
-    isPhysical: isPhysicalGood(item, isAmongFood),
+    isPhysical: isPhysicalGood(item, markByCleanName.get(item.name) ?? defaultMark),
   }));
 }

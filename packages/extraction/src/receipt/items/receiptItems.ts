@@ -7,10 +7,16 @@ import { TOTAL_LABELS } from '../vocabulary';
 import { proposeEntries, type Entry } from './entries';
 import { listEntryNames } from './entryNames';
 import { listEntryQuantities } from './entryQuantities';
+import { findFoodMark, type FoodMark } from './foodMarks';
 import { repairRows, type PaidRow } from './repairs';
 import { removeVoidedRows } from './voids';
 
+export type ReceiptItems = Reconciliation & { foodMarkByName: Map<string, FoodMark> };
+
 type AmountReading = (entry: Entry) => number | null;
+
+/** The part of a receipt's sum that is still read when some prices are misread. */
+const MIN_LEGIBLE_FRACTION = 0.3;
 
 function subtractDiscounts({ amountMinor }: ReceiptRow, rowsBelow: ReceiptRow[]): number | null {
   const ownRows = rowsBelow.filter(({ line }) => !TOTAL_LABELS.matchesPart(line.key));
@@ -32,14 +38,16 @@ const AMOUNT_READINGS: AmountReading[] = [
   ({ row, below }) => (below.findLast(isPricedText) ?? row).amountMinor,
 ];
 
-function listReadings(entries: Entry[], currency: string): PaidRow[][] {
+function listReadings(entries: Entry[], body: ReceiptRow[], currency: string): PaidRow[][] {
   const names = listEntryNames(entries);
   const quantities = listEntryQuantities(entries, currency);
+  const foodMarks = entries.map((entry) => findFoodMark(entry, body));
   return AMOUNT_READINGS.map((readAmount) =>
     entries.map((entry, index) => ({
       name: names[index] ?? '',
       quantity: quantities[index] ?? 1,
       amountMinor: readAmount(entry),
+      foodMark: foodMarks[index] ?? 'none',
     })),
   );
 }
@@ -54,25 +62,39 @@ function calculateDeviation(rows: PaidRow[], { expectedSumsMinor }: ReceiptTotal
   return Math.min(...expectedSumsMinor.map((expectedMinor) => Math.abs(sumMinor - expectedMinor)));
 }
 
-/** Returns the reading of `body` that adds up, after at most one repair, or else the nearest. */
+/** Returns the reading that adds up, after at most one repair, or else the nearest one. */
+function selectReading(readings: PaidRow[][], totals: ReceiptTotals): PaidRow[] {
+  const legibleReadings = readings.filter((rows) => rows.every((row) => row.amountMinor !== null));
+  const nearest = findMaximum(legibleReadings, (rows) => -calculateDeviation(rows, totals)) ?? [];
+  const { confirmedSumMinor } = totals;
+  if (calculateDeviation(nearest, totals) === 0 || confirmedSumMinor === null) {
+    return nearest;
+  }
+  return readings.map((rows) => repairRows(rows, confirmedSumMinor)).find(Boolean) ?? nearest;
+}
+
+/** Among several items, a last one that costs as much as all of them is a misread subtotal. */
+function removeMisreadSubtotal(body: ReceiptRow[], totals: ReceiptTotals): ReceiptRow[] {
+  const amounts = listAmounts(body, 'text');
+  const lastMinor = amounts.pop() ?? 0;
+  const netMinor = sumValues(amounts) - sumValues(listAmounts(body, 'discount'));
+  const isSubtotal =
+    totals.expectedSumsMinor.includes(lastMinor) && netMinor > lastMinor * MIN_LEGIBLE_FRACTION;
+  return isSubtotal ? body.slice(0, body.findLastIndex(isPricedText)) : body;
+}
+
 export function readReceiptItems(
   body: ReceiptRow[],
   totals: ReceiptTotals,
   currency: string,
-): Reconciliation {
-  const reconcileRows = (rows: PaidRow[] | undefined): Reconciliation =>
-    reconcileItems(rows ? [rows.map(convertToItemRow)] : [], totals);
-  const readings = proposeEntries(removeVoidedRows(body)).flatMap((entries) =>
-    listReadings(entries, currency),
+): ReceiptItems {
+  const itemRows = removeMisreadSubtotal(removeVoidedRows(body), totals);
+  const readings = proposeEntries(itemRows).flatMap((entries) =>
+    listReadings(entries, body, currency),
   );
-  const legibleReadings = readings.filter((rows) => rows.every((row) => row.amountMinor !== null));
-  const nearest = reconcileRows(
-    findMaximum(legibleReadings, (rows) => -calculateDeviation(rows, totals)),
-  );
-  const { confirmedSumMinor } = totals;
-  if (nearest.agreement === 'exact' || confirmedSumMinor === null) {
-    return nearest;
-  }
-  const repairedRows = readings.map((rows) => repairRows(rows, confirmedSumMinor)).find(Boolean);
-  return repairedRows ? reconcileRows(repairedRows) : nearest;
+  const rows = selectReading(readings, totals);
+  return {
+    ...reconcileItems(rows.length > 0 ? [rows.map(convertToItemRow)] : [], totals),
+    foodMarkByName: new Map(rows.map(({ name, foodMark }) => [name, foodMark])),
+  };
 }

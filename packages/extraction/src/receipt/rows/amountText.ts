@@ -19,6 +19,7 @@ const LOOKALIKE_AMOUNT_PATTERN = /(?<=^|[ \p{Sc}])[\dOlI][\dOolISB]{0,4}[.,][\dO
 const MISREAD_DOLLAR_PATTERN = /(?<=^| )[S§](?=\d+\.\d\d)/g;
 const SPACED_DECIMAL_MARK_PATTERN = /(?<=\d)(?: ([.,]) ?|([.,]) )(?=\d\d(?![\d.,]))/g;
 const MISSING_ZERO_PATTERN = /(?<=^|[ \p{Sc}@-])(?=\.\d\d(?![\d.]))/gu;
+const PADDED_CENTS_PATTERN = /(?<=[x*@] ?\d+\.\d\d)00(?= |$)/gi;
 const LOST_DECIMAL_MARK_PATTERN = /^(-?\p{Sc}? ?\d{1,4})(?:[ -]|[.,]{2})(\d\d(?: ?[A-Z€])?)$/u;
 const WHOLE_AMOUNT_PATTERN = /^(-?)[\p{Sc}\\]?(\d{1,6})[^\d%]?$/u;
 const GROUPED_NUMBER_PATTERN = /(?<=^|[ @x-])\d{1,3}(?:[.,]\d{3})+(?= |$)/g;
@@ -46,7 +47,8 @@ export function normalizeAmounts(text: string): string {
     .replace(SPACED_DECIMAL_MARK_PATTERN, '$1$2')
     .replace(MISREAD_DOLLAR_PATTERN, '$')
     .replace(LOOKALIKE_AMOUNT_PATTERN, replaceLookalikes)
-    .replace(MISSING_ZERO_PATTERN, '0');
+    .replace(MISSING_ZERO_PATTERN, '0')
+    .replace(PADDED_CENTS_PATTERN, '');
 }
 
 function normalizePriceCell(text: string, { currency, decimalMark }: NumberFormat): string {

@@ -38,10 +38,22 @@ function isFiller(word: string): boolean {
   return key === '' || word.endsWith('%') || isProductCode(word) || COLUMN_WORDS.matchesWhole(key);
 }
 
+function isLeadingCode(word: string): boolean {
+  return isProductCode(word) || /^\d{4}$/.test(word);
+}
+
+/** Codes, counts and tax flags can precede a name. */
+function isPrefix(word: string, nextWord: string): boolean {
+  const isFlag = word.length === 1 ? isLeadingCode(nextWord) : /^[A-Z]{2}:$/.test(word);
+  return (
+    isFlag || isLeadingCode(word) || LEADING_NUMBER_PATTERN.test(word) || createKey(word) === ''
+  );
+}
+
 /** A whole number or a letter may end the name, as in "Surface Pro 6", unless it starts a cell. */
 function findColumnsIndex(words: string[], cellStarts: Set<string>): number {
   const mayBeColumn = (word: string): boolean =>
-    word.length === 1 || COLUMN_NUMBER_PATTERN.test(word) || isFiller(word);
+    /^(?:.|[A-Z]{2})$/.test(word) || COLUMN_NUMBER_PATTERN.test(word) || isFiller(word);
   const minIndex = words.findLastIndex((word) => !mayBeColumn(word)) + 1;
   const columnsIndex = words.findIndex(
     (word, index) =>
@@ -61,14 +73,7 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
   const words = (labelled?.rest ?? label.slice(multiplied?.[0].length)).split(' ').filter(Boolean);
   const columnsIndex = findColumnsIndex(words, cellStarts);
   const nameIndex = words.findIndex(
-    (word, index) =>
-      index >= columnsIndex ||
-      !(
-        isProductCode(word) ||
-        LEADING_NUMBER_PATTERN.test(word) ||
-        createKey(word) === '' ||
-        (word.length === 1 && isProductCode(words[index + 1] ?? ''))
-      ),
+    (word, index) => index >= columnsIndex || !isPrefix(word, words[index + 1] ?? ''),
   );
   const leadingWords = words.slice(0, Math.max(nameIndex, 0));
   const leadingNumber = leadingWords.findLast((word) => LEADING_NUMBER_PATTERN.test(word));
@@ -76,7 +81,7 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
   return {
     name,
     hasName: NAME_WORD_PATTERN.test(name),
-    hasLeadingCode: leadingWords.some(isProductCode),
+    hasLeadingCode: leadingWords.some(isLeadingCode),
     leadingNumber: leadingNumber === undefined ? null : parseInt(leadingNumber, 10),
     statedQuantity: labelled?.quantity ?? (multiplied && Number(multiplied[1])),
     columns: words

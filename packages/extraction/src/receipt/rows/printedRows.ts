@@ -48,3 +48,7 @@ export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
     (first, second) => calculateRowY(first) - calculateRowY(second),
   );
 }
+
+export function joinCells(row: PrintedRow): string {
+  return row.map(({ text }) => text).join(' ');
+}

@@ -13,7 +13,7 @@ function parseRow(cells: PrintedRow, rowIndex: number, format: NumberFormat): Re
   const amounts = readRowAmounts(line, format);
   const cellStarts = new Set(cells.flatMap(({ text }) => text.split(' ', 1)));
   const description = parseDescription(amounts.label, cellStarts);
-  return { ...amounts, ...description, kind: classifyRow(line, amounts), line, cells };
+  return { ...amounts, ...description, kind: classifyRow(line, amounts, cells), line, cells };
 }
 
 /** A total in large print is often recognized as two rows. */

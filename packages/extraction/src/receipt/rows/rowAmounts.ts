@@ -41,13 +41,14 @@ function matchCountBefore(text: string, amount: PrintedAmount): MultiplierMatch 
   const textBefore = text.slice(0, amount.startIndex).slice(-MAX_MULTIPLIER_LENGTH);
   const before = COUNT_BEFORE_PATTERN.exec(textBefore);
   const perUnit = PER_UNIT_PATTERN.exec(text.slice(amount.endIndex));
-  if (!before && !perUnit) {
+  const atSign = / ?@ ?$/.exec(textBefore);
+  if (!before && !perUnit && !atSign) {
     return null;
   }
   return {
     count: before ? parseDecimal(before.groups?.count ?? '') : null,
     amount,
-    startIndex: amount.startIndex - (before?.[0].length ?? 0),
+    startIndex: amount.startIndex - ((before ?? atSign)?.[0].length ?? 0),
     endIndex: amount.endIndex + (perUnit?.[0].length ?? 0),
   };
 }

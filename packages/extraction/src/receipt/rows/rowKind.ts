@@ -6,6 +6,7 @@ import { createKey, hasLetter, type PhraseSet } from '../../labels/phraseSet';
 import type { Line } from '../../normalize/line';
 import { correctLabelSpelling } from '../spelling';
 import * as vocabulary from '../vocabulary';
+import type { PrintedRow } from './printedRows';
 import type { RowAmounts } from './rowAmounts';
 
 /**
@@ -40,6 +41,12 @@ const LABELS_BY_KIND: [RowKind, PhraseSet][] = [
   ['payment', vocabulary.PAYMENT_LABELS],
   ['total', vocabulary.TOTAL_LABELS],
 ];
+const UNPRICED_KIND_BY_LABEL_KIND: Partial<Record<RowKind, RowKind>> = {
+  text: 'text',
+  tax: 'metadata',
+};
+/** Their labels can follow unknown words, as in "member savings". "Magnum bar" is no payment. */
+const QUALIFIED_KINDS: RowKind[] = ['text', 'discount', 'tax', 'total', 'rounding'];
 const SIGNED_KINDS: RowKind[] = ['change', 'rounding', 'payment', 'total', 'subtotal'];
 
 /** Unlike "items" or "net", these are labels of a sum even when their amount is illegible. */
@@ -49,11 +56,14 @@ const SUM_LABELS = vocabulary.extendLabels(
 );
 const ATTRIBUTE_LABELS = vocabulary.extendLabels(
   ['attribute', 'productCode', 'quantityLabel'],
-  'art, article, serial, imei, seriennr',
+  'art, article, artikel, serial, imei, seriennr',
 );
 const QUANTITY_LABELS = compileLabels('quantityLabel');
 const INCLUSIONS = compileLabels('inclusion');
-const QUALIFIERS = vocabulary.extendLabels(['summaryQualifier', 'inclusion'], 'amt, adj');
+const QUALIFIERS = vocabulary.extendLabels(
+  ['summaryQualifier', 'inclusion'],
+  'amt, adj, ex, excl*, per, us, type, acct',
+);
 const KNOWN_PHRASES = [
   ...LABELS_BY_KIND.map(([, labels]) => labels),
   QUALIFIERS,
@@ -64,6 +74,7 @@ const COLUMN_HEADERS = vocabulary.extendLabels(
   'desc, amt, disc, code, hsn, mrp, pos',
 );
 
+const PRODUCT_CODE_PATTERN = /^(?:\w )?\d{6}|\b\d{12}/;
 const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
 const CONTACT_PATTERN =
   /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
@@ -73,13 +84,19 @@ function listWords(key: string): string[] {
 }
 
 /** "Colgate Total" and "cash box" contain a label, but their other words name a product. */
-function isLabel(key: string, labels: PhraseSet): boolean {
-  const unknownKey = KNOWN_PHRASES.reduce((rest, phrases) => phrases.removePhrases(rest), key);
+function isLabel(key: string, kind: RowKind, labels: PhraseSet): boolean {
+  const unknownKey = [labels, ...KNOWN_PHRASES].reduce(
+    (rest, phrases) => phrases.removePhrases(rest),
+    key,
+  );
   if (!/\p{L}{2}/u.test(unknownKey)) {
     return true;
   }
-  const isProminent = labels.matchesStart(key) || listWords(unknownKey).length <= 2;
-  return isProminent && !categorizeItem({ name: key }).isMatched;
+  const isProminent =
+    labels.matchesStart(key.replace(/^[\d ]+/, '')) ||
+    (QUALIFIED_KINDS.includes(kind) && listWords(unknownKey).length <= 2);
+  const hasProductCode = kind !== 'discount' && PRODUCT_CODE_PATTERN.test(key);
+  return isProminent && !hasProductCode && !categorizeItem({ name: unknownKey }).isMatched;
 }
 
 function findLabelKind(label: string): RowKind | undefined {
@@ -90,7 +107,7 @@ function findLabelKind(label: string): RowKind | undefined {
   if (kind === 'tax' && includedKey !== undefined && hasLetter(headKey)) {
     return findLabelKind(headKey) ?? kind;
   }
-  return labels && isLabel(key, labels) ? kind : undefined;
+  return labels && kind && isLabel(key, kind, labels) ? kind : undefined;
 }
 
 function hasDate(text: string): boolean {
@@ -98,12 +115,17 @@ function hasDate(text: string): boolean {
 }
 
 function isLabelledField({ text, key }: Line): boolean {
-  const value = vocabulary.FIELD_LABELS.removePhrases(key);
-  return (
-    /^[\p{L} ./-]{2,20}:/u.test(text) ||
-    (vocabulary.FIELD_LABELS.matchesStart(key) &&
-      (text.includes('#') || listWords(value).length === 0))
-  );
+  const [, value] = /^[\p{L} ./-]{2,20}:(.*)/u.exec(text) ?? [];
+  if (!vocabulary.FIELD_LABELS.matchesStart(key)) {
+    return value !== undefined && listWords(value).length < 2;
+  }
+  const hasOnlyCodes = listWords(vocabulary.FIELD_LABELS.removePhrases(key)).length === 0;
+  return value !== undefined || text.includes('#') || hasOnlyCodes;
+}
+
+function isDepartment({ key }: Line): boolean {
+  const { FOOD_DEPARTMENTS, OTHER_DEPARTMENTS } = vocabulary;
+  return key !== '' && FOOD_DEPARTMENTS.removePhrases(OTHER_DEPARTMENTS.removePhrases(key)) === '';
 }
 
 function isColumnHeader({ key }: Line): boolean {
@@ -116,11 +138,7 @@ export function isAddress({ text, key }: Line): boolean {
 
 function classifyUnpricedRow(line: Line): RowKind {
   const { text, key } = line;
-  if (
-    [vocabulary.FOOD_DEPARTMENTS, vocabulary.OTHER_DEPARTMENTS].some((names) =>
-      names.matchesWhole(key),
-    )
-  ) {
+  if (isDepartment(line)) {
     return 'department';
   }
   const labelKey = vocabulary.COLUMN_WORDS.removePhrases(listWords(key).join(' '));
@@ -140,10 +158,16 @@ function classifyUnpricedRow(line: Line): RowKind {
   if (isMetadata) {
     return 'metadata';
   }
-  return (findLabelKind(text) ?? 'text') === 'text' ? 'text' : 'remark';
+  return UNPRICED_KIND_BY_LABEL_KIND[findLabelKind(text) ?? 'text'] ?? 'remark';
 }
 
-export function classifyRow(line: Line, amounts: RowAmounts): RowKind {
+/** An invoice can print a note to the left of its total. */
+function endsWithTotalCell(cells: PrintedRow): boolean {
+  const labelCells = cells.filter(({ text }) => /\p{L}{4}/u.test(text));
+  return labelCells.length > 1 && findLabelKind(labelCells.at(-1)?.text ?? '') === 'total';
+}
+
+export function classifyRow(line: Line, amounts: RowAmounts, cells: PrintedRow): RowKind {
   const { label, amountMinor, isNegative, multiplier } = amounts;
   if (vocabulary.VOID_LABELS.matchesPart(line.key)) {
     return 'void';
@@ -151,7 +175,7 @@ export function classifyRow(line: Line, amounts: RowAmounts): RowKind {
   if (amountMinor === null && multiplier === null) {
     return classifyUnpricedRow(line);
   }
-  const kind = findLabelKind(label) ?? 'text';
+  const kind = endsWithTotalCell(cells) ? 'total' : (findLabelKind(label) ?? 'text');
   if (TIME_RANGE_PATTERN.test(line.text) || (kind === 'text' && hasDate(line.text))) {
     return 'metadata';
   }

@@ -1,0 +1,45 @@
+import { categorizeItem, findBrand, type OcrLine } from '@inventory/core';
+
+import { countWords, createKey } from '../labels/phraseSet';
+import { capitalizeName } from '../receipt/capitalization';
+import { extendLabels } from '../receipt/vocabulary';
+
+export type PrintedName = {
+  brand: string | undefined;
+  /** The largest line that names a known kind of product. */
+  productName: string | undefined;
+  /** The largest line of words, which on a price tag is the product's name. */
+  headline: string | undefined;
+};
+
+const SMALL_PRINT_WORDS = extendLabels(
+  ['pronoun', 'priceLabel', 'formerPriceLabel', 'productCode'],
+  `made in, designed, compatible, works with, model, serial, input, output, warning, caution, www,
+  com, patent*, ingredients, recycl*, visit`,
+);
+const MAX_NAME_WORD_COUNT = 8;
+const NAME_PATTERN = /^[\p{L}\d][\p{L}\d &'’.,%"+-]*$/u;
+const CAPITALIZED_WORD_PATTERN = /\p{Lu}(?:\p{Lu}{3}|\p{Ll}{3})/u;
+
+function namesProduct(text: string): boolean {
+  const name = createKey(text).replace(createKey(findBrand(text) ?? ''), '');
+  return categorizeItem({ name }).isMatched;
+}
+
+export function readPrintedName(boxes: OcrLine[]): PrintedName {
+  const texts = boxes
+    .toSorted((first, second) => second.height - first.height)
+    .map(({ text }) => text.replace(/[®™*|]/g, '').trim())
+    .filter((text) => !SMALL_PRINT_WORDS.matchesPart(createKey(text)));
+  const names = texts
+    .filter((text) => NAME_PATTERN.test(text) && CAPITALIZED_WORD_PATTERN.test(text))
+    .filter((text) => countWords(text) <= MAX_NAME_WORD_COUNT)
+    .map(capitalizeName);
+  return {
+    brand: texts
+      .map((text) => findBrand(text.replace(/\bfor .*/i, '')))
+      .find((brand) => brand !== null),
+    productName: names.find(namesProduct),
+    headline: names[0],
+  };
+}
