@@ -20,6 +20,7 @@ type GmailErrorBody = { message?: string; errors?: { reason?: string }[] };
 type RequestFailure = {
   code?: string | number;
   status?: number;
+  cause?: { type?: string };
   response?: { data?: { error?: string | GmailErrorBody } };
 };
 
@@ -32,7 +33,7 @@ function readErrorBody({ code, response }: RequestFailure): { reason: string; me
 }
 
 /** Status 403 can be a rate limit or a refusal, so `reason` decides. */
-function classifyFailure(status: number | undefined, reason: string): GoogleErrorKind {
+function classifyFailure({ status, cause }: RequestFailure, reason: string): GoogleErrorKind {
   if (RATE_LIMIT_REASONS.includes(reason) || status === TOO_MANY_REQUESTS_STATUS) {
     return 'rate_limited';
   }
@@ -42,8 +43,8 @@ function classifyFailure(status: number | undefined, reason: string): GoogleErro
   if (reason === 'invalid_token' || status === UNAUTHORIZED_STATUS) {
     return 'invalid_token';
   }
-  // gaxios rejects a successful response only when its Content-Length exceeds maxContentLength.
-  if (reason === 'max-size' || status === OK_STATUS) {
+  // gaxios rejects a body over maxContentLength as it streams, or by its Content-Length with status 200.
+  if (cause?.type === 'max-size' || status === OK_STATUS) {
     return 'response_too_large';
   }
   return reason === 'notFound' ? 'not_found' : 'unavailable';
@@ -62,7 +63,7 @@ export class GoogleError extends Error {
     const failure = libraryError as RequestFailure;
     const { reason, message } = readErrorBody(failure);
     super(`Google request failed: status=${String(failure.status)}, reason=${reason}`);
-    this.kind = classifyFailure(failure.status, reason);
+    this.kind = classifyFailure(failure, reason);
     this.status = failure.status;
     this.retryTimeMs = Date.parse(message?.match(RETRY_TIME_PATTERN)?.[1] ?? '') || 0;
   }
