@@ -1,6 +1,7 @@
 import type { GmailImportPeriod } from '@inventory/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   Footnote,
@@ -10,6 +11,7 @@ import {
   SegmentedControl,
 } from '../../components';
 import { useAccount, useIsOffline } from '../../sync';
+import { createThemedStyles } from '../../theme';
 import { GmailDisclosure } from './GmailDisclosure';
 import { GmailUnavailableState } from './GmailUnavailableState';
 import { useGmailAuthorization } from './useGmailAuthorization';
@@ -22,6 +24,7 @@ const IMPORT_PERIOD_OPTIONS: { value: GmailImportPeriod; label: string }[] = [
 
 /** Google requires a disclosure with an explicit acceptance directly before its consent page. */
 export function ConnectGmailScreen(): ReactElement {
+  const styles = useStyles();
   const { gmail } = useAccount();
   const isOffline = useIsOffline();
   const { startAuthorization, isPending } = useGmailAuthorization();
@@ -38,24 +41,8 @@ export function ConnectGmailScreen(): ReactElement {
     );
   }
 
-  const footer = (
-    <>
-      {isOffline && (
-        <Footnote icon={CloudOff} align="center">
-          Needs connection
-        </Footnote>
-      )}
-      <Button
-        label="Agree and connect"
-        isLoading={isPending}
-        isDisabled={isOffline}
-        onPress={() => startAuthorization({ importPeriod })}
-      />
-    </>
-  );
-
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header}>
       <GmailDisclosure />
       <GroupLabel title="How far back should we look?" />
       <SegmentedControl
@@ -63,7 +50,22 @@ export function ConnectGmailScreen(): ReactElement {
         value={importPeriod}
         onChange={setImportPeriod}
       />
-      <Footnote>Next, Google asks you to choose an account and allow access.</Footnote>
+      {/* Not a fixed footer, so that the whole disclosure precedes it on a small phone too. */}
+      <View style={styles.acceptance}>
+        <Footnote icon={isOffline ? CloudOff : undefined} align="center">
+          {isOffline ? 'Needs connection' : 'Next, you’ll choose your Google account.'}
+        </Footnote>
+        <Button
+          label="Agree and connect"
+          isLoading={isPending}
+          isDisabled={isOffline}
+          onPress={() => startAuthorization({ importPeriod })}
+        />
+      </View>
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  acceptance: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.sm },
+}));

@@ -24,7 +24,7 @@ function summarizeConnection(
   }
   switch (status) {
     case 'unavailable':
-      return { subtitle: 'Not available here. Forward your order emails instead.' };
+      return { subtitle: 'Not available here. Use forwarding instead.' };
     case 'disconnected':
       return { subtitle: 'Not connected' };
     case 'error':

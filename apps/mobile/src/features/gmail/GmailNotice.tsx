@@ -19,7 +19,7 @@ export function GmailNotice(): ReactElement | null {
       <Banner
         tone="warning"
         icon={MailWarning}
-        message="New orders aren’t being added"
+        message="Imports stopped"
         action={{ label: 'Reconnect Gmail', onPress: () => navigation.navigate('ConnectGmail') }}
       />
     );
