@@ -19,7 +19,7 @@ export const LAMP_EMAIL = buildOrderEmail({
   items: [{ name: 'Desk Lamp', price: 40 }],
 });
 
-type GmailTestServer = Awaited<ReturnType<typeof startGmailTestServer>>;
+export type GmailTestServer = Awaited<ReturnType<typeof startGmailTestServer>>;
 
 /** Returns the options of a server that uses `google`, with no pause between messages. */
 export function createGmailServerOptions(

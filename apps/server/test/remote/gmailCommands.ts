@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { buildOrderEmail } from '../emails';
 import { submitConsent } from '../gmail';
 
@@ -18,8 +19,10 @@ export function createGmailCommands(server) {
       submitConsent(server, authorizationUrl, { address: getMailbox(account).address, ...form }),
 
     /** `order` has the options of `buildOrderEmail`. Returns the message's thread ID. */
-    async addGmailOrder({ account, order }) {
-      return (await getMailbox(account).addMessage(buildOrderEmail(order))).threadId;
+    async addGmailOrder({ account, order, ageDays }) {
+      const receivedAt = DateTime.now().minus({ days: ageDays }).toJSDate();
+      const message = await getMailbox(account).addMessage(buildOrderEmail(order), { receivedAt });
+      return message.threadId;
     },
 
     revokeGmailTokens: ({ account }) => getMailbox(account).revokeTokens(),
