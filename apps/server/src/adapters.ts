@@ -5,6 +5,7 @@ import type { ExtractionPool } from './extraction/extractionPool';
 import type { ItemExtractor } from './extraction/itemExtractor';
 import type { MessageParser } from './extraction/messageParser';
 import { GOOGLE_ENDPOINTS, type GoogleEndpoints } from './gmail/google/googleEndpoints';
+import type { ImportParser } from './import/importParser';
 import type { Logger } from './logging/logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createFilePriceLookup } from './valuation/filePriceLookup';
@@ -19,6 +20,7 @@ export type Adapters = {
   priceLookup: PriceLookup;
   itemExtractor: ItemExtractor;
   messageParser: MessageParser;
+  importParser: ImportParser;
   googleEndpoints: GoogleEndpoints;
 };
 
@@ -35,6 +37,7 @@ export function createAdapters(
     priceLookup: createFilePriceLookup(config.priceFilePath, logger),
     itemExtractor: extractionPool,
     messageParser: extractionPool,
+    importParser: extractionPool,
     googleEndpoints: GOOGLE_ENDPOINTS,
   };
 }

@@ -1,3 +1,4 @@
+export { listCurrencies } from './amounts/currencyMarks';
 export { findDate } from './dates/dates';
 export { extractFromText } from './email/extractFromText';
 export {
@@ -7,4 +8,6 @@ export {
 } from './email/textDocument';
 export type { Sender } from './fields/merchant';
 export { extractFromImage } from './extractFromImage';
+export { findLeadingBrand } from './items/extractedItems';
+export { isPhysicalItem } from './items/physicalItems';
 export { extractFromPdfPages } from './receipt/extractReceipt';

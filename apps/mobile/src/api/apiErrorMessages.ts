@@ -1,3 +1,4 @@
+import { MAX_EXPANDED_MEGABYTES, MAX_IMPORT_ROWS } from '@inventory/core';
 import { ApiError, type ApiFailureCode } from './apiError';
 
 const SECONDS_PER_MINUTE = 60;
@@ -19,6 +20,13 @@ const USER_MESSAGE_BY_FAILURE_CODE: Record<ApiFailureCode, string> = {
   storage_limit_exceeded: 'Your storage is full. Remove some photos or receipts first.',
   unsupported_file_type: 'We can’t use that kind of file. Choose another one.',
   unreadable_file: 'We couldn’t read that file. It may be damaged.',
+  too_many_rows: `That file has more than ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it and import each part.`,
+  archive_too_large: `That file unpacks to more than ${MAX_EXPANDED_MEGABYTES} MB. Split it and import each part.`,
+  unsupported_encoding:
+    'Accents and symbols in that file would come out wrong. Save it as “CSV UTF-8” or as an Excel workbook, then try again.',
+  no_items_in_file: 'That file lists no items. Choose one with a row for each thing you bought.',
+  only_refunds_in_file:
+    'That file lists refunds, not purchases. Choose your order history instead.',
   gmail_authorization_failed: 'Google didn’t confirm the connection. Please try again.',
   gmail_scope_missing: 'We need permission to read your email. Try again and tick that box.',
   gmail_unavailable: 'Gmail isn’t available here. Use your forwarding address instead.',

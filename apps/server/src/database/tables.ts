@@ -4,6 +4,7 @@ import type { AuthTables } from '../auth/authTables';
 import type { CheckpointTables } from '../checkpoints/checkpointTables';
 import type { ExchangeRateTables } from '../exchangeRates/exchangeRateTables';
 import type { GmailTables } from '../gmail/gmailTables';
+import type { ImportTables } from '../import/importTables';
 import type { InboundMessageTables } from '../inboundMessages/inboundMessageTables';
 import type { PurchaseTables } from '../purchases/purchaseTables';
 import type { SyncTables } from '../sync/syncTables';
@@ -16,5 +17,6 @@ export type Tables = AccountTables &
   CheckpointTables &
   ExchangeRateTables &
   GmailTables &
+  ImportTables &
   InboundMessageTables &
   PurchaseTables;

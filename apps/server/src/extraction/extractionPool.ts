@@ -4,6 +4,7 @@ import { EXTRACTION_TIMEOUT_MS } from '@inventory/core';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
+import type { ImportParser } from '../import/importParser';
 import { ExtractionError } from './extractionError';
 import type {
   TaskName,
@@ -26,7 +27,9 @@ export type ExtractionPoolOptions = {
   timeoutMs?: number;
 };
 
-export type ExtractionPool = ItemExtractor & MessageParser & { close: () => Promise<void> };
+export type ExtractionPool = ItemExtractor &
+  MessageParser &
+  ImportParser & { close: () => Promise<void> };
 
 const DEFAULT_MAX_THREADS = Math.min(2, availableParallelism());
 const IDLE_THREAD_TIMEOUT_MS = 60_000;
@@ -68,6 +71,8 @@ export function createExtractionPool({
   });
   // Calls wait here and not in piscina's queue, where the wait would count towards the timeout.
   const limitConcurrency = pLimit(maxThreads);
+  // Large files occupy at most one thread, so that emails and photos do not wait for them.
+  const limitImports = pLimit(1);
 
   function bindTask<Name extends TaskName>(
     name: Name,
@@ -81,6 +86,9 @@ export function createExtractionPool({
     extractFromImage: bindTask('extractFromImage'),
     extractFromPdf: bindTask('extractFromPdf'),
     parseMessage: bindTask('parseMimeMessage'),
+    parseImportFile: (bytes) => limitImports(bindTask('parseImportFile'), bytes),
+    convertImportContent: (content, options) =>
+      limitImports(bindTask('convertImportContent'), content, options),
     close: () => piscina.destroy(),
   };
 }

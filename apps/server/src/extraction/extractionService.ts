@@ -10,7 +10,7 @@ import { ExtractionError } from './extractionError';
 export type ExtractionDependencies = MarketPriceDependencies &
   Pick<Dependencies, 'clock' | 'database' | 'itemExtractor' | 'rateLimiter'>;
 
-function throwApiError(error: unknown): never {
+export function throwApiError(error: unknown): never {
   throw error instanceof ExtractionError ? new ApiError('unreadable_file', error.message) : error;
 }
 

@@ -1,9 +1,17 @@
 import { extractFromImage, extractFromText } from '@inventory/extraction';
 
+import { convertImportContent, parseImportFile } from '../import/importParser';
 import { extractFromPdf } from './extractFromPdf';
 import { parseMimeMessage } from './mimeMessage';
 
-const TASKS = { extractFromText, extractFromImage, extractFromPdf, parseMimeMessage };
+const TASKS = {
+  extractFromText,
+  extractFromImage,
+  extractFromPdf,
+  parseMimeMessage,
+  parseImportFile,
+  convertImportContent,
+};
 
 export type TaskName = keyof typeof TASKS;
 export type TaskParameters<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>;

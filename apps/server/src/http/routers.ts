@@ -8,6 +8,7 @@ import { createExtractionRouter } from '../extraction/extractionRoutes';
 import { createForwardingRouter } from '../forwarding/forwardingRoutes';
 import { createGmailCallbackRouter, createGmailRouter } from '../gmail/gmailRoutes';
 import { createHealthRouter } from '../health/healthRoutes';
+import { createImportRouter } from '../import/importRoutes';
 import { createEmailActivityRouter } from '../inboundMessages/emailActivityRoutes';
 import { createSyncRouter } from '../sync/syncRoutes';
 
@@ -29,4 +30,5 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createForwardingRouter,
   createGmailRouter,
   createEmailActivityRouter,
+  createImportRouter,
 ];

@@ -5,6 +5,7 @@ import { exchangeRateJob } from '../exchangeRates/exchangeRateJob';
 import { forwardJob, forwardRecoveryJob, largeForwardJob } from '../forwarding/forwardingJobs';
 import { gmailRevocationJob } from '../gmail/revocationJobs';
 import { gmailDispatchJob, gmailSyncJob } from '../gmail/syncJobs';
+import { draftExpiryJob } from '../import/draftExpiryJob';
 import { emailActivityExpiryJob } from '../inboundMessages/emailActivityExpiryJob';
 import { recapJob } from '../recaps/recapJob';
 import { priceCheckJob, revaluationJob } from '../valuation/valuationJobs';
@@ -21,6 +22,7 @@ export const JOB_DEFINITIONS: JobDefinition<never>[] = [
   gmailDispatchJob,
   gmailRevocationJob,
   emailActivityExpiryJob,
+  draftExpiryJob,
   credentialExpiryJob,
   priceCheckJob,
   revaluationJob,

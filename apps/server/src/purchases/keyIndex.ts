@@ -8,6 +8,8 @@ import type { KnownOrder } from './purchaseTables';
 export type KeyIndex = {
   /** Returns the known order of which `order` is a copy, in constant time. */
   findOrder: (order: CleanOrder) => KnownOrder | undefined;
+  /** Returns true also when only another part of `order` is known, from a file. */
+  hasOrder: (order: CleanOrder) => boolean;
   addOrder: (knownOrder: KnownOrder) => void;
   /** Returns false if the index already has `itemKey`. */
   addItemKey: (itemKey: string) => boolean;
@@ -60,6 +62,10 @@ export function createKeyIndex({ knownOrders, knownItemKeys }: IngestionState): 
       .find((knownOrder) => knownOrder !== undefined);
   }
 
+  function hasOrder(order: CleanOrder): boolean {
+    return listMatchingKeys(order).some((key) => allOrders.has(key));
+  }
+
   function addItemKey(itemKey: string): boolean {
     const isNew = !storedItemKeys.has(itemKey) && !addedItemKeys.has(itemKey);
     if (isNew) {
@@ -69,5 +75,5 @@ export function createKeyIndex({ knownOrders, knownItemKeys }: IngestionState): 
   }
 
   knownOrders.forEach(addOrder);
-  return { addOrder, findOrder, addItemKey, listAddedItemKeys: () => [...addedItemKeys] };
+  return { addOrder, findOrder, hasOrder, addItemKey, listAddedItemKeys: () => [...addedItemKeys] };
 }

@@ -114,7 +114,9 @@ function applyEarlierReversals(
 
 function planNewOrder(order: CleanOrder, context: PlanningContext): OrderPlan {
   const purchase = createPurchase(order, context);
-  const isPossibleDuplicate = hasSimilarPayment(context.state.paymentIndex, order);
+  // The rest of a partly imported order has the total of the first part, and is no duplicate of it.
+  const isPossibleDuplicate =
+    hasSimilarPayment(context.state.paymentIndex, order) && !context.keyIndex.hasOrder(order);
   const result = planItems(order, context, (item) =>
     createAsset(item, purchase, { isPossibleDuplicate }),
   );

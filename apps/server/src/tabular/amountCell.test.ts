@@ -25,7 +25,10 @@ test.each(['', 'n/a', '12k', '10-20', '1.2.3', '5 PCS', '99999999999999'])(
 );
 
 test('reports 1.234 as ambiguous when the column has no decimal mark', () => {
-  expect(parseAmountCell('1.234', 'EUR', null)).toEqual({ status: 'ambiguous' });
+  expect(parseAmountCell('1.234', 'EUR', null)).toEqual({
+    status: 'ambiguous',
+    readings: [123, 123_400],
+  });
 });
 
 test('reads 1.234 as thousands when another cell has a decimal comma', () => {

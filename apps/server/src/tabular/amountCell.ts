@@ -11,7 +11,7 @@ import { detectColumnFormat, resolveReadings, type CellResult } from './cellResu
 const DECIMAL_MARKS: readonly DecimalMark[] = ['.', ','];
 const MAX_AMOUNT_LENGTH = 40;
 
-const CURRENCY_SYMBOL_PATTERN = /[A-Z]{0,2}\p{Sc}|kr\.?|Fr\.|zł|Kč|円/gu;
+const CURRENCY_SYMBOL_PATTERN = /[A-Z]{0,2}\p{Sc}|kr\.?|Fr\.|[Ee]uros?|zł|Kč|円/gu;
 const CURRENCY_CODE_PATTERN = /[A-Z]{3}/g;
 /** Spreadsheets use apostrophes to store a number as text. */
 const TEXT_MARKER_PATTERN = /^'|'$/g;
@@ -74,4 +74,12 @@ export function parseAmountCell(
   }
 
   return resolveReadings((columnMark ? [columnMark] : DECIMAL_MARKS).map(readAmount));
+}
+
+/** @param columnMark - As for `parseAmountCell`. */
+export function parseNumberCell(cell: string, columnMark: DecimalMark | null): CellResult<number> {
+  const numbers = (columnMark ? [columnMark] : DECIMAL_MARKS).map((decimalMark) =>
+    parseFloat(convertToDecimal(cell, decimalMark) ?? ''),
+  );
+  return resolveReadings(numbers.filter(Number.isFinite));
 }

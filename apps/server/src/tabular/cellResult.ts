@@ -1,6 +1,8 @@
 /** `ambiguous` means that the cell has two readings and its column does not select one. */
 export type CellResult<Value> =
-  { status: 'parsed'; value: Value } | { status: 'invalid' | 'ambiguous' };
+  | { status: 'parsed'; value: Value }
+  | { status: 'ambiguous'; readings: [Value, Value] }
+  | { status: 'invalid' };
 
 /** @param readings - The value of a cell in each possible format, or null where it has none. */
 export function resolveReadings<Value>(readings: readonly (Value | null)[]): CellResult<Value> {
@@ -8,8 +10,10 @@ export function resolveReadings<Value>(readings: readonly (Value | null)[]): Cel
   if (value === undefined) {
     return { status: 'invalid' };
   }
-  const isAmbiguous = otherValues.some((otherValue) => otherValue !== value);
-  return isAmbiguous ? { status: 'ambiguous' } : { status: 'parsed', value };
+  const otherValue = otherValues.find((reading) => reading !== value);
+  return otherValue === undefined
+    ? { status: 'parsed', value }
+    : { status: 'ambiguous', readings: [value, otherValue] };
 }
 
 /**

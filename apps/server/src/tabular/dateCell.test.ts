@@ -26,7 +26,10 @@ test('converts an instant to the date in timeZone', () => {
 });
 
 test('reports 01/02/2027 as ambiguous when the column has no order', () => {
-  expect(parseDateCell('01/02/2027', null, 'UTC')).toEqual({ status: 'ambiguous' });
+  expect(parseDateCell('01/02/2027', null, 'UTC')).toEqual({
+    status: 'ambiguous',
+    readings: ['2027-02-01', '2027-01-02'],
+  });
 });
 
 test.each([

@@ -1,13 +1,19 @@
-import { addDays, getCalendarDate, isCalendarDate, type CalendarDate } from '@inventory/core';
+import {
+  addDays,
+  DATE_ORDERS,
+  getCalendarDate,
+  isCalendarDate,
+  type CalendarDate,
+  type DateOrder,
+} from '@inventory/core';
 import { findDate } from '@inventory/extraction';
 import { detectColumnFormat, resolveReadings, type CellResult } from './cellResult';
-
-const DATE_ORDERS = ['day_first', 'month_first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MONTHS_PER_YEAR = 12;
 const YEAR_LAST_PATTERN = /^\D*(\d{1,2})[-/](\d{1,2})[-/]\d/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)/;
+/** Programs that have no date type write a calendar date as midnight UTC. */
+const UTC_MIDNIGHT_PATTERN = /T00:00:00(?:\.0+)?(?:Z|\+00:?00)$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 /** A spreadsheet's day count, which a date cell becomes when it loses its format. */
 const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
@@ -52,5 +58,6 @@ export function parseDateCell(
   timeZone: string,
 ): CellResult<CalendarDate> {
   const dateOrders = columnOrder ? [columnOrder] : DATE_ORDERS;
-  return resolveReadings(dateOrders.map((dateOrder) => readDate(cell, dateOrder, timeZone)));
+  const text = cell.replace(UTC_MIDNIGHT_PATTERN, '');
+  return resolveReadings(dateOrders.map((dateOrder) => readDate(text, dateOrder, timeZone)));
 }

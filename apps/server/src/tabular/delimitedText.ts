@@ -1,21 +1,18 @@
 import { parse } from 'csv-parse/sync';
-import type { TableRow } from './table';
+import { hasContent, type RowCountValidator, type TableRow } from './table';
 
 // On a tie the earlier one is selected, because commas also occur in amounts and names.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
 /** A record whose quote is never closed is omitted, together with all of the text after it. */
-function parseRecords(text: string, delimiter: string): string[][] {
-  return parse(text, {
-    delimiter,
-    record_delimiter: '\n',
-    ltrim: true,
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_records_with_error: true,
-  });
-}
+const PARSER_OPTIONS = {
+  record_delimiter: '\n',
+  ltrim: true,
+  relax_quotes: true,
+  relax_column_count: true,
+  skip_records_with_error: true,
+};
 
 /** Returns the size of the largest group of records that have the same count of 2 or more cells. */
 function countUniformRecords(records: readonly string[][]): number {
@@ -30,7 +27,7 @@ function detectDelimiter(text: string): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
-    recordCount: countUniformRecords(parseRecords(sample, delimiter)),
+    recordCount: countUniformRecords(parse(sample, { ...PARSER_OPTIONS, delimiter })),
   }));
   return candidates.reduce((best, other) => (other.recordCount > best.recordCount ? other : best))
     .delimiter;
@@ -40,25 +37,32 @@ function countLineBreaks(cells: readonly string[]): number {
   return cells.reduce((count, cell) => count + (cell.match(/\n/g)?.length ?? 0), 0);
 }
 
-/** Reads a quote that is never closed as text, so that it does not consume the rows after it. */
-function parseAllRecords(text: string, delimiter: string): string[][] {
-  const records = parseRecords(text, delimiter);
-  const lineCount = records.reduce((count, record) => count + countLineBreaks(record) + 1, 0);
-  const unparsedLines = text.split('\n').slice(lineCount);
-  return records.concat(unparsedLines.map((line) => line.split(delimiter)));
-}
-
-/** Returns the non-empty rows of a UTF-8 file delimited by commas, semicolons, tabs or pipes. */
-export function readDelimitedRows(bytes: Uint8Array): TableRow[] {
+/**
+ * Returns the non-empty rows of a UTF-8 file delimited by commas, semicolons, tabs or pipes.
+ * @param validateRowCount - Called after each row, so that it can stop the parser by throwing.
+ */
+export function readDelimitedRows(
+  bytes: Uint8Array,
+  validateRowCount?: RowCountValidator,
+): TableRow[] {
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const delimiter = detectDelimiter(text);
   const rows: TableRow[] = [];
   let lineNumber = 1;
-  for (const record of parseAllRecords(text, detectDelimiter(text))) {
-    const cells = record.map((cell) => cell.trim());
-    if (cells.some((cell) => cell !== '')) {
-      rows.push({ lineNumber, cells });
-    }
+
+  function addRecord(record: string[]): undefined {
+    const row = { lineNumber, cells: record.map((cell) => cell.trim()) };
     lineNumber += countLineBreaks(record) + 1;
+    if (hasContent(row)) {
+      rows.push(row);
+      validateRowCount?.(rows.length);
+    }
+  }
+
+  parse(text, { ...PARSER_OPTIONS, delimiter, on_record: addRecord });
+  // A quote that is never closed is read as text, so that it does not consume the rows after it.
+  for (const unparsedLine of text.split('\n').slice(lineNumber - 1)) {
+    addRecord(unparsedLine.split(delimiter));
   }
   return rows;
 }

@@ -1,6 +1,6 @@
-import { isCurrencyCode, type DecimalMark } from '@inventory/core';
+import { isCurrencyCode, type DateOrder, type DecimalMark } from '@inventory/core';
 import { detectDecimalMark, parseAmountCell } from '../tabular/amountCell';
-import { detectDateOrder, parseDateCell, type DateOrder } from '../tabular/dateCell';
+import { detectDateOrder, parseDateCell } from '../tabular/dateCell';
 import { readDelimitedRows } from '../tabular/delimitedText';
 import { findTable, getCell, type Table, type TableRow } from '../tabular/table';
 import type { ObservedPrice } from './priceLookup';

@@ -1,1 +1,3 @@
+export * from './importApi';
 export * from './importFields';
+export * from './importOptions';

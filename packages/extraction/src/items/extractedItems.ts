@@ -60,7 +60,7 @@ function isCharge({ name, isLikelyCharge }: PricedItem): boolean {
 }
 
 /** A brand later in a name is often not the maker, as in "Case for Apple iPad". */
-function findLeadingBrand(name: string): Pick<ExtractedItem, 'brand'> {
+export function findLeadingBrand(name: string): Pick<ExtractedItem, 'brand'> {
   const brand = findBrand(name);
   return brand !== null && createKey(name).startsWith(createKey(brand)) ? { brand } : {};
 }

@@ -1,0 +1,108 @@
+import { normalizeText, type ImportFormat } from '@inventory/core';
+import {
+  findTable,
+  getCell,
+  type ColumnIndexes,
+  type Table,
+  type TableRow,
+} from '../tabular/table';
+import { AMAZON_SYNONYMS, GENERIC_SYNONYMS, type ColumnField } from './headerSynonyms';
+
+/** A column after this one is retained only if its header is recognized. */
+const MAX_COLUMN_COUNT = 200;
+/** Longer than any stored text, so that ingestion still shortens a cell with an ellipsis. */
+const MAX_CELL_LENGTH = 2000;
+const MIN_RECOGNIZED_HEADER_COUNT = 2;
+const NUMERIC_CELL_PATTERN = /^\P{L}*\d\P{L}*$/u;
+const PRIVATE_HEADER_PATTERN = new RegExp(
+  `add?res anschrift direccion indirizzo street strasse straat city zip post(al|code|leit) plz
+  ship.?to bill.?to billing recipient e.?mail phone telefo card karte carte tarjeta carta kaart iban
+  payment.?(method|type|instrument) paid.?with last.?(4|four)`
+    .split(/\s+/)
+    .join('|'),
+);
+
+export type ItemRow = TableRow & {
+  sheetName: string | null;
+  /** True when an unquoted delimiter has shifted the row's cells. `cells` is then empty. */
+  hasExtraCells: boolean;
+};
+
+/** The rows under a sheet's header, without address and card columns. */
+export type ItemTable = {
+  format: ImportFormat;
+  headers: string[];
+  columnIndexes: ColumnIndexes<ColumnField>;
+  rows: ItemRow[];
+};
+
+/** Without known headers, the first row of several cells is the header unless it has a number. */
+function findUnrecognizedTable(rows: readonly TableRow[]): Table<ColumnField> {
+  const firstWideIndex = rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const tableRows = rows.slice(Math.max(firstWideIndex, 0));
+  const { headers, columnIndexes } = findTable(tableRows.slice(0, 1), GENERIC_SYNONYMS);
+  const hasHeader =
+    'name' in columnIndexes ||
+    (firstWideIndex !== -1 && !headers.some((cell) => NUMERIC_CELL_PATTERN.test(cell)));
+  if (hasHeader) {
+    return { headers, columnIndexes, dataRows: tableRows.slice(1) };
+  }
+  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  return { headers: Array<string>(columnCount).fill(''), columnIndexes: {}, dataRows: [...rows] };
+}
+
+function findItemHeader(rows: readonly TableRow[], format: ImportFormat): Table<ColumnField> {
+  const table = findTable(rows, format === 'amazon' ? AMAZON_SYNONYMS : GENERIC_SYNONYMS);
+  const isRecognized = Object.keys(table.columnIndexes).length >= MIN_RECOGNIZED_HEADER_COUNT;
+  return isRecognized ? table : findUnrecognizedTable(rows);
+}
+
+/** Returns the indexes of the recognized columns and of those that the user may want to assign. */
+function listRetainedColumns(table: Table<ColumnField>, format: ImportFormat): number[] {
+  const recognizedIndexes = new Set(Object.values(table.columnIndexes));
+  return table.headers.flatMap((header, index) => {
+    const isAssignable =
+      format !== 'amazon' &&
+      index < MAX_COLUMN_COUNT &&
+      !PRIVATE_HEADER_PATTERN.test(normalizeText(header)) &&
+      table.dataRows.some((row) => getCell(row, index) !== '');
+    return recognizedIndexes.has(index) || isAssignable ? [index] : [];
+  });
+}
+
+/** Returns null when `sheetRows` has no row that could be an item. */
+export function createItemTable(
+  sheetRows: readonly TableRow[],
+  format: ImportFormat,
+  sheetName: string | null,
+): ItemTable | null {
+  const table = findItemHeader(sheetRows, format);
+  const retainedIndexes = listRetainedColumns(table, format);
+
+  function createItemRow(row: TableRow): ItemRow {
+    const hasExtraCells = row.cells.slice(table.headers.length).some(Boolean);
+    const cells = hasExtraCells
+      ? []
+      : retainedIndexes.map((index) => getCell(row, index).slice(0, MAX_CELL_LENGTH));
+    return { lineNumber: row.lineNumber, cells, sheetName, hasExtraCells };
+  }
+
+  // Amazon's shipment report has no name column, and its empty report has one row with a notice.
+  const hasItems = table.dataRows.some(
+    (row) => format !== 'amazon' || getCell(row, table.columnIndexes.name) !== '',
+  );
+  if (!hasItems) {
+    return null;
+  }
+  return {
+    format,
+    headers: retainedIndexes.map((index) => table.headers[index] || `Column ${index + 1}`),
+    columnIndexes: Object.fromEntries(
+      Object.entries(table.columnIndexes).map(([field, index]) => [
+        field,
+        retainedIndexes.indexOf(index),
+      ]),
+    ),
+    rows: table.dataRows.map(createItemRow),
+  };
+}

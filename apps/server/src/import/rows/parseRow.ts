@@ -1,0 +1,111 @@
+import type { CalendarDate, ImportRow, RowProblem } from '@inventory/core';
+import { findLeadingBrand } from '@inventory/extraction';
+import type { AssetDetails, IncomingItem, IncomingOrder } from '../../purchases/incomingOrder';
+import { getCell } from '../../tabular/table';
+import type { ItemRow, ItemTable } from '../itemTable';
+import { AMAZON_MERCHANT } from './amazonRules';
+import { findNonPhysicalKind, guessCategory } from './classifyItem';
+import { readDetails } from './detailFields';
+import { readPurchaseDate, readQuantity, readUnitPrice } from './purchaseFields';
+import { createRowReader, type RowReader } from './rowReader';
+import type { ValueParser } from './valueParser';
+
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand |sub-?)?total[es]?|totaal|sum|summe|gesamt(?:summe)?) ?:?$/i;
+const CANCELLED_STATUS_PATTERN = /^(?:cancel|storniert|annul|geannuleerd)/i;
+
+export type ParsedItem = {
+  outcome: 'parsed';
+  name: string;
+  order: Omit<IncomingOrder, 'items'>;
+  item: IncomingItem & { details: AssetDetails };
+  nonPhysicalKind: ImportRow['nonPhysicalKind'];
+  /** What the row added to its order's total, with tax and shipping. */
+  lineTotalMinor: number | null;
+  productId: string | null;
+  itemId: string | null;
+  purchaseId: string | null;
+};
+
+export type SkippedRow = {
+  outcome: 'cancelled' | 'not_item' | 'invalid';
+  name: string;
+  problem?: RowProblem;
+};
+
+function parseItem(
+  reader: RowReader,
+  name: string,
+  quantity: number,
+  today: CalendarDate,
+): ParsedItem {
+  const { format, readText, readAmount } = reader;
+  const merchant = readText('merchant') ?? (format === 'amazon' ? AMAZON_MERCHANT : null);
+  const unitPriceMinor = readUnitPrice(reader, quantity);
+  const { date: purchaseDate, isEstimated } = readPurchaseDate(reader, today);
+  const details = readDetails(reader, { purchaseDate, today });
+  const nonPhysicalKind = findNonPhysicalKind(reader, name);
+  return {
+    outcome: 'parsed',
+    name,
+    order: {
+      merchant,
+      orderDate: purchaseDate,
+      transactionId: readText('transactionId'),
+      currency: reader.currency,
+      totalMinor: readAmount('orderTotal'),
+    },
+    item: {
+      name,
+      category: details.category ?? guessCategory(reader, name, merchant),
+      quantity,
+      unitPriceMinor,
+      isPhysical: nonPhysicalKind === undefined,
+      confidence: 1,
+      details: { isPurchaseDateEstimated: isEstimated, ...details },
+      ...(format === 'amazon' && findLeadingBrand(name)),
+    },
+    nonPhysicalKind,
+    lineTotalMinor: readAmount('lineTotal'),
+    productId: readText('productId'),
+    itemId: readText('itemId'),
+    purchaseId: readText('purchaseId'),
+  };
+}
+
+/** Returns the label of a total, a repeated header or a Sortly folder, or null for any other row. */
+function findStructuralLabel({ headers, columnIndexes }: ItemTable, row: ItemRow): string | null {
+  const label = getCell(row, columnIndexes.name) || (row.cells.find(Boolean) ?? '');
+  const isStructural =
+    TOTAL_LABEL_PATTERN.test(label) ||
+    row.cells.every((cell, index) => cell === headers[index]) ||
+    getCell(row, columnIndexes.entryType) === 'Folder';
+  return isStructural ? label : null;
+}
+
+export function parseRow(
+  table: ItemTable,
+  row: ItemRow,
+  parser: ValueParser,
+  today: CalendarDate,
+): ParsedItem | SkippedRow {
+  if (row.hasExtraCells) {
+    return { outcome: 'invalid', name: '', problem: { code: 'extra_cells', cell: '' } };
+  }
+  const structuralLabel = findStructuralLabel(table, row);
+  if (structuralLabel !== null) {
+    return { outcome: 'not_item', name: structuralLabel };
+  }
+  const reader = createRowReader(table, row, parser);
+  const name = reader.readText('name');
+  if (name === null) {
+    return { outcome: 'invalid', name: '', problem: { code: 'missing_name', cell: '' } };
+  }
+  const quantity = readQuantity(reader);
+  if (quantity === 0 || CANCELLED_STATUS_PATTERN.test(reader.readText('status') ?? '')) {
+    return { outcome: 'cancelled', name };
+  }
+  const parsedItem = parseItem(reader, name, quantity, today);
+  const problem = reader.getProblem();
+  return problem ? { outcome: 'invalid', name, problem } : parsedItem;
+}
