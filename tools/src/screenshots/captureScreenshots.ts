@@ -23,6 +23,10 @@ async function waitUntilDocumentIsIdle(options: typeof DOCUMENT_IDLE_OPTIONS): P
     frameIndex += 1;
   }
   observer.disconnect();
+  for (const image of Array.from(document.images)) {
+    // A lazy image on a covered screen would never load, and `decode` would never settle.
+    image.loading = 'eager';
+  }
   await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
 }
 
