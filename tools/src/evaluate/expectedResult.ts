@@ -16,3 +16,6 @@ export type ExpectedResult = {
   total?: string | null;
   items?: ExpectedItem[];
 };
+
+/** The expected result of an item's photo. Its name contains one of `nameKeywords`. */
+export type ExpectedItemPhoto = { nameKeywords: string[]; price: string | null };

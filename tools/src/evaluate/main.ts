@@ -7,12 +7,17 @@ import { groupBy } from '@inventory/core';
 import { resolveInvocationPath } from '../invocationPath';
 import { evaluateCategories } from './evaluateCategories';
 import { evaluateDocuments } from './evaluateDocuments';
+import { evaluateItemPhotos } from './evaluateItemPhotos';
+import { readLabelledCases, type LabelledCase } from './labelledCases';
 import { calculateMetrics, formatMetric, listErrors } from './metrics';
 
 const TITLES_FILE_NAME = 'titles.tsv';
 
-async function reportDocuments(filePaths: string[], isVerbose: boolean): Promise<string[]> {
-  const scoredCases = await evaluateDocuments(filePaths);
+async function reportDocuments(
+  labelledCases: LabelledCase[],
+  isVerbose: boolean,
+): Promise<string[]> {
+  const scoredCases = await evaluateDocuments(labelledCases);
   if (scoredCases.length === 0) {
     return [];
   }
@@ -43,8 +48,10 @@ async function createReports(rootDirectory: string, isVerbose: boolean): Promise
   const allPaths = relativePaths.sort().map((path) => join(rootDirectory, path));
   const reports: string[] = [];
   for (const [directory, filePaths] of groupBy(allPaths, dirname)) {
+    const labelledCases = await readLabelledCases(filePaths);
     const lines = [
-      ...(await reportDocuments(filePaths, isVerbose)),
+      ...(await reportDocuments(labelledCases, isVerbose)),
+      ...(await evaluateItemPhotos(labelledCases)).map(formatMetric),
       ...(await reportCategories(filePaths)),
     ];
     if (lines.length > 0) {

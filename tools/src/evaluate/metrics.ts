@@ -2,7 +2,7 @@ import type { CaseScore } from './scoreCase';
 
 export type Metric = { name: string; numerator: number; denominator: number };
 
-function measureFraction<Item>(
+export function measureFraction<Item>(
   name: string,
   items: Item[],
   isCounted: (item: Item) => boolean,

@@ -90,7 +90,7 @@ export function createInventoryItems(
   ).length;
   const isMostlyFood = foodCount > 1 && foodCount >= items.length * MIN_GROCERY_FOOD_FRACTION;
   const defaultMark = isMostlyFood || isFoodShop(context) ? 'likelyFood' : 'none';
-  const markByCleanName = new Map(
+  const markByCleanName = new Map<string, FoodMark>(
     [...foodMarkByName].map(([name, mark]) => [
       cleanName(name),
       mark === 'none' ? defaultMark : mark,
