@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { uuidSchema } from '@inventory/core';
-import { createComparisonKey, normalizeMerchant } from '../../purchases/orderKeys';
+import { normalizeMerchant, uuidSchema } from '@inventory/core';
+import { createComparisonKey } from '../../purchases/orderKeys';
 import type { ParsedItem } from './parseRow';
 
 /** Within an order the product identifies an item, because Amazon's formats differ in price and date. */
