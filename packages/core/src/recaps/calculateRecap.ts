@@ -15,18 +15,25 @@ import type { AssetValueChange, Recap, RecapAssetList, RecapWeek } from './recap
 const MAX_LISTED_ASSET_COUNT = 10;
 const MAX_LISTED_CHANGE_COUNT = 5;
 
-/** Sorts by absolute amount in the home currency. An amount without an exchange rate is last. */
+/**
+ * Sorts by absolute amount in the home currency; an amount without an exchange rate is last. Ties
+ * are sorted by asset ID, so that the result does not depend on the order of `items`.
+ */
 function sortByLargestAmount<Item>(
   items: readonly Item[],
-  getAmount: (item: Item) => Money,
+  getAmount: (item: Item) => Money & { assetId: string },
   { homeCurrency, exchangeRates }: CurrencyConversion,
 ): Item[] {
   return items
     .map((item) => {
-      const amountMinor = convertCurrency(getAmount(item), homeCurrency, exchangeRates) ?? 0;
-      return { item, magnitude: Math.abs(amountMinor) };
+      const amount = getAmount(item);
+      const amountMinor = convertCurrency(amount, homeCurrency, exchangeRates) ?? 0;
+      return { item, assetId: amount.assetId, magnitude: Math.abs(amountMinor) };
     })
-    .sort((first, second) => second.magnitude - first.magnitude)
+    .sort(
+      (first, second) =>
+        second.magnitude - first.magnitude || (first.assetId < second.assetId ? -1 : 1),
+    )
     .map(({ item }) => item);
 }
 
@@ -36,7 +43,11 @@ function createAssetList(
 ): RecapAssetList {
   const sortedHoldings = sortByLargestAmount(
     holdings,
-    ({ asset, currency }) => ({ amountMinor: calculateAmountPaid(asset), currency }),
+    ({ asset, currency }) => ({
+      assetId: asset.id,
+      amountMinor: calculateAmountPaid(asset),
+      currency,
+    }),
     conversion,
   );
   return {
@@ -78,10 +89,7 @@ export function calculateRecap(
   const baselineDay = convertToEpochDay(baselineDate);
   const endDay = convertToEpochDay(weekEnd);
   const isInWeek = (epochDay: number): boolean => baselineDay < epochDay && epochDay <= endDay;
-  // Sorted, so that equal amounts have the same order whatever the order of the rows.
-  const holdings = listHoldings(history).sort((first, second) =>
-    first.asset.id < second.asset.id ? -1 : 1,
-  );
+  const holdings = listHoldings(history);
 
   const purchasedHoldings = holdings.filter(({ purchaseDay }) => isInWeek(purchaseDay));
   const disposedHoldings = holdings.filter(({ disposalDay }) => isInWeek(disposalDay));
@@ -99,7 +107,7 @@ export function calculateRecap(
     disposals: createAssetList(disposedHoldings, conversion),
     biggestChanges: sortByLargestAmount(
       valueChanges,
-      ({ changeMinor, currency }) => ({ amountMinor: changeMinor, currency }),
+      ({ assetId, changeMinor, currency }) => ({ assetId, amountMinor: changeMinor, currency }),
       conversion,
     ).slice(0, MAX_LISTED_CHANGE_COUNT),
   };

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { getApiErrorMessage, hasApiErrorCode } from '../../api';
-import { Button, CodeField, NavigationHeader, Screen, TextField } from '../../components';
+import { CodeField, TextField } from '../../components';
 import { ControlledField, newPasswordSchema, useSchemaForm } from '../../forms';
 import { useAccount } from '../../sync';
 import { AuthHeading } from '../auth/AuthHeading';
@@ -15,18 +15,17 @@ import {
   showPasswordSavedToast,
   type PasswordFormProps,
 } from './passwordForm';
+import { PasswordFormLayout } from './PasswordFormLayout';
 
 type ResetValues = { code: string; newPassword: string };
 
 const INCOMPLETE_CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email.`;
 
 const resetSchema = Joi.object<ResetValues>({
-  code: Joi.string()
-    .length(SIGN_IN_CODE_LENGTH)
-    .messages({
-      'string.empty': INCOMPLETE_CODE_MESSAGE,
-      'string.length': INCOMPLETE_CODE_MESSAGE,
-    }),
+  code: Joi.string().length(SIGN_IN_CODE_LENGTH).messages({
+    'string.empty': INCOMPLETE_CODE_MESSAGE,
+    'string.length': INCOMPLETE_CODE_MESSAGE,
+  }),
   newPassword: newPasswordSchema,
 });
 
@@ -57,18 +56,10 @@ export function ResetPasswordForm({
       codeSignIn.mutateAsync(request).then(showPasswordSavedToast, showCodeError);
     }
   });
+  const handleSave = (): void => void submitForm();
 
   return (
-    <Screen
-      header={<NavigationHeader />}
-      footer={
-        <Button
-          label="Save password"
-          isLoading={codeSignIn.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
-    >
+    <PasswordFormLayout isSaving={codeSignIn.isPending} onSave={handleSave}>
       <AuthHeading icon={MailCheck} title="Check your email">
         Enter the code we sent to {email}, then choose a new password.
       </AuthHeading>
@@ -88,17 +79,13 @@ export function ResetPasswordForm({
         form={form}
         name="newPassword"
         render={(field) => (
-          <TextField
-            {...field}
-            {...NEW_PASSWORD_FIELD_PROPS}
-            onSubmitEditing={() => void submitForm()}
-          />
+          <TextField {...field} {...NEW_PASSWORD_FIELD_PROPS} onSubmitEditing={handleSave} />
         )}
       />
       {codeSignIn.error && !isCodeError(codeSignIn.error) && (
         <RequestErrorBanner error={codeSignIn.error} />
       )}
       <ResendCodeButton key={challengeId} isLoading={isSendingCode} onPress={onSendCode} />
-    </Screen>
+    </PasswordFormLayout>
   );
 }

@@ -4,7 +4,7 @@ import Joi from 'joi';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { hasApiErrorCode } from '../../api';
-import { Button, NavigationHeader, Screen, TextField } from '../../components';
+import { Button, TextField } from '../../components';
 import { ControlledField, newPasswordSchema, useSchemaForm } from '../../forms';
 import { useRootNavigation } from '../../navigation';
 import { useApiClient } from '../../session';
@@ -16,6 +16,7 @@ import {
   showPasswordSavedToast,
   type PasswordFormProps,
 } from './passwordForm';
+import { PasswordFormLayout } from './PasswordFormLayout';
 
 const firstPasswordSchema = Joi.object<SetPasswordRequest>({
   currentPassword: Joi.any().strip(),
@@ -55,18 +56,10 @@ export function SetPasswordForm({ isSendingCode, onSendCode }: PasswordFormProps
       setPassword.mutate(request, { onSuccess: () => navigation.goBack() });
     }
   });
+  const handleSave = (): void => void submitForm();
 
   return (
-    <Screen
-      header={<NavigationHeader />}
-      footer={
-        <Button
-          label="Save password"
-          isLoading={setPassword.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
-    >
+    <PasswordFormLayout isSaving={setPassword.isPending} onSave={handleSave}>
       <AuthHeading icon={KeyRound} title={hasPassword ? 'Change password' : 'Set a password'}>
         Your other devices will be signed out. You can always sign in with an emailed code too.
       </AuthHeading>
@@ -88,11 +81,7 @@ export function SetPasswordForm({ isSendingCode, onSendCode }: PasswordFormProps
         form={form}
         name="newPassword"
         render={(field) => (
-          <TextField
-            {...field}
-            {...NEW_PASSWORD_FIELD_PROPS}
-            onSubmitEditing={() => void submitForm()}
-          />
+          <TextField {...field} {...NEW_PASSWORD_FIELD_PROPS} onSubmitEditing={handleSave} />
         )}
       />
       {setPassword.error && !hasApiErrorCode(setPassword.error, 'wrong_credentials') && (
@@ -106,6 +95,6 @@ export function SetPasswordForm({ isSendingCode, onSendCode }: PasswordFormProps
           onPress={onSendCode}
         />
       )}
-    </Screen>
+    </PasswordFormLayout>
   );
 }
