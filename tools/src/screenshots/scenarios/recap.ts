@@ -92,4 +92,17 @@ export const scenarios: Scenario[] = [
     orders: [createOrder(2, { name: LONG_NAME, category: 'home', unitPriceMinor: 12_345_678_900 })],
     expectedText: 'New this week',
   },
+  {
+    ...recapScenario,
+    name: 'recap-loading',
+    orders: [createOrder(90, TENT)],
+    deviceState: { stalledQueryPattern: 'document from recaps' },
+  },
+  {
+    ...recapScenario,
+    name: 'recap-error',
+    orders: [createOrder(90, TENT)],
+    deviceState: { failingQueryPattern: 'document from recaps' },
+    expectedText: 'Can’t show your recap',
+  },
 ];

@@ -100,6 +100,18 @@ describe('account', () => {
     expect(await screen.findByText('Tent')).toBeOnTheScreen();
   });
 
+  test('signs out the other devices', async () => {
+    const { account } = await renderSettings();
+    const otherClient = await signInHeadlessClient(account);
+
+    await pressButton('Sign out other devices');
+    await pressButton('Sign them out');
+    await screen.findByText('Other devices signed out');
+    await Promise.all([otherClient.waitForSessionChange(), otherClient.runSync()]);
+
+    expect(otherClient.getSessionState().status).toBe('signedOut');
+  });
+
   test('offline, an action that needs the server is replaced by "Needs connection"', async () => {
     const { device } = await renderSettings();
 
