@@ -34,3 +34,13 @@ export function overlapHorizontally(first: OcrLine, second: OcrLine): boolean {
 export function calculateMedian(values: number[]): number {
   return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
 }
+
+/** Pairs each box with the `neighborCount` boxes that follow it from top to bottom. */
+export function listNeighbors(boxes: OcrLine[], neighborCount: number): [OcrLine, OcrLine][] {
+  const sortedBoxes = boxes.toSorted((first, second) => getCenterY(first) - getCenterY(second));
+  return sortedBoxes.flatMap((upper, index) =>
+    sortedBoxes
+      .slice(index + 1, index + 1 + neighborCount)
+      .map((lower): [OcrLine, OcrLine] => [upper, lower]),
+  );
+}

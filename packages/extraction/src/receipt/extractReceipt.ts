@@ -47,7 +47,7 @@ export function extractFromPdfPages(
     invoice.agreement !== 'exact' && (receipt.agreement === 'exact' || invoice.items.length === 0);
   return createResult({
     ...(isReceipt ? receipt : { ...receipt, ...invoice }),
-    merchant: receipt.merchant ?? invoice.merchant,
+    merchant: receipt.merchant,
     orderDate: invoice.orderDate ?? receipt.orderDate,
     transactionId: invoice.transactionId ?? receipt.transactionId,
   });

@@ -35,11 +35,13 @@ export const PAYMENT_LABELS = extendLabels(
   `tend, tender*, received, debit, credit, card, charge, master, mcard, maestro, eftpos, eft,
   amount, interac, contactless, upi, ebt`,
   `bar, bargeld, barzahlung, gegeben, geg, betrag, karte, ec, girocard, kreditkarte, kartenzahlung,
-  espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin, pinnen, contant`,
+  espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin, pinnen, contant,
+  kontant, kort, tunai`,
 );
 
 export const CHANGE_LABELS = createPhraseSet(
-  'change, rückgeld, rueckgeld, zurück, wechselgeld, rendu, monnaie, cambio, resto, wisselgeld, terug',
+  `change, rückgeld, rueckgeld, zurück, wechselgeld, rendu, monnaie, cambio, resto, wisselgeld,
+  terug, kembali, baki`,
 );
 
 export const ROUNDING_LABELS = createPhraseSet(

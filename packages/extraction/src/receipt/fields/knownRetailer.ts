@@ -1,10 +1,12 @@
 import { createKey, createPhraseSet } from '../../labels/phraseSet';
 import type { ReceiptRow } from '../rows/receiptRow';
 import { isWithinOneEdit } from '../spelling';
-import { AMBIGUOUS_RETAILERS, DISTINCTIVE_RETAILERS } from './retailers';
+import { AMBIGUOUS_RETAILERS, DISTINCTIVE_RETAILERS, RETAILER_BY_ALIAS } from './retailers';
 
 const STORE_WORDS = createPhraseSet('the, store, stores, uk, ltd, inc, gmbh, drogerie, markt, com');
 const MAX_NAME_WORD_COUNT = 4;
+/** "CA 94112" does not start with the chain C&A. */
+const MIN_PREFIX_LENGTH = 3;
 /** A shorter name resembles, or is part of, too many other words. */
 const MIN_INEXACT_KEY_LENGTH = 6;
 
@@ -13,10 +15,13 @@ export function createCompactKey(text: string): string {
 }
 
 function indexNames(names: string[]): Map<string, string> {
-  return new Map(names.map((name) => [createCompactKey(name), name]));
+  return new Map(names.map((name) => [createCompactKey(name), RETAILER_BY_ALIAS[name] ?? name]));
 }
 
-const DISTINCTIVE_NAME_BY_KEY = indexNames(DISTINCTIVE_RETAILERS);
+const DISTINCTIVE_NAME_BY_KEY = indexNames([
+  ...DISTINCTIVE_RETAILERS,
+  ...Object.keys(RETAILER_BY_ALIAS),
+]);
 const AMBIGUOUS_NAME_BY_KEY = indexNames(AMBIGUOUS_RETAILERS);
 const LONG_NAMES = [...DISTINCTIVE_NAME_BY_KEY, ...AMBIGUOUS_NAME_BY_KEY].filter(
   ([key]) => key.length >= MIN_INEXACT_KEY_LENGTH,
@@ -26,7 +31,10 @@ function findRetailerAtStart(key: string): string | undefined {
   const words = key.replace(/^the /, '').split(' ', MAX_NAME_WORD_COUNT);
   const prefixes = words.map((_, index) => words.slice(0, words.length - index).join(''));
   return (
-    prefixes.map((prefix) => DISTINCTIVE_NAME_BY_KEY.get(prefix)).find(Boolean) ??
+    prefixes
+      .filter((prefix, index) => index === 0 || prefix.length >= MIN_PREFIX_LENGTH)
+      .map((prefix) => DISTINCTIVE_NAME_BY_KEY.get(prefix))
+      .find(Boolean) ??
     AMBIGUOUS_NAME_BY_KEY.get(STORE_WORDS.removePhrases(key).replace(/[\d ]/g, ''))
   );
 }

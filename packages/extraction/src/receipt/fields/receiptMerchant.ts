@@ -1,7 +1,7 @@
 import { MAX_SHORT_TEXT_LENGTH } from '@inventory/core';
 
 import { findMaximum } from '../../collections';
-import { createKey } from '../../labels/phraseSet';
+import { createKey, createPhraseSet } from '../../labels/phraseSet';
 import { calculateMedian } from '../boxes';
 import { capitalizeName } from '../capitalization';
 import type { ReceiptRow } from '../rows/receiptRow';
@@ -13,16 +13,21 @@ import { createCompactKey, findEmbeddedRetailer, findKnownRetailer } from './kno
 
 const INTRODUCTIONS = extendLabels(
   ['merchantIntroduction'],
-  'welcome to, willkommen bei, bienvenue chez, bienvenido a, benvenuti da, welkom bij',
+  'sold by, welcome to, willkommen bei, bienvenue chez, bienvenido a, benvenuti da, welkom bij',
+);
+const TRADE_WORDS = createPhraseSet(
+  `market, supermarket, wholesale, warehouse, store, shop, outlet, pharmacy, hardware, enterprise,
+  trading, marketing, centre, center`,
 );
 const LEGAL_FORM_PATTERN =
-  /[ ,]+(?:\(\w{1,3}\) ?)*(?:sdn\.? ?bhd|s\/b|gmbh|(?:pty|pte|pvt)\.? ltd|ltd|limited|llc|inc|plc|(?:ag|kg|se|e\.k|b\.?v|s\.?a\.?[su]?|s\.?l\.?u?|sarl|s\.?r\.?l|s\.p\.a)(?=\W*$| &))\b.*/i;
+  /[ ,]+(?:\([\w .]{1,20}\) ?)?(?:s\wn\.? ?bhd|s\/b|gmbh|(?:pty|pte|pvt)\.? ltd|ltd|limited|llc|inc|plc|(?:ag|kg|se|e\.k|b\.?v|s\.?a\.?[su]?|s\.?l\.?u?|sarl|s\.?r\.?l|s\.p\.a)(?=\W*$| &))\b.*/i;
 const DOMAIN_PATTERN = /([a-z][a-z\d-]{1,40}) ?\. ?(?:com?|de|fr|es|it|nl|ca|ch|at|be|net)\b/gi;
 
 const LETTERHEAD_ROW_COUNT = 8;
 const MIN_LETTER_FRACTION = 0.7;
 const LARGE_TEXT_RATIO = 1.4;
-const POSTCODE_OR_STREET_PATTERN = /^\d{4,5} \p{L}|\p{Ll} \d{1,3}$/u;
+const ADDRESS_START_PATTERN = /^\d{4,5} \p{L}|\p{Ll} \d{1,3}$|[Aa]dd?res|\b(?:Bill|Ship) [Tt]o\b/u;
+const SLOGAN_PATTERN = / \p{Ll}+ \p{Ll}+\.$/u;
 /** What OCR makes of a logo: lowercase fragments, or capitals inside short words. */
 const NOISE_PATTERN = /(?:^| )\p{Ll}{1,3} \p{L}{1,2}(?: |$)|\b\p{Ll}{1,2}\p{Lu}{2}/u;
 
@@ -55,6 +60,8 @@ function isPlausibleName(row: ReceiptRow): boolean {
     (isIntroduced || (row.kind !== 'metadata' && !isAddress(row.line))) &&
     /\p{L}{3}|\p{Lu}\W\p{Lu}/u.test(name) &&
     !NOISE_PATTERN.test(name) &&
+    !SLOGAN_PATTERN.test(name) &&
+    TRADE_WORDS.removePhrases(createKey(name)) !== '' &&
     name.replace(/[^\p{L} .&']/gu, '').length >= name.length * MIN_LETTER_FRACTION
   );
 }
@@ -97,7 +104,7 @@ export function findReceiptMerchant({ header, body, summary }: Sections): string
   const rows = [...header, ...body, ...summary];
   const letterhead = header.slice(0, LETTERHEAD_ROW_COUNT);
   const addressIndex = letterhead.findIndex(
-    ({ line }) => isAddress(line) || POSTCODE_OR_STREET_PATTERN.test(line.text),
+    ({ line }) => isAddress(line) || ADDRESS_START_PATTERN.test(line.text),
   );
   const companyRows = header.filter(({ line }) => LEGAL_FORM_PATTERN.test(line.text));
   return (

@@ -39,3 +39,14 @@ export const AMBIGUOUS_RETAILERS = splitNames(
   `Target, Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona, Boots,
   Next, Saturn, Conrad, dm, Müller, Douglas, KiK, Action, Boulanger, Mango, Gamma, Praxis, Myer`,
 );
+
+/** Short names, and slogans that are printed as text below a logo. */
+export const RETAILER_BY_ALIAS: Record<string, string> = {
+  CVS: 'CVS Pharmacy',
+  'Whole Foods': 'Whole Foods Market',
+  'Save money. Live better': 'Walmart',
+  'How doers': 'The Home Depot',
+  'More saving. More doing': 'The Home Depot',
+  'Expect more. Pay less': 'Target',
+  'Every little helps': 'Tesco',
+};

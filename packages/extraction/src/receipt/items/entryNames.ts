@@ -1,7 +1,7 @@
 import { categorizeItem } from '@inventory/core';
 
 import { sumValues } from '../../collections';
-import type { ReceiptRow } from '../rows/receiptRow';
+import { isPricedText, type ReceiptRow } from '../rows/receiptRow';
 import type { Entry, Side } from './entries';
 
 const MAX_NAME_ROW_COUNT = 3;
@@ -44,7 +44,11 @@ function selectNameSide(entries: Entry[]): Side {
   const namelessEntries = entries.filter(({ row }) => !row.hasName);
   const scoreSide = (side: Side): number =>
     sumValues(namelessEntries.map((entry) => scoreName(joinNames(findNameRows(entry, side)))));
-  return scoreSide('below') >= scoreSide('above') ? 'below' : 'above';
+  const margin = scoreSide('below') - scoreSide('above');
+  // Text below the last amount must be a name, whereas text above the first may be the header.
+  return margin > 0 || (margin === 0 && namelessEntries.length === entries.length)
+    ? 'below'
+    : 'above';
 }
 
 /** A wrapped name can end on the row of its amount. Then no text follows the last amount. */
@@ -52,7 +56,8 @@ function listOwnRows(entry: Entry, nameSide: Side, endsWithAmount: boolean): Rec
   const { row } = entry;
   if (!row.hasName) {
     const nameRows = findNameRows(entry, nameSide);
-    return nameRows.length > 0 ? nameRows : [row];
+    const listPriceRow = entry.above.findLast((above) => isPricedText(above) && above.hasName);
+    return nameRows.length > 0 ? nameRows : [listPriceRow ?? row];
   }
   const rowsAbove = findNameRows(entry, 'above');
   const startsAbove = !startsItem(row) && (endsWithAmount || rowsAbove.some(startsItem));

@@ -1,42 +1,15 @@
-import {
-  categorizeItem,
-  groupBy,
-  isFoodName,
-  MAX_QUANTITY,
-  type ExtractedItem,
-} from '@inventory/core';
+import { groupBy, MAX_QUANTITY, type ExtractedItem } from '@inventory/core';
 
 import { createExtractedItems } from '../../items/extractedItems';
 import type { OrderContext } from '../../items/orderNature';
-import { isPhysicalItem } from '../../items/physicalItems';
-import { createKey, createPhraseSet } from '../../labels/phraseSet';
+import { createKey } from '../../labels/phraseSet';
 import type { PricedItem } from '../../reconcile/reconcile';
 import { capitalizeName } from '../capitalization';
-import { GROCERS } from '../fields/retailers';
 import { createShapeKey } from '../spelling';
-import type { FoodMark } from './foodMarks';
+import { markPhysicalGoods } from './physicalGoods';
 import type { ReceiptItems } from './receiptItems';
 
-const TILL_CHARGES = createPhraseSet(
-  `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life, levy,
-  eco fee, recycl* fee, service charge, cashback, cash back, lottery, kitten food, puppy food`,
-  '*pfand, leergut, tragetasche, consigne, eco part*, ecotaxe, statiegeld',
-);
-/** Goods of a supermarket's household aisles, which the category lexicon does not cover. */
-const HOUSEHOLD_GOODS = createPhraseSet(
-  `foil, cling film, bin liner*, bin bag*, trash bag*, tissue*, toilet, paper towel*, kitchen roll*,
-  napkin*, wipes, detergent, bleach, softener, dish, sponge*, cleaner, andrex, charmin, kleenex,
-  palmolive, persil, ariel, tide, clorox, lysol, ziploc`,
-);
-const RESTAURANT_WORDS = createPhraseSet(
-  'restaurant, restoran, ristorante, cafe, bistro, dine in, take away, takeaway, guests, gratuity, tisch',
-);
-const MIN_GROCERY_FOOD_FRACTION = 0.4;
-
-const FOOD_ABBREVIATIONS = createPhraseSet(
-  `ckn, chkn, chk, chs, chse, ched, choc, ckie*, crkr*, yog, ygrt, brd, mlk, bev, drnk, jce, wtr,
-  veg, frz, frzn, saus, sndwch, sweets, food`,
-);
+const ILLEGIBLE_NAME = 'Unnamed item';
 
 function cleanName(name: string): string {
   const printedName = name
@@ -59,48 +32,23 @@ function mergeRepeatedItems(items: PricedItem[]): PricedItem[] {
   );
 }
 
-function isFoodShop({ merchant, lines }: OrderContext): boolean {
-  return (
-    GROCERS.includes(merchant ?? '') ||
-    lines.some(({ key, amounts }) => amounts.length === 0 && RESTAURANT_WORDS.matchesPart(key))
-  );
-}
-
-/** Tills abbreviate names, so where food is likely, only a known product is not food. */
-function isPhysicalGood(item: ExtractedItem, foodMark: FoodMark): boolean {
-  const { name, unitPriceMinor } = item;
-  const key = createKey(name);
-  if (foodMark === 'food' || unitPriceMinor === 0 || TILL_CHARGES.matchesPart(key)) {
-    return false;
-  }
-  if (foodMark === 'nonFood' || HOUSEHOLD_GOODS.matchesPart(key)) {
-    return isFoodName(name) || isPhysicalItem(name, 'shippedGoods');
-  }
-  const isKnownProduct = categorizeItem({ name }).isMatched && !FOOD_ABBREVIATIONS.matchesPart(key);
-  return item.isPhysical && (foodMark === 'none' || isKnownProduct);
-}
-
 /** Gives the items readable names and categories, and marks food and charges as not physical. */
 export function createInventoryItems(
   { items, agreement, foodMarkByName }: ReceiptItems,
   context: OrderContext,
 ): ExtractedItem[] {
-  const foodCount = items.filter(
-    ({ name }) => foodMarkByName.get(name) === 'food' || isFoodName(name),
-  ).length;
-  const isMostlyFood = foodCount > 1 && foodCount >= items.length * MIN_GROCERY_FOOD_FRACTION;
-  const defaultMark = isMostlyFood || isFoodShop(context) ? 'likelyFood' : 'none';
-  const markByCleanName = new Map<string, FoodMark>(
-    [...foodMarkByName].map(([name, mark]) => [
-      cleanName(name),
-      mark === 'none' ? defaultMark : mark,
-    ]),
+  // An amount without a name is an item only if the total includes it.
+  const defaultName = agreement === 'exact' && items.length > 1 ? ILLEGIBLE_NAME : '';
+  const namedItems = items.map((item) => ({ ...item, name: cleanName(item.name) || defaultName }));
+  const markByCleanName = new Map(
+    [...foodMarkByName].map(([name, mark]) => [cleanName(name), mark]),
   );
-  const namedItems = mergeRepeatedItems(
-    items.map((item) => ({ ...item, name: cleanName(item.name) })),
+  const extractedItems = createExtractedItems(
+    { items: mergeRepeatedItems(namedItems), agreement },
+    context,
   );
-  return createExtractedItems({ items: namedItems, agreement }, context).map((item) => ({
-    ...item,
-    isPhysical: isPhysicalGood(item, markByCleanName.get(item.name) ?? defaultMark),
-  }));
+  return markPhysicalGoods(
+    extractedItems.map((item) => ({ item, foodMark: markByCleanName.get(item.name) ?? 'none' })),
+    context,
+  );
 }

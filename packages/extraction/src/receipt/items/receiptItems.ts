@@ -1,3 +1,4 @@
+import { convertToMinor } from '../../amounts/amounts';
 import { findMaximum, sumValues } from '../../collections';
 import type { ItemRow } from '../../layouts/itemRow';
 import { reconcileItems, type Reconciliation } from '../../reconcile/reconcile';
@@ -13,7 +14,8 @@ import { removeVoidedRows } from './voids';
 
 export type ReceiptItems = Reconciliation & { foodMarkByName: Map<string, FoodMark> };
 
-type AmountReading = (entry: Entry) => number | null;
+/** @param productMinor - The quantity times the unit price, when the row prints one. */
+type AmountReading = (entry: Entry, productMinor: number | null) => number | null;
 
 /** The part of a receipt's sum that is still read when some prices are misread. */
 const MIN_LEGIBLE_FRACTION = 0.3;
@@ -36,7 +38,14 @@ const AMOUNT_READINGS: AmountReading[] = [
   ({ row }) => row.amountMinor,
   ({ row, below }) => subtractDiscounts(row, below),
   ({ row, below }) => (below.findLast(isPricedText) ?? row).amountMinor,
+  ({ row }, productMinor) => productMinor ?? row.amountMinor,
 ];
+
+function multiplyUnitPrice(row: ReceiptRow, quantity: number, currency: string): number | null {
+  const unitPrice = row.line.amounts.at(-2);
+  const unitPriceMinor = unitPrice && convertToMinor(unitPrice, currency);
+  return unitPriceMinor ? unitPriceMinor * quantity : null;
+}
 
 function listReadings(entries: Entry[], body: ReceiptRow[], currency: string): PaidRow[][] {
   const names = listEntryNames(entries);
@@ -46,7 +55,10 @@ function listReadings(entries: Entry[], body: ReceiptRow[], currency: string): P
     entries.map((entry, index) => ({
       name: names[index] ?? '',
       quantity: quantities[index] ?? 1,
-      amountMinor: readAmount(entry),
+      amountMinor: readAmount(
+        entry,
+        multiplyUnitPrice(entry.row, quantities[index] ?? 1, currency),
+      ),
       foodMark: foodMarks[index] ?? 'none',
     })),
   );

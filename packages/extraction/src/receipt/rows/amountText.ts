@@ -1,5 +1,7 @@
-import { getMinorUnitDigits } from '@inventory/core';
+import { getMinorUnitDigits, type OcrLine } from '@inventory/core';
 
+import { createKey } from '../../labels/phraseSet';
+import { TOTAL_LABELS } from '../vocabulary';
 import type { PrintedRow } from './printedRows';
 
 /** `decimalMark` is null on a receipt whose prices do not have two decimals. */
@@ -19,16 +21,21 @@ const LOOKALIKE_AMOUNT_PATTERN = /(?<=^|[ \p{Sc}])[\dOlI][\dOolISB]{0,4}[.,][\dO
 const MISREAD_DOLLAR_PATTERN = /(?<=^| )[S§](?=\d+\.\d\d)/g;
 const SPACED_DECIMAL_MARK_PATTERN = /(?<=\d)(?: ([.,]) ?|([.,]) )(?=\d\d(?![\d.,]))/g;
 const MISSING_ZERO_PATTERN = /(?<=^|[ \p{Sc}@-])(?=\.\d\d(?![\d.]))/gu;
-const PADDED_CENTS_PATTERN = /(?<=[x*@] ?\d+\.\d\d)00(?= |$)/gi;
+const PADDED_CENTS_PATTERN = /(?<=[x*@] ?\d+\.\d\d)00(?= |$)|(?<=\d\.\d\d)0(?= ?ea\b)/gi;
 const LOST_DECIMAL_MARK_PATTERN = /^(-?\p{Sc}? ?\d{1,4})(?:[ -]|[.,]{2})(\d\d(?: ?[A-Z€])?)$/u;
 const WHOLE_AMOUNT_PATTERN = /^(-?)[\p{Sc}\\]?(\d{1,6})[^\d%]?$/u;
 const GROUPED_NUMBER_PATTERN = /(?<=^|[ @x-])\d{1,3}(?:[.,]\d{3})+(?= |$)/g;
+
+function isTotalLabel({ text }: OcrLine): boolean {
+  return TOTAL_LABELS.matchesPart(createKey(text));
+}
 
 export function detectNumberFormat(rows: PrintedRow[], currency: string): NumberFormat {
   const marks = rows.flat().flatMap(({ text }) => LAST_AMOUNT_PATTERN.exec(text)?.[1] ?? []);
   // One amount with decimals can be the tax on whole prices, or a misread date.
   const minMarkCount = getMinorUnitDigits(currency) === 2 ? 1 : 3;
-  if (marks.length < minMarkCount) {
+  // Without a total, nothing shows that whole numbers are prices.
+  if (marks.length < minMarkCount && rows.flat().some(isTotalLabel)) {
     return { currency, decimalMark: null };
   }
   const commaCount = marks.filter((mark) => mark === ',').length;

@@ -21,6 +21,7 @@ const MIN_CODE_DIGIT_COUNT = 5;
 const MIN_CODE_DIGIT_FRACTION = 0.7;
 const MULTIPLIED_NAME_PATTERN = /^(\d{1,3}) ?(?:[x×*]|pcs?|stk?\.?|ea)(?: (?!\d+(?: |$))|$)/i;
 const LEADING_NUMBER_PATTERN = /^\d{1,2}(?:[.,]0{1,3}|[.)])?$/;
+const MEASURE_UNIT_PATTERN = /^(?:in|inch|ft|oz|lb|qt|gal|pk|pack|ct|[mc]?m|m?l|k?g|[vw]|gb)\.?$/i;
 const COLUMN_NUMBER_PATTERN = /^(?:[\p{Sc}@(*-]|RM|Rs\.?){0,2}(\d[\d.,]*)[\p{Sc})x*]?$/iu;
 const NAME_WORD_PATTERN = /(?:^| )[^\d ]*\p{L}{3}[^\d ]*(?: |$)|\p{L}{5}|\p{Lo}{2}/u;
 
@@ -44,10 +45,9 @@ function isLeadingCode(word: string): boolean {
 
 /** Codes, counts and tax flags can precede a name. */
 function isPrefix(word: string, nextWord: string): boolean {
+  const isCount = LEADING_NUMBER_PATTERN.test(word) && !MEASURE_UNIT_PATTERN.test(nextWord);
   const isFlag = word.length === 1 ? isLeadingCode(nextWord) : /^[A-Z]{2}:$/.test(word);
-  return (
-    isFlag || isLeadingCode(word) || LEADING_NUMBER_PATTERN.test(word) || createKey(word) === ''
-  );
+  return isFlag || isLeadingCode(word) || isCount || createKey(word) === '';
 }
 
 /** A whole number or a letter may end the name, as in "Surface Pro 6", unless it starts a cell. */

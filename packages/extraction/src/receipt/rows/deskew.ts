@@ -1,7 +1,13 @@
 import type { OcrLine } from '@inventory/core';
 
 import { findMaximum } from '../../collections';
-import { calculateMedian, getCenterX, getCenterY, overlapHorizontally } from '../boxes';
+import {
+  calculateMedian,
+  getCenterX,
+  getCenterY,
+  listNeighbors,
+  overlapHorizontally,
+} from '../boxes';
 
 /** Rows have `slope` at the page's middle. Perspective adds `slopeChange` from top to bottom. */
 type Skew = { slope: number; slopeChange: number };
@@ -11,36 +17,48 @@ type BoxPair = { deltaX: number; deltaY: number; position: number };
 
 type GetPosition = (box: OcrLine) => number;
 
-const SLOPES = listSymmetricSteps(0.006, 40);
-const SLOPE_CHANGES = listSymmetricSteps(0.025, 4);
+const MAX_SLOPE = 0.28;
+const SLOPES = listSymmetricSteps(MAX_SLOPE, 45);
+const SLOPE_CHANGES = listSymmetricSteps(0.1, 4);
 const NEIGHBOR_COUNT = 14;
 /** As a fraction of the text's height. */
 const MAX_ALIGNMENT_OFFSET = 0.4;
-/** In aligned pairs per unit of slope. Of two equally good skews, it selects the smaller. */
-const SKEW_PENALTY = 6;
+/** In aligned pairs, for each unit of slope by which a skew differs from the margins' rotation. */
+const SKEW_PENALTY = 14;
 const MAX_CANDIDATE_COUNT = 3;
-const MIN_CANDIDATE_SCORE_FRACTION = 0.6;
+/** In aligned pairs, below the best skew's score. */
+const MAX_CANDIDATE_SCORE_DEFICIT = 4;
 const MIN_ELONGATED_TEXT_LENGTH = 5;
 
-function listSymmetricSteps(step: number, stepCount: number): number[] {
-  return Array.from({ length: 2 * stepCount + 1 }, (_, index) => (index - stepCount) * step);
+function listSymmetricSteps(maximum: number, stepCount: number): number[] {
+  return Array.from({ length: 2 * stepCount + 1 }, (_, index) => (index / stepCount - 1) * maximum);
 }
 
-function listPairs(sortedBoxes: OcrLine[], getPosition: GetPosition): BoxPair[] {
-  return sortedBoxes.flatMap((box, index) =>
-    sortedBoxes
-      .slice(index + 1, index + 1 + NEIGHBOR_COUNT)
-      .filter((neighbor) => !overlapHorizontally(box, neighbor))
-      .map((neighbor) => ({
-        deltaX: getCenterX(neighbor) - getCenterX(box),
-        deltaY: getCenterY(neighbor) - getCenterY(box),
-        position: getPosition(box),
-      })),
+/** Returns the slope of rows that are perpendicular to the left margin. */
+function estimateRotation(neighbors: [OcrLine, OcrLine][]): number {
+  const slopes = neighbors.map(
+    ([upper, lower]) => (upper.x - lower.x) / (getCenterY(lower) - getCenterY(upper)),
   );
+  return calculateMedian(slopes.filter((slope) => Math.abs(slope) <= MAX_SLOPE));
 }
 
-function scoreSkew({ slope, slopeChange }: Skew, pairs: BoxPair[], maxOffset: number): number {
-  let score = -SKEW_PENALTY * (Math.abs(slope) + Math.abs(slopeChange));
+function listRowPairs(neighbors: [OcrLine, OcrLine][], getPosition: GetPosition): BoxPair[] {
+  return neighbors
+    .filter(([upper, lower]) => !overlapHorizontally(upper, lower))
+    .map(([upper, lower]) => ({
+      deltaX: getCenterX(lower) - getCenterX(upper),
+      deltaY: getCenterY(lower) - getCenterY(upper),
+      position: getPosition(upper),
+    }))
+    .filter(({ deltaX, deltaY }) => deltaY <= Math.abs(deltaX) * MAX_SLOPE);
+}
+
+function countAlignedPairs(
+  { slope, slopeChange }: Skew,
+  pairs: BoxPair[],
+  maxOffset: number,
+): number {
+  let score = 0;
   for (const { deltaX, deltaY, position } of pairs) {
     const offset = Math.abs(deltaY - (slope + slopeChange * position) * deltaX);
     score += offset < maxOffset ? 1 - offset / maxOffset : 0;
@@ -49,16 +67,18 @@ function scoreSkew({ slope, slopeChange }: Skew, pairs: BoxPair[], maxOffset: nu
 }
 
 /** Evenly spaced rows also align when each price moves by one row, so there are several maxima. */
-function listLikelySkews(pairs: BoxPair[], maxOffset: number): Skew[] {
+function listLikelySkews(pairs: BoxPair[], maxOffset: number, rotation: number): Skew[] {
   const skews = SLOPES.flatMap((slope) => {
     const variants = SLOPE_CHANGES.map((slopeChange) => ({
       slope,
       slopeChange,
-      score: scoreSkew({ slope, slopeChange }, pairs, maxOffset),
+      score:
+        countAlignedPairs({ slope, slopeChange }, pairs, maxOffset) -
+        SKEW_PENALTY * (Math.abs(slope - rotation) + Math.abs(slopeChange)),
     }));
     return findMaximum(variants, ({ score }) => score) ?? [];
   });
-  const minScore = Math.max(...skews.map(({ score }) => score)) * MIN_CANDIDATE_SCORE_FRACTION;
+  const minScore = Math.max(...skews.map(({ score }) => score)) - MAX_CANDIDATE_SCORE_DEFICIT;
   const getScore = (index: number): number => skews[index]?.score ?? -Infinity;
   return skews
     .filter(
@@ -69,13 +89,17 @@ function listLikelySkews(pairs: BoxPair[], maxOffset: number): Skew[] {
 }
 
 function deskewBoxes(boxes: OcrLine[]): OcrLine[][] {
-  const sortedBoxes = boxes.toSorted((first, second) => getCenterY(first) - getCenterY(second));
   const top = Math.min(...boxes.map(getCenterY));
   const pageHeight = Math.max(...boxes.map(getCenterY)) - top || 1;
   const getPosition: GetPosition = (box) => (getCenterY(box) - top) / pageHeight - 0.5;
   const centerX = calculateMedian(boxes.map(getCenterX));
   const maxOffset = calculateMedian(boxes.map(({ height }) => height)) * MAX_ALIGNMENT_OFFSET;
-  const skews = listLikelySkews(listPairs(sortedBoxes, getPosition), maxOffset);
+  const neighbors = listNeighbors(boxes, NEIGHBOR_COUNT);
+  const skews = listLikelySkews(
+    listRowPairs(neighbors, getPosition),
+    maxOffset,
+    estimateRotation(neighbors),
+  );
   return skews.map(({ slope, slopeChange }) =>
     boxes.map((box) => {
       const rowSlope = slope + slopeChange * getPosition(box);

@@ -1,7 +1,7 @@
 import type { OcrLine } from '@inventory/core';
 
 import { sumValues } from '../../collections';
-import { calculateMedian, getCenterY, overlapHorizontally } from '../boxes';
+import { calculateMedian, getCenterY, listNeighbors, overlapHorizontally } from '../boxes';
 
 /** The boxes of one row, from left to right. */
 export type PrintedRow = OcrLine[];
@@ -27,15 +27,10 @@ function canMerge(first: PrintedRow, second: PrintedRow): boolean {
 
 /** Merges the best aligned boxes first, so that a price between two names joins the free one. */
 export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
-  const sortedBoxes = boxes.toSorted((first, second) => getCenterY(first) - getCenterY(second));
-  const pairs = sortedBoxes
-    .flatMap((upper, index) =>
-      sortedBoxes
-        .slice(index + 1, index + 1 + NEIGHBOR_COUNT)
-        .map((lower) => ({ upper, lower, offset: getCenterY(lower) - getCenterY(upper) })),
-    )
+  const pairs = listNeighbors(boxes, NEIGHBOR_COUNT)
+    .map(([upper, lower]) => ({ upper, lower, offset: getCenterY(lower) - getCenterY(upper) }))
     .sort((first, second) => first.offset - second.offset);
-  const rowByBox = new Map(sortedBoxes.map((box) => [box, [box]]));
+  const rowByBox = new Map(boxes.map((box) => [box, [box]]));
   for (const { upper, lower } of pairs) {
     const upperRow = rowByBox.get(upper) ?? [];
     const lowerRow = rowByBox.get(lower) ?? [];
