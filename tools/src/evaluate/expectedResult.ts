@@ -1,6 +1,6 @@
 /** `price` is a decimal unit price. A null field is one that the document does not show. */
 type ExpectedItem = {
-  name: string;
+  name: string | null;
   price: string | null;
   quantity: number | null;
   physical: boolean;

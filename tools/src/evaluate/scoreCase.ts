@@ -101,7 +101,7 @@ function listExpectedItems({ items = [] }: ExpectedResult, currency: string): Sc
   return items
     .filter(({ physical }) => physical)
     .map(({ name, price, quantity }) => ({
-      name,
+      name: name ?? '',
       unitPriceMinor: price === null ? null : convertDecimalToMinor(price, currency),
       quantity,
       isAutomatic: false,
