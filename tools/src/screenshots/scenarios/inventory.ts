@@ -1,3 +1,4 @@
+import type { PushRequest, PushResponse } from '@inventory/core';
 import { FOREIGN_CURRENCY_ORDERS, OVERSIZED_ORDER } from '../edgeCaseOrders';
 import type { Scenario, ScenarioContext } from '../scenario';
 
@@ -18,6 +19,23 @@ async function swipeRow({ page, getControl }: ScenarioContext): Promise<void> {
     await devToolsSession.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
   await devToolsSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function rejectMutations({ page, server }: ScenarioContext): Promise<void> {
+  await page.route(`${server.apiUrl}/sync/push`, (route) => {
+    const { mutations } = route.request().postDataJSON() as PushRequest;
+    const json: PushResponse = {
+      results: mutations.map(({ id }) => ({
+        mutationId: id,
+        rejection: {
+          code: 'invalid_field',
+          field: null,
+          message: 'Injected by a screenshot scenario',
+        },
+      })),
+    };
+    return route.fulfill({ json });
+  });
 }
 
 /** Opens the Inventory tab of the demo account before the steps of `scenario`. */
@@ -77,6 +95,12 @@ const inventoryScenarios: Scenario[] = [
     },
     expectedText: '1 change will sync later',
   },
+  {
+    name: 'inventory-rejected-change',
+    prepare: rejectMutations,
+    taps: ['Select items', ROW_NAME, 'Category, selected items', 'Office'],
+    expectedText: 'Couldn’t save',
+  },
   { name: 'inventory-currencies', orders: FOREIGN_CURRENCY_ORDERS, expectedText: 'Highest value' },
   {
     name: 'inventory-oversized',
@@ -84,7 +108,15 @@ const inventoryScenarios: Scenario[] = [
     orders: [OVERSIZED_ORDER],
     expectedText: 'Highest value',
   },
-  { name: 'inventory-loading', deviceState: { stalledQueryPattern: 'document from purchases' } },
+  {
+    name: 'inventory-loading',
+    async interact({ waitForText, setDeviceState, launchApp, tapControl }) {
+      await waitForText('Highest value');
+      await setDeviceState({ stalledQueryPattern: 'document from assets' });
+      await launchApp();
+      await tapControl('Inventory');
+    },
+  },
   {
     name: 'inventory-error',
     deviceState: { failingQueryPattern: 'document from purchases' },

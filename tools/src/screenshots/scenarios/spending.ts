@@ -33,6 +33,6 @@ export const scenarios: Scenario[] = [
     name: 'spending-empty',
     orders: [{ ...OVERSIZED_ORDER, daysAgo: 200 }],
     taps: ['See all', '3 months'],
-    expectedText: 'Nothing bought',
+    expectedText: 'Nothing spent',
   },
 ];

@@ -1,8 +1,9 @@
 import { buildAsset } from '@inventory/core/test';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createHeadlessClient } from '../../../test/headlessClient';
 import { pressButton, pressTab } from '../../../test/interactions';
-import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
-import { writeServerRows } from '../../../test/testUser';
+import { createTestDevice, renderApp, renderSignedInApp } from '../../../test/renderApp';
+import { createTestUser, writeServerRows } from '../../../test/testUser';
 
 // Jewelry does not depreciate, so its value equals its price.
 function buildJewelry(overrides) {
@@ -55,6 +56,19 @@ test('lists an amount with no exchange rate beside the total', async () => {
   expect(screen.getByLabelText('Total value, $100')).toBeOnTheScreen();
 });
 
+test('does not claim that there are no items before the first sync', async () => {
+  const device = await createTestDevice();
+  const client = createHeadlessClient(device);
+  await client.signIn(await createTestUser({ assets: [buildJewelry()] }));
+  await client.close();
+  device.goOffline();
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.queryByText('No items yet')).not.toBeOnTheScreen();
+});
+
 test('leads to Review when the only item is in review', async () => {
   await renderHome([buildJewelry({ status: 'pending_review', reviewReason: 'low_confidence' })]);
 
@@ -69,6 +83,15 @@ test('copies the forwarding address from the empty state', async () => {
   await pressButton(/^Copy forwarding address/);
 
   await waitFor(() => expect(device.getClipboardText()).toBe(account.forwardingAddress));
+});
+
+test('opens the form from the Add sheet', async () => {
+  await renderHome([buildJewelry()]);
+
+  await pressButton(/^Add/);
+  await pressButton(/^Add manually/);
+
+  expect(await screen.findByLabelText('Price each')).toBeOnTheScreen();
 });
 
 describe('after an item arrives while another tab is open', () => {

@@ -15,7 +15,7 @@ function NoFilterResults({ query, onClear }: QueryStateProps): ReactElement {
     <EmptyState
       icon={SearchX}
       title={query === '' ? 'Nothing matches these filters' : `Nothing matches “${query}”`}
-      message="Your filters may be hiding what you’re looking for."
+      message="A filter may be hiding it."
     >
       <Button label="Clear filters" variant="tonal" onPress={onClear} />
     </EmptyState>

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button, ConfirmSheet, GroupLabel, ListGroup, ListRow, useSheet } from '../../components';
 import { useFormatters } from '../../formatting';
 import { planBulkDecision, type Decision, type ExclusionReason } from './reviewQueue';
@@ -35,6 +35,7 @@ export function BulkDecisionButton({
   const { formatCount, formatNumber } = useFormatters();
   const { saveDecision } = useReviewActions();
   const sheet = useSheet();
+  const [isSaving, setIsSaving] = useState(false);
   const { assets, excludedCountByReason } = useMemo(
     () => planBulkDecision(reviewAssets, decision),
     [reviewAssets, decision],
@@ -43,7 +44,8 @@ export function BulkDecisionButton({
 
   function confirmDecision(): void {
     sheet.close();
-    saveDecision(assets, decision);
+    setIsSaving(true);
+    void saveDecision(assets, decision).finally(() => setIsSaving(false));
   }
 
   return (
@@ -51,6 +53,7 @@ export function BulkDecisionButton({
       <Button
         label={`${verb} all`}
         variant={decision === 'accept' ? 'primary' : 'neutral'}
+        isLoading={isSaving}
         isDisabled={assets.length === 0}
         onPress={sheet.open}
       />

@@ -16,15 +16,15 @@ function useCardActions(asset: Asset): Action[] {
 
   if (isPossibleReturn(asset)) {
     return [
-      { label: 'No, I kept it', onPress: isAcceptable ? () => denyReturn(asset) : openForm },
-      { label: 'Yes, returned', onPress: () => confirmReturn(asset) },
+      { label: 'No, I kept it', onPress: isAcceptable ? () => void denyReturn(asset) : openForm },
+      { label: 'Yes, returned', onPress: () => void confirmReturn(asset) },
     ];
   }
   return [
-    { label: 'Discard', onPress: () => saveDecision([asset], 'discard') },
+    { label: 'Discard', onPress: () => void saveDecision([asset], 'discard') },
     { label: 'Edit', onPress: openForm },
     isAcceptable
-      ? { label: 'Accept', onPress: () => saveDecision([asset], 'accept') }
+      ? { label: 'Accept', onPress: () => void saveDecision([asset], 'accept') }
       : { label: `Add ${missingFieldName}`, onPress: openForm },
   ];
 }

@@ -20,7 +20,7 @@ import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { BulkDecisionButton } from './BulkDecisionButton';
 import { ReviewCard } from './ReviewCard';
-import { listReviewAssets } from './reviewQueue';
+import { isPossibleReturn, listReviewAssets } from './reviewQueue';
 
 const HEADER = <NavigationHeader title="Review" />;
 
@@ -62,7 +62,8 @@ function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactEleme
     );
   }
 
-  const footer = reviewAssets.length > 1 && (
+  const hasBulkActions = reviewAssets.length > 1 && !reviewAssets.every(isPossibleReturn);
+  const footer = hasBulkActions && (
     <ButtonRow>
       <BulkDecisionButton reviewAssets={reviewAssets} decision="discard" />
       <BulkDecisionButton reviewAssets={reviewAssets} decision="accept" />

@@ -10,24 +10,24 @@ import type { Decision } from './reviewQueue';
 const OUTCOME_BY_DECISION: Record<Decision, string> = { accept: 'accepted', discard: 'discarded' };
 
 type ReviewActions = {
-  saveDecision: (assets: readonly Asset[], decision: Decision) => void;
-  confirmReturn: (asset: Asset) => void;
-  denyReturn: (asset: Asset) => void;
+  saveDecision: (assets: readonly Asset[], decision: Decision) => Promise<void>;
+  confirmReturn: (asset: Asset) => Promise<void>;
+  denyReturn: (asset: Asset) => Promise<void>;
 };
 
 function showSaveError(error: unknown): void {
   showErrorToast(getSaveErrorMessage(error));
 }
 
-/** Each action confirms its result with a toast that offers Undo. */
+/** No action rejects. Each reports its result in a toast, which offers Undo after a success. */
 export function useReviewActions(): ReviewActions {
   const { createUuid, haptics } = useDeviceServices();
   const { formatCount, getToday } = useFormatters();
   const commitMutations = useCommitMutations();
 
-  function saveEdit({ mutations, undoMutations }: ReviewEdit, message: string): void {
+  function saveEdit({ mutations, undoMutations }: ReviewEdit, message: string): Promise<void> {
     const undoEdit = (): void => void commitMutations(undoMutations).catch(showSaveError);
-    commitMutations(mutations).then(() => {
+    return commitMutations(mutations).then(() => {
       haptics.playFeedback('light');
       showToast(message, { label: 'Undo', onPress: undoEdit });
     }, showSaveError);
@@ -36,13 +36,11 @@ export function useReviewActions(): ReviewActions {
   return {
     saveDecision(assets, decision) {
       const message = `${formatCount(assets.length, 'item')} ${OUTCOME_BY_DECISION[decision]}`;
-      saveEdit(createDecisionEdit(assets, decision), message);
+      return saveEdit(createDecisionEdit(assets, decision), message);
     },
-    confirmReturn(asset) {
-      saveEdit(createReturnEdit(asset, getToday(), createUuid()), 'Marked as returned');
-    },
-    denyReturn(asset) {
-      saveEdit(createDecisionEdit([asset], 'accept'), 'Kept in your inventory');
-    },
+    confirmReturn: (asset) =>
+      saveEdit(createReturnEdit(asset, getToday(), createUuid()), 'Marked as returned'),
+    denyReturn: (asset) =>
+      saveEdit(createDecisionEdit([asset], 'accept'), 'Kept in your inventory'),
   };
 }

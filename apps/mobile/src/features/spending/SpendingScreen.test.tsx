@@ -53,7 +53,7 @@ test('says when nothing was bought in the selected period', async () => {
 
   await pressTab('3 months');
 
-  expect(await screen.findByText('Nothing bought in the last 3 months')).toBeOnTheScreen();
+  expect(await screen.findByText(/^You have no purchases in the last 3 months/)).toBeOnTheScreen();
 });
 
 test('opens on all time when every purchase is older than 12 months', async () => {

@@ -47,8 +47,8 @@ function SpendingContent({ assets, purchaseById }: SpendingContentProps): ReactE
       <Screen header={header}>
         <EmptyState
           icon={ChartColumn}
-          title={`Nothing bought ${describePeriod(period)}`}
-          message="Items you add show up here by month, category and shop."
+          title="Nothing spent"
+          message={`You have no purchases ${describePeriod(period)}. New ones show up here by month, category and shop.`}
         >
           {period !== 'all_time' && (
             <Button label="Show all time" variant="tonal" onPress={() => setPeriod('all_time')} />

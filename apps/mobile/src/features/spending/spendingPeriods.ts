@@ -6,7 +6,7 @@ export const PERIOD_OPTIONS: { value: SpendingPeriod; label: string }[] = [
   { value: 'all_time', label: 'All time' },
 ];
 
-/** Completes a sentence such as "Nothing bought". */
+/** Completes a sentence such as "Spent on 3 items". */
 export function describePeriod(period: SpendingPeriod): string {
   return period === 'all_time' ? 'so far' : `in the last ${period} months`;
 }
