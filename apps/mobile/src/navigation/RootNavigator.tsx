@@ -11,6 +11,9 @@ import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { EmailActivityScreen } from '../features/emailActivity/EmailActivityScreen';
 import { ForwardingScreen } from '../features/forwarding/ForwardingScreen';
 import { ConnectGmailScreen } from '../features/gmail/ConnectGmailScreen';
+import { ImportDraftNavigator } from '../features/import/draft/ImportDraftNavigator';
+import { ImportDoneScreen } from '../features/import/ImportDoneScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
 import { RecapScreen } from '../features/recap/RecapScreen';
 import { ReceiptFormScreen } from '../features/receiptForm/ReceiptFormScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
@@ -53,6 +56,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ConnectGmail" component={ConnectGmailScreen} />
         <Stack.Screen name="Forwarding" component={ForwardingScreen} />
         <Stack.Screen name="EmailActivity" component={EmailActivityScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="ImportDraft" component={ImportDraftNavigator} />
+        <Stack.Screen name="ImportDone" component={ImportDoneScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Recap" component={RecapScreen} />

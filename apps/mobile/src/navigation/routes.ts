@@ -1,4 +1,4 @@
-import type { SpendingFilter, SpendingPeriod } from '@inventory/core';
+import type { FileImport, ImportDraft, SpendingFilter, SpendingPeriod } from '@inventory/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AssetDraft } from '../features/assetForm/assetFormValues';
@@ -34,6 +34,9 @@ export type RootStackParamList = {
   ConnectGmail: undefined;
   Forwarding: undefined;
   EmailActivity: undefined;
+  Import: undefined;
+  ImportDraft: { draft: ImportDraft };
+  ImportDone: { fileImport: FileImport };
   Password: undefined;
   Privacy: undefined;
   Recap: undefined;

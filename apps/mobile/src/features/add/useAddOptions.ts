@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCopyText } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
@@ -36,9 +37,15 @@ export function useAddOptions(): AddOptions {
     icon: PencilLine,
     onPress: () => navigation.navigate('AssetForm'),
   };
+  const importOption: AddOption = {
+    title: 'Import a file',
+    subtitle: 'Amazon orders or a spreadsheet',
+    icon: FileUp,
+    onPress: () => navigation.navigate('Import'),
+  };
 
   return {
     emptyStateOptions: [gmailOption, forwardingOption, photoOption, manualOption],
-    sheetOptions: [photoOption, manualOption, forwardingOption],
+    sheetOptions: [photoOption, manualOption, forwardingOption, importOption],
   };
 }

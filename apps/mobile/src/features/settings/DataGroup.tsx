@@ -1,7 +1,9 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup, ListRow } from '../../components';
 import { useRootNavigation } from '../../navigation';
+import { OnlineRow } from './OnlineRow';
 
 export function DataGroup(): ReactElement {
   const navigation = useRootNavigation();
@@ -9,6 +11,11 @@ export function DataGroup(): ReactElement {
     <>
       <GroupLabel title="Your data" />
       <ListGroup>
+        <OnlineRow
+          icon={FileUp}
+          title="Import a file"
+          onPress={() => navigation.navigate('Import')}
+        />
         <ListRow
           icon={ShieldCheck}
           title="What we store"

@@ -1,3 +1,4 @@
+import type { Money } from '@inventory/core';
 import Joi from 'joi';
 import Funnel from 'lucide-react-native/icons/funnel';
 import type { ReactElement } from 'react';
@@ -9,17 +10,26 @@ import {
   useSaveHandler,
   useSchemaForm,
 } from '../../forms';
-import { useAccount, useCommitMutations } from '../../sync';
+import { useAccount } from '../../sync';
+
+type MinimumPriceRowProps = {
+  value: Money | null;
+  description: string;
+  onChange: (minimumItemPrice: Money | null) => Promise<void> | void;
+};
 
 type MinimumPriceValues = { amount: string; currency: string };
 type MinimumPriceOutput = { amount: number | null };
 
 const minimumPriceSchema = Joi.object<MinimumPriceOutput>({ amount: optionalAmountTextSchema });
 
-export function MinimumPriceRow(): ReactElement {
-  const { minimumItemPrice, homeCurrency: currency } = useAccount().settings;
+export function MinimumPriceRow({
+  value: minimumItemPrice,
+  description,
+  onChange,
+}: MinimumPriceRowProps): ReactElement {
+  const { homeCurrency: currency } = useAccount().settings;
   const { formatAmountInput, formatPrice } = useFormatters();
-  const commitMutations = useCommitMutations();
   const sheet = useSheet();
   const form = useSchemaForm<MinimumPriceValues, MinimumPriceOutput>(minimumPriceSchema, {
     amount: '',
@@ -33,8 +43,7 @@ export function MinimumPriceRow(): ReactElement {
   }
 
   const handleSave = useSaveHandler(form, async ({ amount: amountMinor }) => {
-    const changes = { minimumItemPrice: amountMinor ? { amountMinor, currency } : null };
-    await commitMutations({ type: 'updateSettings', changes });
+    await onChange(amountMinor ? { amountMinor, currency } : null);
     sheet.close();
   });
 
@@ -49,7 +58,7 @@ export function MinimumPriceRow(): ReactElement {
       <FormSheet
         {...sheet.props}
         title="Skip items under"
-        subtitle="Cheaper things aren’t added automatically. Items you already have stay."
+        subtitle={description}
         isDirty={form.formState.isDirty}
         footer={<Button label="Save" onPress={handleSave} />}
       >
