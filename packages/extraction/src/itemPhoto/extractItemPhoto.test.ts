@@ -1,0 +1,86 @@
+import type { ImageLabel, OcrLine } from '@inventory/core';
+
+import { buildReceiptPage } from '../../test/receiptFixtures';
+import { extractFromItemPhoto } from './extractItemPhoto';
+
+type Photo = { rows?: string[]; boxes?: OcrLine[]; labels?: ImageLabel[]; homeCurrency?: string };
+
+function extractItem({ rows = [], boxes = [], labels = [], homeCurrency = 'USD' }: Photo) {
+  const page = buildReceiptPage(rows);
+  page.lines.push(...boxes);
+  return extractFromItemPhoto({ mode: 'item', page, labels }, { homeCurrency }).items[0];
+}
+
+describe('identity', () => {
+  test('combines the printed brand, model and price with the image label', () => {
+    const item = extractItem({ rows: ['SONY', 'WH-1000XM5', '$349.99'], labels: [{ text: 'headphones', confidence: 0.9 }] });
+
+    expect(item).toMatchObject({
+      name: 'Sony WH-1000XM5 Headphones',
+      brand: 'Sony',
+      modelNumber: 'WH-1000XM5',
+      category: 'electronics',
+      unitPriceMinor: 34_999,
+    });
+  });
+
+  test('reads the model and serial numbers of a rating plate', () => {
+    const item = extractItem({ rows: ['AC120V 60Hz', 'Model No.:  KX-200', 'S/N', '4A7712093'] });
+
+    expect(item).toMatchObject({ modelNumber: 'KX-200', serialNumber: '4A7712093' });
+  });
+
+  test('prefers a printed product name to an image label', () => {
+    const item = extractItem({ rows: ['CORDLESS DRILL'], labels: [{ text: 'desk', confidence: 0.9 }] });
+
+    expect(item?.name).toBe('Cordless Drill');
+  });
+
+  test('prefers the label of an object to the label of its class', () => {
+    const labels = [{ text: 'footwear', confidence: 0.9 }, { text: 'sneaker', confidence: 0.7 }];
+
+    expect(extractItem({ labels })).toMatchObject({ name: 'Sneakers', category: 'clothing' });
+  });
+
+  test.each(['ISBN 1-234-56789-X', '9 781234 567897'])('recognizes a book by "%s"', (row) => {
+    expect(extractItem({ rows: [row] })?.category).toBe('books');
+  });
+
+  test('returns no item for scene labels and unlikely labels', () => {
+    const labels = [{ text: 'sky', confidence: 0.9 }, { text: 'kite', confidence: 0.1 }];
+
+    expect(extractItem({ labels })).toBeUndefined();
+  });
+});
+
+describe('price', () => {
+  test.each([
+    [['WAS  $39.99', 'NOW  $24.99']],
+    [['Was $39.99 Now $24.99']],
+    [['Save $15.00', '$24.99']],
+    [['$8.33/lb', '$24.99']],
+    [['$24⁹⁹']],
+    [['Price: 24.99']],
+  ])('reads 24.99 from %j', (rows) => {
+    expect(extractItem({ rows })?.unitPriceMinor).toBe(2499);
+  });
+
+  test('joins superscript cents that OCR returns as a separate box', () => {
+    const boxes = [
+      { text: '$24', x: 0, y: 0, width: 150, height: 80 },
+      { text: '99', x: 155, y: 2, width: 50, height: 40 },
+    ];
+
+    expect(extractItem({ boxes })?.unitPriceMinor).toBe(2499);
+  });
+
+  test("selects a book's price for the user's country", () => {
+    const item = extractItem({ rows: ['$18.00 US  $24.00 CAN'], homeCurrency: 'CAD' });
+
+    expect(item?.unitPriceMinor).toBe(2400);
+  });
+
+  test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off'])('reads no price from "%s"', (row) => {
+    expect(extractItem({ rows: ['DESK LAMP', row] })?.unitPriceMinor).toBeNull();
+  });
+});
