@@ -1,9 +1,7 @@
-import { buffer } from 'node:stream/consumers';
-
 import { extractFromText } from '@inventory/extraction';
 import { createTransport } from 'nodemailer';
-import PdfDocument from 'pdfkit';
 
+import { buildPdf } from '../../test/buildPdf';
 import { parseMimeMessage } from './mimeMessage';
 
 const OPTIONS = { timeZone: 'UTC', homeCurrency: 'USD' };
@@ -20,15 +18,6 @@ async function parseMail(overrides) {
 
 async function buildMessageAttachment(overrides) {
   return { contentType: 'message/rfc822', content: await buildMessage(overrides) };
-}
-
-function buildPdf(...rows) {
-  const pdf = new PdfDocument();
-  rows.forEach((cells, rowIndex) =>
-    cells.forEach((text, cellIndex) => pdf.text(text, 50 + cellIndex * 150, 50 + rowIndex * 20)),
-  );
-  pdf.end();
-  return buffer(pdf);
 }
 
 test('decodes the headers and both bodies', async () => {

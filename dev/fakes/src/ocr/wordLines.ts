@@ -11,7 +11,7 @@ const MIN_CONFIDENCE = 50;
 
 /** Tesseract reads the texture of a table or a barcode as short words of low confidence. */
 function isText({ text, confidence }: WordBox): boolean {
-  return confidence >= MIN_CONFIDENCE || /\d|\p{Lu}\p{L}{4}/u.test(text);
+  return confidence >= MIN_CONFIDENCE || /\d|\p{L}{5}/u.test(text);
 }
 
 function joinWords(words: WordBox[], scale: number): OcrLine {

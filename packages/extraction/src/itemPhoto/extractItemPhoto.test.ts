@@ -13,7 +13,10 @@ function extractItem({ rows = [], boxes = [], labels = [], homeCurrency = 'USD' 
 
 describe('identity', () => {
   test('combines the printed brand, model and price with the image label', () => {
-    const item = extractItem({ rows: ['SONY', 'WH-1000XM5', '$349.99'], labels: [{ text: 'headphones', confidence: 0.9 }] });
+    const item = extractItem({
+      rows: ['SONY', 'WH-1000XM5', '$349.99'],
+      labels: [{ text: 'headphones', confidence: 0.9 }],
+    });
 
     expect(item).toMatchObject({
       name: 'Sony WH-1000XM5 Headphones',
@@ -31,13 +34,19 @@ describe('identity', () => {
   });
 
   test('prefers a printed product name to an image label', () => {
-    const item = extractItem({ rows: ['CORDLESS DRILL'], labels: [{ text: 'desk', confidence: 0.9 }] });
+    const item = extractItem({
+      rows: ['CORDLESS DRILL'],
+      labels: [{ text: 'desk', confidence: 0.9 }],
+    });
 
     expect(item?.name).toBe('Cordless Drill');
   });
 
   test('prefers the label of an object to the label of its class', () => {
-    const labels = [{ text: 'footwear', confidence: 0.9 }, { text: 'sneaker', confidence: 0.7 }];
+    const labels = [
+      { text: 'footwear', confidence: 0.9 },
+      { text: 'sneaker', confidence: 0.7 },
+    ];
 
     expect(extractItem({ labels })).toMatchObject({ name: 'Sneakers', category: 'clothing' });
   });
@@ -47,7 +56,10 @@ describe('identity', () => {
   });
 
   test('returns no item for scene labels and unlikely labels', () => {
-    const labels = [{ text: 'sky', confidence: 0.9 }, { text: 'kite', confidence: 0.1 }];
+    const labels = [
+      { text: 'sky', confidence: 0.9 },
+      { text: 'kite', confidence: 0.1 },
+    ];
 
     expect(extractItem({ labels })).toBeUndefined();
   });

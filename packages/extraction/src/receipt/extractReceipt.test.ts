@@ -14,7 +14,11 @@ test('reads no items from text with whole numbers and no total', () => {
 
 test('reads a PDF invoice whose table continues on a second page', () => {
   const pages = [
-    buildPage(['Larch Goods Ltd'], ['Description', 'Qty', 'Unit price', 'Amount'], ['Desk Lamp', '2', '£20.00', '£40.00']),
+    buildPage(
+      ['Larch Goods Ltd'],
+      ['Description', 'Qty', 'Unit price', 'Amount'],
+      ['Desk Lamp', '2', '£20.00', '£40.00'],
+    ),
     buildPage(['Bath Towel', '1', '£9.00', '£9.00'], ['Total', '£49.00']),
   ];
 
@@ -29,7 +33,14 @@ test('reads a PDF invoice whose table continues on a second page', () => {
 });
 
 test('reads a PDF copy of a till receipt', () => {
-  const page = buildReceiptPage(['LARCH GOODS', '0412345 DESK LAMP | 40.00 T', '2 @ 20.00', 'TOTAL | 40.00']);
+  const page = buildReceiptPage([
+    'LARCH GOODS',
+    '0412345 DESK LAMP | 40.00 T',
+    '2 @ 20.00',
+    'TOTAL | 40.00',
+  ]);
 
-  expect(extractFromPdfPages([page], OPTIONS).items).toMatchObject([{ name: 'Desk Lamp', quantity: 2, unitPriceMinor: 2000 }]);
+  expect(extractFromPdfPages([{ ...page, width: 227 }], OPTIONS).items).toMatchObject([
+    { name: 'Desk Lamp', quantity: 2, unitPriceMinor: 2000 },
+  ]);
 });

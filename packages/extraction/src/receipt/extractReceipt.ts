@@ -6,6 +6,8 @@ import { createTextDocument, type ExtractionOptions } from '../email/textDocumen
 import { createInventoryItems } from './items/inventoryItems';
 import { readLevelReceipt, readPhotographedReceipt, type Receipt } from './tillReceipt';
 
+const MAX_TILL_ROLL_WIDTH_POINTS = 350;
+
 /** Reads `pages` with the layouts of an invoice that is attached to an email. */
 function readInvoice(pages: OcrPage[], homeCurrency: string): Order | undefined {
   const [part] = listMessageParts(createTextDocument({ pdfAttachments: [pages] }));
@@ -36,13 +38,17 @@ export function extractFromReceiptPhoto(
   return createResult(readPhotographedReceipt(page, homeCurrency));
 }
 
-/** A PDF is an invoice or a copy of a till receipt, so it is read as both. */
+/** A full page holds an invoice or a copy of a till receipt, so it is read as both. */
 export function extractFromPdfPages(
   pages: OcrPage[],
   { homeCurrency }: ExtractionOptions,
 ): ExtractionResult {
   const receipt = readLevelReceipt(pages, homeCurrency);
-  const invoice = readInvoice(pages, receipt.currency) ?? receipt;
+  const isTillRoll = pages.every(({ width }) => width <= MAX_TILL_ROLL_WIDTH_POINTS);
+  const invoice = isTillRoll ? undefined : readInvoice(pages, receipt.currency);
+  if (!invoice) {
+    return createResult(receipt);
+  }
   const isReceipt =
     invoice.agreement !== 'exact' && (receipt.agreement === 'exact' || invoice.items.length === 0);
   return createResult({

@@ -1,4 +1,5 @@
-import { isPricedText, type ReceiptRow } from './rows/receiptRow';
+import { sumValues } from '../collections';
+import { isPricedText, listAmounts, type ReceiptRow } from './rows/receiptRow';
 import type { RowKind } from './rows/rowKind';
 
 /** `summary` runs from the subtotal or the total to the end of the receipt. */
@@ -37,14 +38,15 @@ function markUnlabelledTotal(rows: ReceiptRow[]): ReceiptRow[] {
   if (rows.some(({ kind }) => CLOSING_KINDS.includes(kind))) {
     return rows;
   }
-  let sumMinor = 0;
-  for (const row of rows.filter(isPricedText)) {
-    if (sumMinor > 0 && row.amountMinor === sumMinor) {
-      return rows.with(rows.indexOf(row), { ...row, kind: 'total' });
-    }
-    sumMinor += row.amountMinor ?? 0;
-  }
-  return rows;
+  const amounts = listAmounts(rows, 'text');
+  const totalRow = rows.filter(isPricedText).find(({ amountMinor }, index) => {
+    const [tenderedMinor = 0, changeMinor = 0] = amounts.slice(index + 1);
+    // The second amount can also be another item at the same price.
+    const isDistinct =
+      index > 1 || (changeMinor > 0 && tenderedMinor - changeMinor === amountMinor);
+    return isDistinct && amountMinor === sumValues(amounts.slice(0, index));
+  });
+  return rows.map((row) => (row === totalRow ? { ...row, kind: 'total' } : row));
 }
 
 export function splitIntoSections(parsedRows: ReceiptRow[]): Sections {

@@ -26,7 +26,13 @@ describe('total', () => {
   });
 
   test('is corrected when the tax and the payment agree on another amount', () => {
-    const result = extractRows('DESK LAMP | 24.99', 'SUBTOTAL | 24.99', 'TAX | 2.01', 'TOTAL | 21.00', 'VISA | 27.00');
+    const result = extractRows(
+      'DESK LAMP | 24.99',
+      'SUBTOTAL | 24.99',
+      'TAX | 2.01',
+      'TOTAL | 21.00',
+      'VISA | 27.00',
+    );
 
     expect(result.totalMinor).toBe(2700);
   });
@@ -34,7 +40,9 @@ describe('total', () => {
 
 describe('date', () => {
   test('skips a return deadline', () => {
-    expect(extractRows(...ITEM_ROWS, 'Return by 06/13/2026', 'Date: 05/14/2026').orderDate).toBe('2026-05-14');
+    expect(extractRows(...ITEM_ROWS, 'Return by 06/13/2026', 'Date: 05/14/2026').orderDate).toBe(
+      '2026-05-14',
+    );
   });
 
   test.each([
@@ -62,24 +70,38 @@ describe('currency', () => {
   test('has whole prices where it has no minor unit', () => {
     const result = extractRows('DESK LAMP | ¥2,480', 'MUG | ¥500', 'TOTAL | ¥2,980');
 
-    expect(result).toMatchObject({ currency: 'JPY', items: [{ unitPriceMinor: 2480 }, { unitPriceMinor: 500 }] });
+    expect(result).toMatchObject({
+      currency: 'JPY',
+      items: [{ unitPriceMinor: 2480 }, { unitPriceMinor: 500 }],
+    });
   });
 });
 
 describe('merchant', () => {
-  test.each(['LARCH GOODS LTD', 'Welcome to Larch Goods', 'LARCH GOODS #0412'])('is read from "%s"', (headerRow) => {
-    expect(extractRows('TAX INVOICE', headerRow, '12 Pine Street', ...ITEM_ROWS).merchant).toBe('Larch Goods');
-  });
+  test.each(['LARCH GOODS LTD', 'Welcome to Larch Goods', 'LARCH GOODS #0412'])(
+    'is read from "%s"',
+    (headerRow) => {
+      expect(extractRows('TAX INVOICE', headerRow, '12 Pine Street', ...ITEM_ROWS).merchant).toBe(
+        'Larch Goods',
+      );
+    },
+  );
 
   test('is read from the footer when the logo is illegible', () => {
-    expect(extractRows('12 Pine Street', ...ITEM_ROWS, 'survey.homedepot.com').merchant).toBe('The Home Depot');
+    expect(extractRows('12 Pine Street', ...ITEM_ROWS, 'survey.homedepot.com').merchant).toBe(
+      'The Home Depot',
+    );
   });
 
   test('is not a chain whose name is only its first word', () => {
-    expect(extractRows('APPLE VALLEY LIGHTING', ...ITEM_ROWS).merchant).toBe('Apple Valley Lighting');
+    expect(extractRows('APPLE VALLEY LIGHTING', ...ITEM_ROWS).merchant).toBe(
+      'Apple Valley Lighting',
+    );
   });
 });
 
 test("prefers the receipt's number to the card terminal's reference", () => {
-  expect(extractRows(...ITEM_ROWS, 'REF# 036221', 'Receipt No: 0412-77').transactionId).toBe('0412-77');
+  expect(extractRows(...ITEM_ROWS, 'REF# 036221', 'Receipt No: 0412-77').transactionId).toBe(
+    '0412-77',
+  );
 });

@@ -6,19 +6,32 @@ function listPhysicalNames(...rows: string[]) {
 }
 
 test('marks food, deposits and protection plans as not physical', () => {
-  const names = listPhysicalNames('DESK LAMP | 24.99', 'PROTECTION PLAN | 4.00', 'ORANGE JUICE | 2.00', 'BOTTLE DEPOSIT | 0.10');
+  const names = listPhysicalNames(
+    'DESK LAMP | 24.99',
+    'PROTECTION PLAN | 4.00',
+    'ORANGE JUICE | 2.00',
+    'BOTTLE DEPOSIT | 0.10',
+  );
 
   expect(names).toEqual(['Desk Lamp']);
 });
 
 test('treats an unknown name among groceries as food', () => {
-  const names = listPhysicalNames('BANANAS | 1.50', 'WHOLE MILK | 3.00', 'VRNT XLQ | 2.00', 'KITCHEN FOIL | 3.00');
+  const names = listPhysicalNames(
+    'BANANAS | 1.50',
+    'WHOLE MILK | 3.00',
+    'VRNT XLQ | 2.00',
+    'KITCHEN FOIL | 3.00',
+  );
 
   expect(names).toEqual(['Kitchen Foil']);
 });
 
 test('treats an unknown name among goods as physical', () => {
-  expect(listPhysicalNames('DESK LAMP | 24.99', 'VRNT XLQ | 2.00')).toEqual(['Desk Lamp', 'VRNT XLQ']);
+  expect(listPhysicalNames('DESK LAMP | 24.99', 'VRNT XLQ | 2.00')).toEqual([
+    'Desk Lamp',
+    'VRNT XLQ',
+  ]);
 });
 
 test('treats an item with a food tax flag as food', () => {

@@ -5,25 +5,42 @@ const TOWEL = ['Bath Towel', 1, 900];
 
 describe('names', () => {
   test('omits product codes and tax flags', () => {
-    const items = extractReceiptItems('0412345 DESK LAMP | $24.99R', 'BATH TOWEL  002899501234 | 9.00 X');
+    const items = extractReceiptItems(
+      '0412345 DESK LAMP | $24.99R',
+      'BATH TOWEL  002899501234 | 9.00 X',
+    );
 
     expect(items).toEqual([LAMP, TOWEL]);
   });
 
   test('reads names above their amounts', () => {
-    const items = extractReceiptItems('DESK LAMP', '0412345 | 24.99', 'BATH TOWEL', '0412346 | 9.00');
+    const items = extractReceiptItems(
+      'DESK LAMP',
+      '0412345 | 24.99',
+      'BATH TOWEL',
+      '0412346 | 9.00',
+    );
 
     expect(items).toEqual([LAMP, TOWEL]);
   });
 
   test('reads names below their amounts', () => {
-    const items = extractReceiptItems('0412345 | 24.99', 'DESK LAMP', '0412346 | 9.00', 'BATH TOWEL');
+    const items = extractReceiptItems(
+      '0412345 | 24.99',
+      'DESK LAMP',
+      '0412346 | 9.00',
+      'BATH TOWEL',
+    );
 
     expect(items).toEqual([LAMP, TOWEL]);
   });
 
   test('joins a name that continues below its amount', () => {
-    const items = extractReceiptItems('Cordless Drill | 89.00', 'with Two Batteries', 'TOTAL | 89.00');
+    const items = extractReceiptItems(
+      'Cordless Drill | 89.00',
+      'with Two Batteries',
+      'TOTAL | 89.00',
+    );
 
     expect(items).toEqual([['Cordless Drill with Two Batteries', 1, 8900]]);
   });
@@ -101,13 +118,24 @@ describe('discounts and voids', () => {
   });
 
   test('omits a voided item', () => {
-    const items = extractReceiptItems('BATH TOWEL | 9.00', 'DESK LAMP | 24.99', 'VOID', 'BATH TOWEL | 9.00-');
+    const items = extractReceiptItems(
+      'BATH TOWEL | 9.00',
+      'DESK LAMP | 24.99',
+      'VOID',
+      'BATH TOWEL | 9.00-',
+    );
 
     expect(items).toEqual([LAMP]);
   });
 
   test('reads items that follow an intermediate subtotal', () => {
-    const items = extractReceiptItems('DESK LAMP | 24.99', 'SUBTOTAL | 24.99', 'BATH TOWEL | 9.00', 'SUBTOTAL | 33.99', 'TOTAL | 33.99');
+    const items = extractReceiptItems(
+      'DESK LAMP | 24.99',
+      'SUBTOTAL | 24.99',
+      'BATH TOWEL | 9.00',
+      'SUBTOTAL | 33.99',
+      'TOTAL | 33.99',
+    );
 
     expect(items).toEqual([LAMP, TOWEL]);
   });

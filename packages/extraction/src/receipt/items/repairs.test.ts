@@ -1,9 +1,12 @@
 import { repairRows, type PaidRow } from './repairs';
 
 function repairAmounts(amountsMinor: (number | null)[], sumMinor: number) {
-  const rows = amountsMinor.map(
-    (amountMinor): PaidRow => ({ name: 'Mug', quantity: 1, amountMinor, foodMark: 'none' }),
-  );
+  const rows = amountsMinor.map((amountMinor): PaidRow => ({
+    name: 'Mug',
+    quantity: 1,
+    amountMinor,
+    foodMark: 'none',
+  }));
   return repairRows(rows, sumMinor)?.map(({ amountMinor }) => amountMinor);
 }
 
