@@ -1,0 +1,40 @@
+import { createRequire } from 'node:module';
+import { openSync, type Font } from 'fontkit';
+
+export type FontWeight = 'regular' | 'semibold';
+
+/** Text that one font file can draw. */
+export type FontRun = { text: string; fontPath: string };
+
+const require = createRequire(import.meta.url);
+
+/** Inter has Latin, Greek and Cyrillic. */
+const PRIMARY_PATH_BY_WEIGHT: Record<FontWeight, string> = {
+  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  semibold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+};
+
+const FALLBACK_PATH_BY_WEIGHT: Record<FontWeight, string> = {
+  regular: require.resolve('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+  semibold: require.resolve('@expo-google-fonts/noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold.ttf'),
+};
+
+const primaryCodePoints = new Set((openSync(PRIMARY_PATH_BY_WEIGHT.regular) as Font).characterSet);
+
+// Within one run, Inter draws the "x" of "12x34" as a multiplication sign, in a serial number too.
+const RUN_END_PATTERN = /\dx$/;
+
+export function splitIntoFontRuns(text: string, weight: FontWeight): FontRun[] {
+  const runs: FontRun[] = [];
+  for (const character of text) {
+    const isPrimary = primaryCodePoints.has(character.codePointAt(0) ?? 0);
+    const fontPath = (isPrimary ? PRIMARY_PATH_BY_WEIGHT : FALLBACK_PATH_BY_WEIGHT)[weight];
+    const lastRun = runs.at(-1);
+    if (lastRun?.fontPath === fontPath && !RUN_END_PATTERN.test(lastRun.text.slice(-2))) {
+      lastRun.text += character;
+    } else {
+      runs.push({ text: character, fontPath });
+    }
+  }
+  return runs;
+}

@@ -1,0 +1,112 @@
+import { CATEGORY_LABELS, formatDate, type ExportScope } from '@inventory/core';
+import { AMOUNT_LABELS, type AmountKind } from './amountColumns';
+import type { Block } from './blocks';
+import type { ReportContext } from './reportContext';
+import { describeTotal, formatQuantity, joinParts } from './reportText';
+import { COLORS, PAGE_MARGIN, TEXT_STYLES } from './reportTheme';
+import { layOutText, type Paragraph } from './typesetter';
+
+const HERO_GAP = 24;
+const FACT_WIDTH = 96;
+const TILE_GAP = 8;
+const TILE_PADDING = 13;
+const TILE_RADIUS = 12;
+
+function describeScope(scope: ExportScope): string {
+  switch (scope.type) {
+    case 'all':
+      return 'All belongings';
+    case 'losses':
+      return 'Stolen, lost or damaged';
+    case 'selection':
+      return 'Selected belongings';
+    case 'room':
+      return scope.room;
+    case 'category':
+      return CATEGORY_LABELS[scope.category];
+  }
+}
+
+/** The first block of the report. Its background extends to the edges of the page. */
+export function createHero({ document, claim, title, locale, contentWidth }: ReportContext): Block {
+  const { scope, lossDate } = claim.request;
+  const subtitle = joinParts(describeScope(scope), formatQuantity(claim.items.length, 'item'));
+  const headingParagraphs = [
+    { text: title, style: TEXT_STYLES.display },
+    { text: subtitle, style: TEXT_STYLES.heroSubtitle },
+  ];
+  const heading = layOutText(document, headingParagraphs, contentWidth);
+  const facts = [
+    { label: 'Owner', value: claim.email, width: contentWidth - 3 * FACT_WIDTH },
+    { label: lossDate === null ? 'Values as of' : 'Date of loss', value: formatDate(claim.date, locale) },
+    { label: 'Prepared on', value: formatDate(claim.today, locale) },
+    { label: 'Totals in', value: claim.conversion.homeCurrency },
+  ].map(({ label, value, width = FACT_WIDTH }) => {
+    const paragraphs = [
+      { text: label, style: TEXT_STYLES.heroCaption },
+      { text: value, style: TEXT_STYLES.heroBody },
+    ];
+    return { width, box: layOutText(document, paragraphs, width - TILE_GAP) };
+  });
+  const height = heading.height + Math.max(...facts.map(({ box }) => box.height)) + 2 * HERO_GAP;
+
+  function draw(top: number): void {
+    const gradient = document.linearGradient(0, 0, document.page.width, top + height);
+    gradient.stop(0, COLORS.heroStart).stop(1, COLORS.heroEnd);
+    document.rect(0, 0, document.page.width, top + height).fill(gradient);
+    heading.draw(PAGE_MARGIN, top);
+    let left = PAGE_MARGIN;
+    for (const { width, box } of facts) {
+      box.draw(left, top + heading.height + HERO_GAP);
+      left += width;
+    }
+  }
+
+  return { height, draw };
+}
+
+function listTileContents({ claim, locale }: ReportContext): Paragraph[][] {
+  const { totals } = claim;
+
+  function describeAmount(kind: AmountKind, caption: string): Paragraph[] {
+    return [
+      { text: AMOUNT_LABELS[kind], style: TEXT_STYLES.proof },
+      ...describeTotal(totals[kind], TEXT_STYLES.figure, locale),
+      { text: caption, style: TEXT_STYLES.caption },
+    ];
+  }
+
+  const provenText = `${totals.provenItemCount} of ${formatQuantity(totals.itemCount, 'item')}`;
+  return [
+    describeAmount('paid', 'When bought'),
+    describeAmount('replacement', 'Before depreciation'),
+    [
+      { text: 'Value with proof', style: TEXT_STYLES.proof },
+      { text: `${claim.proofPercent}%`, style: TEXT_STYLES.figure },
+      { text: provenText, style: TEXT_STYLES.caption },
+    ],
+    ...(claim.request.hasEstimates
+      ? [describeAmount('estimate', `On ${formatDate(claim.date, locale)}`)]
+      : []),
+  ];
+}
+
+export function createTotalTiles(context: ReportContext): Block {
+  const { document, contentWidth } = context;
+  const contents = listTileContents(context);
+  const tileWidth = (contentWidth + TILE_GAP) / contents.length - TILE_GAP;
+  const boxes = contents.map((paragraphs) =>
+    layOutText(document, paragraphs, tileWidth - 2 * TILE_PADDING),
+  );
+  const height = Math.max(...boxes.map((box) => box.height)) + 2 * TILE_PADDING;
+
+  function draw(top: number): void {
+    boxes.forEach((box, index) => {
+      const left = PAGE_MARGIN + index * (tileWidth + TILE_GAP);
+      document.roundedRect(left, top, tileWidth, height, TILE_RADIUS).fill(COLORS.background);
+      box.draw(left + TILE_PADDING, top + TILE_PADDING);
+    });
+  }
+
+  return { height, draw };
+}

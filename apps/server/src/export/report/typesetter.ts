@@ -1,0 +1,108 @@
+import { splitIntoFontRuns, type FontWeight } from './fonts';
+
+export type TextStyle = { weight: FontWeight; size: number; lineHeight: number; color: string };
+
+export type Paragraph = {
+  /** An empty text takes no space. */
+  text: string;
+  style: TextStyle;
+  /** An amount shrinks to fit on one line. Any other text wraps. */
+  isAmount?: boolean;
+  /** The named destination that a click on the text opens. */
+  destination?: string;
+};
+
+export type Alignment = 'left' | 'center' | 'right';
+
+/** Text that has been measured, and can be drawn with its top left corner at any position. */
+export type TextBox = { height: number; draw: (left: number, top: number) => void };
+
+type Line = Paragraph & { width: number };
+
+const OFFSET_FRACTION_BY_ALIGNMENT: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
+const CAP_HEIGHT_FRACTION = 0.73;
+const WORD_PATTERN = /[^ ]+ ?/g;
+// Emoji and invisible formatting characters, which neither font has.
+const UNPRINTABLE_PATTERN = /[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]/gu;
+
+function cleanText(text: string): string {
+  return text.normalize().replace(UNPRINTABLE_PATTERN, '').replace(/[\p{Cc} ]+/gu, ' ').trim();
+}
+
+function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
+  return splitIntoFontRuns(text, style.weight).reduce(
+    (width, run) => width + document.font(run.fontPath, style.size).widthOfString(run.text),
+    0,
+  );
+}
+
+/** pdfkit wraps text of one font only, and cannot measure a paragraph that mixes fonts. */
+function wrapParagraph(document: PDFKit.PDFDocument, paragraph: Paragraph, maxWidth: number): Line[] {
+  const measure = (text: string): number => measureText(document, text, paragraph.style);
+  const words = cleanText(paragraph.text).match(WORD_PATTERN) ?? [];
+  // A Japanese sentence or a long identifier has no spaces, and breaks at any character.
+  const segments = words.flatMap((word) => (measure(word) > maxWidth ? [...word] : word));
+  const lines: Line[] = [];
+  for (const text of segments) {
+    const width = measure(text);
+    const lastLine = lines.at(-1);
+    if (lastLine && lastLine.width + width <= maxWidth) {
+      lastLine.text += text;
+      lastLine.width += width;
+    } else {
+      lines.push({ ...paragraph, text, width });
+    }
+  }
+  return lines.map((line) =>
+    line.text.endsWith(' ') ? { ...line, width: line.width - measure(' ') } : line,
+  );
+}
+
+function shrinkParagraph(document: PDFKit.PDFDocument, paragraph: Paragraph, maxWidth: number): Line {
+  const { text, style } = paragraph;
+  const width = measureText(document, text, style);
+  const scale = Math.min(1, maxWidth / width);
+  return { text, width: width * scale, style: { ...style, size: style.size * scale } };
+}
+
+function drawLine(document: PDFKit.PDFDocument, line: Line, left: number, top: number): void {
+  const { weight, size, lineHeight, color } = line.style;
+  const baseline = top + (lineHeight + size * CAP_HEIGHT_FRACTION) / 2;
+  let runLeft = left;
+  document.fillColor(color);
+  for (const { text, fontPath } of splitIntoFontRuns(line.text, weight)) {
+    document.font(fontPath, size);
+    document.text(text, runLeft, baseline, { lineBreak: false, baseline: 'alphabetic' });
+    runLeft += document.widthOfString(text);
+  }
+  if (line.destination !== undefined) {
+    document.goTo(left, top, line.width, lineHeight, line.destination);
+  }
+}
+
+/** Stacks `paragraphs` in a column of `width` points. No text is ever truncated. */
+export function layOutText(
+  document: PDFKit.PDFDocument,
+  paragraphs: Paragraph[],
+  width: number,
+  alignment: Alignment = 'left',
+): TextBox {
+  const lines = paragraphs
+    .filter(({ text }) => text !== '')
+    .flatMap((paragraph) =>
+      paragraph.isAmount
+        ? shrinkParagraph(document, paragraph, width)
+        : wrapParagraph(document, paragraph, width),
+    );
+  return {
+    height: lines.reduce((height, { style }) => height + style.lineHeight, 0),
+    draw(left, top) {
+      let lineTop = top;
+      for (const line of lines) {
+        const offset = (width - line.width) * OFFSET_FRACTION_BY_ALIGNMENT[alignment];
+        drawLine(document, line, left + offset, lineTop);
+        lineTop += line.style.lineHeight;
+      }
+    },
+  };
+}

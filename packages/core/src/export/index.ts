@@ -1,0 +1,3 @@
+export * from './exportApi';
+export * from './exportScope';
+export * from './proofCoverage';
