@@ -6,6 +6,7 @@ const OUTPUT_DIRECTORY = 'dist';
 // Each worker thread has its own entry point.
 const ENTRY_POINTS = {
   main: 'src/main.ts',
+  exportWorker: 'src/export/exportWorker.ts',
   extractionWorker: 'src/extraction/extractionWorker.ts',
 };
 
@@ -23,6 +24,8 @@ const { metafile } = await build({
   outdir: OUTPUT_DIRECTORY,
   external: (await Promise.all(BUNDLED_WORKSPACES.map(listNpmDependencies))).flat(),
   bundle: true,
+  // Without it, the npm dependencies of a dynamically imported module would load at start.
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

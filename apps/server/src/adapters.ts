@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config/config';
 import { createBundledRateTable, type RateTable } from './exchangeRates/rateTable';
+import type { ExportWorkerEntry } from './export/exportRenderer';
 import type { ExtractionPool } from './extraction/extractionPool';
 import type { ItemExtractor } from './extraction/itemExtractor';
 import type { MessageParser } from './extraction/messageParser';
@@ -21,6 +22,7 @@ export type Adapters = {
   itemExtractor: ItemExtractor;
   messageParser: MessageParser;
   importParser: ImportParser;
+  exportWorker: ExportWorkerEntry;
   googleEndpoints: GoogleEndpoints;
 };
 
@@ -28,6 +30,7 @@ export function createAdapters(
   config: Config,
   logger: Logger,
   extractionPool: ExtractionPool,
+  exportWorker: ExportWorkerEntry,
 ): Adapters {
   return {
     logger,
@@ -38,6 +41,7 @@ export function createAdapters(
     itemExtractor: extractionPool,
     messageParser: extractionPool,
     importParser: extractionPool,
+    exportWorker,
     googleEndpoints: GOOGLE_ENDPOINTS,
   };
 }

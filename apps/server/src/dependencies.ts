@@ -6,6 +6,7 @@ import { createCipher, type Cipher } from './crypto/cipher';
 import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { openStoredRateTable } from './exchangeRates/storedRateTable';
+import { createExportRenderer, type ExportRenderer } from './export/exportRenderer';
 import { createJobQueue, type JobQueue } from './jobs/jobQueue';
 import { createRateLimiter, type RateLimiter } from './rateLimits/rateLimiter';
 import { connectToRedis } from './redis/redis';
@@ -17,6 +18,7 @@ export type Dependencies = Adapters & {
   database: Database;
   redis: Redis;
   cipher: Cipher;
+  exportRenderer: ExportRenderer;
   jobQueue: JobQueue;
   mediaStore: MediaStore;
   rateLimiter: RateLimiter;
@@ -43,6 +45,9 @@ export async function createDependencies(
   const jobQueue = createJobQueue(redis, config.redisKeyPrefix, logger);
   shutdownStack.addStep(jobQueue.close);
 
+  const exportRenderer = createExportRenderer(adapters.exportWorker);
+  shutdownStack.addStep(exportRenderer.close);
+
   const cipher = createCipher(config.secret);
   return {
     ...adapters,
@@ -50,6 +55,7 @@ export async function createDependencies(
     database,
     redis,
     cipher,
+    exportRenderer,
     jobQueue,
     mediaStore: createMediaStore(config.mediaDirectory),
     rateTable,

@@ -21,7 +21,9 @@ const extractionPool = createExtractionPool({
   workerFileUrl: new URL('extractionWorker.js', import.meta.url),
   execArgv: [],
 });
-const server = await startServer(config, createAdapters(config, logger, extractionPool));
+const exportWorker = { workerFileUrl: new URL('exportWorker.js', import.meta.url), execArgv: [] };
+const adapters = createAdapters(config, logger, extractionPool, exportWorker);
+const server = await startServer(config, adapters);
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 setTimeout(() => {

@@ -1,5 +1,6 @@
 import type { RowChanges } from '@inventory/core';
 import { sendRawMessage } from '@inventory/fakes/sendRawMessage';
+import { SOURCE_EXPORT_WORKER } from '@inventory/fakes/sourceExportWorker';
 import { createSourceExtractionPool } from '@inventory/fakes/sourceExtractionPool';
 import { createAdapters, type Adapters } from '../src/adapters';
 import { loadConfig } from '../src/config/config';
@@ -54,7 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mailer = createFakeMailer();
   const extractionPool = createSourceExtractionPool();
   const adapters = {
-    ...createAdapters(config, logger, extractionPool),
+    ...createAdapters(config, logger, extractionPool, SOURCE_EXPORT_WORKER),
     clock,
     mailer,
     ...options.adapters,

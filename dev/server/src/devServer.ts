@@ -2,6 +2,7 @@ import { getCalendarDate, type Account } from '@inventory/core';
 import { createEcbResponse, startFakeEcbServer } from '@inventory/fakes/fakeEcbServer';
 import { startMailCaptureServer } from '@inventory/fakes/mailCaptureServer';
 import { findLatestSignInCode } from '@inventory/fakes/signInCode';
+import { SOURCE_EXPORT_WORKER } from '@inventory/fakes/sourceExportWorker';
 import { createSourceExtractionPool } from '@inventory/fakes/sourceExtractionPool';
 import { createAdapters, type Adapters } from '@inventory/server/adapters';
 import { loadConfig } from '@inventory/server/config/config';
@@ -67,7 +68,7 @@ async function startComponents(
   const extractionPool = createSourceExtractionPool();
   shutdownStack.addStep(extractionPool.close);
   const adapters = {
-    ...createAdapters(config, logger, extractionPool),
+    ...createAdapters(config, logger, extractionPool, SOURCE_EXPORT_WORKER),
     ...(config.priceFilePath === undefined && { priceLookup: createDemoPriceLookup(new Date()) }),
     googleEndpoints: googleServer.endpoints,
     ...options.adapters,

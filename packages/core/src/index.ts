@@ -4,6 +4,7 @@ export * from './categories';
 export * from './collections';
 export * from './dates';
 export * from './emailActivity';
+export * from './export';
 export * from './extraction';
 export * from './fileImport';
 export * from './gmail';

@@ -22,6 +22,7 @@ export type HourlyLimits = {
   wrongPasswordsPerEmail: number;
   messagesPerAlias: number;
   extractionsPerUser: number;
+  exportsPerUser: number;
 };
 
 export type InboundSmtpConfig = {
@@ -124,6 +125,7 @@ export function loadConfig(environment: Environment): Config {
       authRequestsPerIp: readVariable('HOURLY_AUTH_REQUESTS_PER_IP', countSchema.default(200)),
       messagesPerAlias: readVariable('HOURLY_MESSAGES_PER_ALIAS', countSchema.default(500)),
       extractionsPerUser: readVariable('HOURLY_EXTRACTIONS_PER_USER', countSchema.default(600)),
+      exportsPerUser: readVariable('HOURLY_EXPORTS_PER_USER', countSchema.default(60)),
       codesPerEmail: readVariable('HOURLY_CODES_PER_EMAIL', countSchema.default(10)),
       wrongCodesPerEmail: readVariable('HOURLY_WRONG_CODES_PER_EMAIL', countSchema.default(10)),
       wrongPasswordsPerEmail: readVariable(

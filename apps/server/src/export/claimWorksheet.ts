@@ -63,19 +63,47 @@ function createNotesCell({ asset }: ClaimItem, claim: Claim): Cell {
 const COLUMNS: Column[] = [
   { header: 'Item #', width: 8, getCell: ({ itemNumber }) => itemNumber },
   { header: 'Room', width: 16, getCell: ({ asset }) => createTextCell(asset.room) },
-  { header: 'Brand or Manufacturer', width: 23, getCell: ({ asset }) => createTextCell(asset.brand) },
+  {
+    header: 'Brand or Manufacturer',
+    width: 23,
+    getCell: ({ asset }) => createTextCell(asset.brand),
+  },
   { header: 'Model#', width: 16, getCell: ({ asset }) => createTextCell(asset.modelNumber) },
   { header: 'Item Description', width: 44, getCell: ({ asset }) => createTextCell(asset.name) },
-  { header: 'Original Vendor', width: 22, getCell: ({ purchase }) => createTextCell(purchase.merchant) },
+  {
+    header: 'Original Vendor',
+    width: 22,
+    getCell: ({ purchase }) => createTextCell(purchase.merchant),
+  },
   { header: 'Quantity Lost', width: 14, getCell: ({ asset }) => asset.quantity },
   { header: 'Item Age (Years)', width: 17, getCell: ({ age }) => age.years },
   { header: 'Item Age (Months)', width: 19, getCell: ({ age }) => age.months },
-  { header: 'Condition', width: 11, getCell: ({ asset }) => asset.condition && CONDITION_LABELS[asset.condition] },
-  { header: 'Cost to Replace Pre-Tax (each)', width: 29, getCell: ({ asset }, claim) => createCostCell(asset, 1, claim) },
-  { header: 'Total Cost', width: 18, getCell: ({ asset }, claim) => createCostCell(asset, asset.quantity, claim) },
+  {
+    header: 'Condition',
+    width: 11,
+    getCell: ({ asset }) => asset.condition && CONDITION_LABELS[asset.condition],
+  },
+  {
+    header: 'Cost to Replace Pre-Tax (each)',
+    width: 29,
+    getCell: ({ asset }, claim) => createCostCell(asset, 1, claim),
+  },
+  {
+    header: 'Total Cost',
+    width: 18,
+    getCell: ({ asset }, claim) => createCostCell(asset, asset.quantity, claim),
+  },
   { header: 'Purchase Date', width: 15, getCell: ({ asset }) => asset.purchaseDate },
-  { header: 'Serial Number', width: 20, getCell: ({ asset }) => createTextCell(asset.serialNumber) },
-  { header: 'Transaction ID', width: 24, getCell: ({ purchase }) => createTextCell(purchase.transactionId) },
+  {
+    header: 'Serial Number',
+    width: 20,
+    getCell: ({ asset }) => createTextCell(asset.serialNumber),
+  },
+  {
+    header: 'Transaction ID',
+    width: 24,
+    getCell: ({ purchase }) => createTextCell(purchase.transactionId),
+  },
   { header: 'Notes', width: 60, getCell: createNotesCell },
 ];
 

@@ -22,7 +22,10 @@ function createDirectoryName(label: string | null, id: string): string {
   return `${shortLabel} ${id}`.trim();
 }
 
-function listAttachmentEntries(mediaStore: MediaStore, { rows, userId }: ExportTask): ArchiveEntry[] {
+function listAttachmentEntries(
+  mediaStore: MediaStore,
+  { rows, userId }: ExportTask,
+): ArchiveEntry[] {
   const attachmentsByParentId = groupBy(rows.attachments, ({ parentId }) => parentId);
 
   function listEntries(root: string, parentId: string, label: string | null): ArchiveEntry[] {
@@ -77,7 +80,9 @@ export async function createDataArchive(
     }
   }
   if (missingPaths.length > 0) {
-    archive.addBuffer(Buffer.from(missingPaths.join('\n')), 'missing-files.txt', { compress: false });
+    archive.addBuffer(Buffer.from(missingPaths.join('\n')), 'missing-files.txt', {
+      compress: false,
+    });
   }
   const sizeBytes = await new Promise<number>((resolve) =>
     archive.end(undefined, (totalSize?: number) => resolve(Number(totalSize))),

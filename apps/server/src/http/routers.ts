@@ -4,6 +4,7 @@ import { createFileRouter } from '../attachments/fileRoutes';
 import { createSessionRouter } from '../auth/sessionRoutes';
 import { createSignInRouter } from '../auth/signInRoutes';
 import type { Dependencies } from '../dependencies';
+import { createExportRouter } from '../export/exportRoutes';
 import { createExtractionRouter } from '../extraction/extractionRoutes';
 import { createForwardingRouter } from '../forwarding/forwardingRoutes';
 import { createGmailCallbackRouter, createGmailRouter } from '../gmail/gmailRoutes';
@@ -30,5 +31,6 @@ export const AUTHENTICATED_ROUTERS: RouterFactory[] = [
   createForwardingRouter,
   createGmailRouter,
   createEmailActivityRouter,
+  createExportRouter,
   createImportRouter,
 ];

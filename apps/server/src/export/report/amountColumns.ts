@@ -35,7 +35,11 @@ export function createAmountCells(
   }));
 }
 
-export function createTotalCells(context: ReportContext, totals: ClaimTotals, style: TextStyle): Cell[] {
+export function createTotalCells(
+  context: ReportContext,
+  totals: ClaimTotals,
+  style: TextStyle,
+): Cell[] {
   return createAmountCells(context, (kind) => describeTotal(totals[kind], style, context.locale));
 }
 

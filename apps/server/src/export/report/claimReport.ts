@@ -22,7 +22,10 @@ function drawFooter(context: ReportContext, pageNumber: number, pageCount: numbe
   const { document, claim, title, locale, contentWidth, contentBottom } = context;
   const style = TEXT_STYLES.caption;
   const top = contentBottom + FOOTER_TEXT_OFFSET;
-  const reportLabel = { text: joinParts(title, claim.email, formatDate(claim.date, locale)), style };
+  const reportLabel = {
+    text: joinParts(title, claim.email, formatDate(claim.date, locale)),
+    style,
+  };
   const pageLabel = { text: `Page ${pageNumber} of ${pageCount}`, style };
   drawRule(context, contentBottom + FOOTER_RULE_OFFSET);
   layOutText(document, [reportLabel], contentWidth - PAGE_NUMBER_WIDTH).draw(PAGE_MARGIN, top);
@@ -58,7 +61,11 @@ async function drawPages(context: ReportContext, output: Writable): Promise<void
   document.end();
 }
 
-export async function writeClaimReport(claim: Claim, media: UserMedia, outputPath: string): Promise<void> {
+export async function writeClaimReport(
+  claim: Claim,
+  media: UserMedia,
+  outputPath: string,
+): Promise<void> {
   const context = createReportContext(claim, media);
   const output = createWriteStream(outputPath);
   await Promise.all([pipeline(context.document, output), drawPages(context, output)]);

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 export type FontWeight = 'regular' | 'semibold';
 
@@ -16,10 +17,12 @@ const PRIMARY_PATH_BY_WEIGHT: Record<FontWeight, string> = {
 
 const FALLBACK_PATH_BY_WEIGHT: Record<FontWeight, string> = {
   regular: require.resolve('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
-  semibold: require.resolve('@expo-google-fonts/noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold.ttf'),
+  semibold:
+    require.resolve('@expo-google-fonts/noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold.ttf'),
 };
 
-const primaryCodePoints = new Set((openSync(PRIMARY_PATH_BY_WEIGHT.regular) as Font).characterSet);
+const primaryFont = createFont(readFileSync(PRIMARY_PATH_BY_WEIGHT.regular)) as Font;
+const primaryCodePoints = new Set(primaryFont.characterSet);
 
 // Within one run, Inter draws the "x" of "12x34" as a multiplication sign, in a serial number too.
 const RUN_END_PATTERN = /\dx$/;

@@ -1,6 +1,11 @@
 import { groupBy } from '@inventory/core';
 import type { ClaimGroup, ClaimItem, ClaimReceipt } from '../claim';
-import { calculateLeadingWidth, createAmountCells, createColumnHeader, createTotalCells } from './amountColumns';
+import {
+  calculateLeadingWidth,
+  createAmountCells,
+  createColumnHeader,
+  createTotalCells,
+} from './amountColumns';
 import { createRow, createSpacer, createTextBlock, type Block, type Cell } from './blocks';
 import { describeItem, describeItemAmount } from './itemText';
 import type { ReportContext } from './reportContext';
@@ -18,14 +23,21 @@ type ItemLayout = {
   receiptsByPurchaseId: Map<string, ClaimReceipt[]>;
 };
 
-async function drawPhoto({ document, media }: ReportContext, { photo }: ClaimItem, top: number): Promise<void> {
+async function drawPhoto(
+  { document, media }: ReportContext,
+  { photo }: ClaimItem,
+  top: number,
+): Promise<void> {
   const image = photo && (await readPhoto(media, photo));
   document.save().roundedRect(PAGE_MARGIN, top, PHOTO_SIZE, PHOTO_SIZE, CORNER_RADIUS);
   if (image) {
     document.clip().image(image, PAGE_MARGIN, top, { width: PHOTO_SIZE, height: PHOTO_SIZE });
   } else {
     document.fill(COLORS.background);
-    const paragraph = { text: photo ? 'Photo unavailable' : 'No photo', style: TEXT_STYLES.caption };
+    const paragraph = {
+      text: photo ? 'Photo unavailable' : 'No photo',
+      style: TEXT_STYLES.caption,
+    };
     const label = layOutText(document, [paragraph], PHOTO_SIZE, 'center');
     label.draw(PAGE_MARGIN, top + (PHOTO_SIZE - label.height) / 2);
   }
@@ -37,10 +49,16 @@ function createItemRow(context: ReportContext, layout: ItemLayout, item: ClaimIt
   const receipts = receiptsByPurchaseId.get(item.purchase.id) ?? [];
   const cells = [
     { width: photoSize, paragraphs: [] },
-    { width: calculateLeadingWidth(context) - photoSize, paragraphs: describeItem(context, item, receipts) },
+    {
+      width: calculateLeadingWidth(context) - photoSize,
+      paragraphs: describeItem(context, item, receipts),
+    },
     ...createAmountCells(context, (kind) => describeItemAmount(context, item.asset, kind)),
   ];
-  const row = createRow(context, cells, { verticalPadding: CELL_PADDING, minContentHeight: photoSize });
+  const row = createRow(context, cells, {
+    verticalPadding: CELL_PADDING,
+    minContentHeight: photoSize,
+  });
   return {
     height: row.height,
     async draw(top) {
@@ -56,13 +74,22 @@ function createGroupBlocks(context: ReportContext, layout: ItemLayout, group: Cl
   const { columnHeader } = layout;
 
   function createHeading(text: string, amountCells: Cell[]): Block {
-    const titleCell = { width: calculateLeadingWidth(context), paragraphs: [{ text, style: TEXT_STYLES.section }] };
-    const row = createRow(context, [titleCell, ...amountCells], { fillColor: COLORS.primaryContainer });
+    const titleCell = {
+      width: calculateLeadingWidth(context),
+      paragraphs: [{ text, style: TEXT_STYLES.section }],
+    };
+    const row = createRow(context, [titleCell, ...amountCells], {
+      fillColor: COLORS.primaryContainer,
+    });
     return { ...row, isKeptWithNext: true };
   }
 
   const spacer = createSpacer(GROUP_GAP);
-  const continuationBlocks = [columnHeader, spacer, createHeading(`${group.title} (continued)`, [])];
+  const continuationBlocks = [
+    columnHeader,
+    spacer,
+    createHeading(`${group.title} (continued)`, []),
+  ];
   return [
     { ...spacer, continuationBlocks: [columnHeader] },
     createHeading(group.title, createTotalCells(context, group.totals, TEXT_STYLES.bodyStrong)),
@@ -72,10 +99,14 @@ function createGroupBlocks(context: ReportContext, layout: ItemLayout, group: Cl
 
 export function createItemBlocks(context: ReportContext): Block[] {
   const { groups, items, receipts } = context.claim;
-  const paragraphs = [{ text: 'Description and proof of purchase', style: TEXT_STYLES.captionStrong }];
+  const paragraphs = [
+    { text: 'Description and proof of purchase', style: TEXT_STYLES.captionStrong },
+  ];
   const layout: ItemLayout = {
     photoSize: items.some(({ photo }) => photo) ? PHOTO_SIZE : 0,
-    columnHeader: createColumnHeader(context, [{ width: calculateLeadingWidth(context), paragraphs }]),
+    columnHeader: createColumnHeader(context, [
+      { width: calculateLeadingWidth(context), paragraphs },
+    ]),
     receiptsByPurchaseId: groupBy(receipts, ({ purchase }) => purchase.id),
   };
   const title = createTextBlock(context, [{ text: 'Items', style: TEXT_STYLES.title }]);

@@ -59,7 +59,11 @@ function describeProof({ purchase, hasProof }: ClaimItem, receipts: ClaimReceipt
 }
 
 /** @param receipts - The receipts of the item's purchase. */
-export function describeItem(context: ReportContext, item: ClaimItem, receipts: ClaimReceipt[]): Paragraph[] {
+export function describeItem(
+  context: ReportContext,
+  item: ClaimItem,
+  receipts: ClaimReceipt[],
+): Paragraph[] {
   const { asset, itemNumber } = item;
   return [
     { text: `${itemNumber}. ${asset.name}`, style: TEXT_STYLES.bodyStrong },
@@ -71,9 +75,14 @@ export function describeItem(context: ReportContext, item: ClaimItem, receipts: 
 }
 
 /** Returns the amount for the whole quantity, in the currency in which the item was bought. */
-export function describeItemAmount({ claim, locale }: ReportContext, asset: PricedAsset, kind: AmountKind): Paragraph[] {
+export function describeItemAmount(
+  { claim, locale }: ReportContext,
+  asset: PricedAsset,
+  kind: AmountKind,
+): Paragraph[] {
   const { currency, quantity } = asset;
-  const formatAmount = (amountMinor: number): string => formatPrice({ amountMinor, currency }, locale);
+  const formatAmount = (amountMinor: number): string =>
+    formatPrice({ amountMinor, currency }, locale);
   const unitAmountMinor = {
     paid: asset.unitPriceMinor,
     replacement: getUnitReplacementCost(asset),

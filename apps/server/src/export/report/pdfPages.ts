@@ -32,7 +32,9 @@ type CopyContext = {
 
 function copyDictionary(context: CopyContext, dictionary: PDFDict): Record<string, unknown> {
   return Object.fromEntries(
-    dictionary.entries().map(([key, value]) => [key.asString().slice(1), copyObject(context, value)]),
+    dictionary
+      .entries()
+      .map(([key, value]) => [key.asString().slice(1), copyObject(context, value)]),
   );
 }
 
@@ -86,7 +88,12 @@ function copyObject(context: CopyContext, object: PDFObject | undefined): unknow
   return object instanceof PDFBool ? object.asBoolean() : null;
 }
 
-function drawForm(context: CopyContext, form: PDFEmbeddedPage, rotationDegrees: number, frame: Rectangle): void {
+function drawForm(
+  context: CopyContext,
+  form: PDFEmbeddedPage,
+  rotationDegrees: number,
+  frame: Rectangle,
+): void {
   const { document } = context;
   const isSideways = rotationDegrees % 180 !== 0;
   const [width, height] = isSideways ? [form.height, form.width] : [form.width, form.height];
@@ -114,7 +121,12 @@ export async function parsePdfPages(bytes: Buffer): Promise<PdfPage[]> {
   const pages: PdfPage[] = [];
   for (const page of source.getPages().filter(({ node }) => node.Contents())) {
     const { x: left, y: bottom, width, height } = page.getCropBox();
-    const form = await source.embedPage(page, { left, bottom, right: left + width, top: bottom + height });
+    const form = await source.embedPage(page, {
+      left,
+      bottom,
+      right: left + width,
+      top: bottom + height,
+    });
     await form.embed();
     const { angle } = page.getRotation();
     pages.push({

@@ -15,7 +15,10 @@ const UNAVAILABLE_PAGE: PdfPage = {
   draw(document, { left, top, width, height }) {
     const paragraphs = [
       { text: 'This receipt could not be included', style: TEXT_STYLES.bodyStrong },
-      { text: 'Its file is missing, damaged or protected by a password.', style: TEXT_STYLES.caption },
+      {
+        text: 'Its file is missing, damaged or protected by a password.',
+        style: TEXT_STYLES.caption,
+      },
     ];
     layOutText(document, paragraphs, width, 'center').draw(left, top + height / 2);
   },
@@ -35,7 +38,10 @@ function createImagePage(image: Buffer): PdfPage {
 }
 
 /** Resolves to at least one page, so that every reference from an item leads somewhere. */
-async function readSourcePages({ media }: ReportContext, { attachment }: ClaimReceipt): Promise<PdfPage[]> {
+async function readSourcePages(
+  { media }: ReportContext,
+  { attachment }: ClaimReceipt,
+): Promise<PdfPage[]> {
   if (attachment.contentType === 'application/pdf') {
     const pages = await readReceiptPdf(media, attachment);
     return pages.length > 0 ? pages : [UNAVAILABLE_PAGE];
@@ -44,10 +50,18 @@ async function readSourcePages({ media }: ReportContext, { attachment }: ClaimRe
   return [image ? createImagePage(image) : UNAVAILABLE_PAGE];
 }
 
-function createHeading(context: ReportContext, receipt: ClaimReceipt, pageIndex: number, pageCount: number): Block {
+function createHeading(
+  context: ReportContext,
+  receipt: ClaimReceipt,
+  pageIndex: number,
+  pageCount: number,
+): Block {
   const { merchant, orderDate, transactionId } = receipt.purchase;
   const isDateExact = receipt.items.every(({ asset }) => !asset.isPurchaseDateEstimated);
-  const title = joinParts(getReceiptTitle(receipt), pageCount > 1 && `${pageIndex + 1} of ${pageCount}`);
+  const title = joinParts(
+    getReceiptTitle(receipt),
+    pageCount > 1 && `${pageIndex + 1} of ${pageCount}`,
+  );
   const details = joinParts(
     merchant,
     isDateExact && orderDate && formatDate(orderDate, context.locale),
@@ -63,7 +77,11 @@ function createHeading(context: ReportContext, receipt: ClaimReceipt, pageIndex:
   ]);
 }
 
-function createFrame({ document, contentWidth }: ReportContext, page: PdfPage, height: number): Block {
+function createFrame(
+  { document, contentWidth }: ReportContext,
+  page: PdfPage,
+  height: number,
+): Block {
   function draw(top: number): void {
     const frame: Rectangle = {
       left: PAGE_MARGIN + CELL_PADDING,
@@ -71,7 +89,9 @@ function createFrame({ document, contentWidth }: ReportContext, page: PdfPage, h
       width: contentWidth - 2 * CELL_PADDING,
       height: height - 2 * CELL_PADDING,
     };
-    document.roundedRect(PAGE_MARGIN, top, contentWidth, height, CORNER_RADIUS).fill(COLORS.background);
+    document
+      .roundedRect(PAGE_MARGIN, top, contentWidth, height, CORNER_RADIUS)
+      .fill(COLORS.background);
     try {
       page.draw(document, frame);
     } catch {
@@ -93,7 +113,10 @@ export async function countReceiptPages(context: ReportContext): Promise<number>
 }
 
 /** Resolves to the blocks of each page. They retain the receipt's file until they are released. */
-export async function createReceiptPages(context: ReportContext, receipt: ClaimReceipt): Promise<Block[][]> {
+export async function createReceiptPages(
+  context: ReportContext,
+  receipt: ClaimReceipt,
+): Promise<Block[][]> {
   const sourcePages = await readSourcePages(context, receipt);
   const destination: Block = {
     height: 0,

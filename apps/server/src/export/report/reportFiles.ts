@@ -11,7 +11,10 @@ const JPEG_OPTIONS = { quality: 72 };
 export type UserMedia = { mediaStore: MediaStore; userId: string };
 
 /** Resolves to a square JPEG, or to null when the file is missing or damaged. */
-export function readPhoto({ mediaStore, userId }: UserMedia, { fileId }: Attachment): Promise<Buffer | null> {
+export function readPhoto(
+  { mediaStore, userId }: UserMedia,
+  { fileId }: Attachment,
+): Promise<Buffer | null> {
   return sharp(mediaStore.getFilePath({ userId, fileId }, 'thumbnail'))
     .resize(PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS)
     .jpeg(JPEG_OPTIONS)
@@ -20,7 +23,10 @@ export function readPhoto({ mediaStore, userId }: UserMedia, { fileId }: Attachm
 }
 
 /** Resolves to a JPEG, or to null when the file is missing or damaged. */
-export function readReceiptImage({ mediaStore, userId }: UserMedia, { fileId }: Attachment): Promise<Buffer | null> {
+export function readReceiptImage(
+  { mediaStore, userId }: UserMedia,
+  { fileId }: Attachment,
+): Promise<Buffer | null> {
   return sharp(mediaStore.getFilePath({ userId, fileId }, 'original'))
     .resize({ ...RECEIPT_SIZE_PIXELS, fit: 'inside', withoutEnlargement: true })
     .jpeg(JPEG_OPTIONS)
@@ -29,7 +35,10 @@ export function readReceiptImage({ mediaStore, userId }: UserMedia, { fileId }: 
 }
 
 /** Resolves to no pages when the file is missing, damaged or needs a password. */
-export async function readReceiptPdf({ mediaStore, userId }: UserMedia, { fileId }: Attachment): Promise<PdfPage[]> {
+export async function readReceiptPdf(
+  { mediaStore, userId }: UserMedia,
+  { fileId }: Attachment,
+): Promise<PdfPage[]> {
   const bytes = await mediaStore.readFile({ userId, fileId }, 'original');
   return bytes ? parsePdfPages(bytes).catch(() => []) : [];
 }

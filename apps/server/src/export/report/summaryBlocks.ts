@@ -46,7 +46,9 @@ function createGroupTable(context: ReportContext): Block[] {
   );
   const totalCells = createCells('Total', claimTotals, TEXT_STYLES.bodyStrong);
   return [
-    createTextBlock(context, [{ text: `Summary by ${request.grouping}`, style: TEXT_STYLES.title }]),
+    createTextBlock(context, [
+      { text: `Summary by ${request.grouping}`, style: TEXT_STYLES.title },
+    ]),
     header,
     ...groups.map(({ title, totals }) => ({
       ...createRow(context, createCells(title, totals, TEXT_STYLES.body)),
@@ -89,7 +91,10 @@ export function createSummaryBlocks(context: ReportContext): Block[] {
     createSpacer(SECTION_GAP),
     createTextBlock(context, [
       { text: 'About these figures', style: { ...TEXT_STYLES.bodyStrong, lineHeight: 18 } },
-      ...listNotes(context).map((text) => ({ text, style: { ...TEXT_STYLES.caption, lineHeight: 13 } })),
+      ...listNotes(context).map((text) => ({
+        text,
+        style: { ...TEXT_STYLES.caption, lineHeight: 13 },
+      })),
     ]),
   ];
 }

@@ -38,7 +38,10 @@ export function createHero({ document, claim, title, locale, contentWidth }: Rep
   const heading = layOutText(document, headingParagraphs, contentWidth);
   const facts = [
     { label: 'Owner', value: claim.email, width: contentWidth - 3 * FACT_WIDTH },
-    { label: lossDate === null ? 'Values as of' : 'Date of loss', value: formatDate(claim.date, locale) },
+    {
+      label: lossDate === null ? 'Values as of' : 'Date of loss',
+      value: formatDate(claim.date, locale),
+    },
     { label: 'Prepared on', value: formatDate(claim.today, locale) },
     { label: 'Totals in', value: claim.conversion.homeCurrency },
   ].map(({ label, value, width = FACT_WIDTH }) => {

@@ -26,7 +26,11 @@ const WORD_PATTERN = /[^ ]+ ?/g;
 const UNPRINTABLE_PATTERN = /[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]/gu;
 
 function cleanText(text: string): string {
-  return text.normalize().replace(UNPRINTABLE_PATTERN, '').replace(/[\p{Cc} ]+/gu, ' ').trim();
+  return text
+    .normalize()
+    .replace(UNPRINTABLE_PATTERN, '')
+    .replace(/[\p{Cc} ]+/gu, ' ')
+    .trim();
 }
 
 function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
@@ -37,7 +41,11 @@ function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyl
 }
 
 /** pdfkit wraps text of one font only, and cannot measure a paragraph that mixes fonts. */
-function wrapParagraph(document: PDFKit.PDFDocument, paragraph: Paragraph, maxWidth: number): Line[] {
+function wrapParagraph(
+  document: PDFKit.PDFDocument,
+  paragraph: Paragraph,
+  maxWidth: number,
+): Line[] {
   const measure = (text: string): number => measureText(document, text, paragraph.style);
   const words = cleanText(paragraph.text).match(WORD_PATTERN) ?? [];
   // A Japanese sentence or a long identifier has no spaces, and breaks at any character.
@@ -58,7 +66,11 @@ function wrapParagraph(document: PDFKit.PDFDocument, paragraph: Paragraph, maxWi
   );
 }
 
-function shrinkParagraph(document: PDFKit.PDFDocument, paragraph: Paragraph, maxWidth: number): Line {
+function shrinkParagraph(
+  document: PDFKit.PDFDocument,
+  paragraph: Paragraph,
+  maxWidth: number,
+): Line {
   const { text, style } = paragraph;
   const width = measureText(document, text, style);
   const scale = Math.min(1, maxWidth / width);
