@@ -8,12 +8,12 @@ import { renderPage } from './htmlPage';
 function renderMailboxPage(mailbox: FakeMailbox): string {
   const subjectItems = mailbox.searchMessages('').map(({ subject }) => `<li>${subject}</li>`);
   return renderPage(
-    mailbox.address,
+    'Demo mailbox',
     `<p>Purchase Inventory has ${mailbox.refreshTokens.size > 0 ? 'access' : 'no access'}.</p>
     <form method="post">
       <footer>
-        <button formaction="/mailbox/revocations">Revoke access</button>
-        <button formaction="/mailbox/orders">Receive an order</button>
+        <button formaction="/mailbox/revocations">Revoke</button>
+        <button formaction="/mailbox/orders">New order</button>
       </footer>
     </form>
     <ul>${subjectItems.join('')}</ul>`,

@@ -1,7 +1,8 @@
 const STYLES = `
   :root { color-scheme: light dark; --accent: light-dark(#2952cc, #a9bfff); }
-  body { margin: 0; font: 16px/1.5 system-ui, sans-serif; background: light-dark(#f1f3f8, #16181d); }
-  main { max-width: 380px; margin: 6vh auto; padding: 28px; border-radius: 20px;
+  body { margin: 0 16px; font: 16px/1.5 system-ui, sans-serif;
+    background: light-dark(#f1f3f8, #16181d); }
+  main { max-width: 380px; margin: 6vh auto; padding: 24px; border-radius: 20px;
     background: light-dark(#fff, #22252c); }
   h1 { margin: 8px 0 16px; font-size: 24px; line-height: 1.25; font-weight: 600; }
   small { color: light-dark(#5a6070, #aab0be); }
