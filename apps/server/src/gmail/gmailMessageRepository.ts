@@ -50,6 +50,18 @@ export function findNextGmailMessage({
     .executeTakeFirst();
 }
 
+export async function setReceivedAt(
+  database: Database,
+  messageId: string,
+  receivedAt: Timestamp,
+): Promise<void> {
+  await database
+    .updateTable('inboundMessages')
+    .set({ receivedAt })
+    .where('id', '=', messageId)
+    .execute();
+}
+
 export async function deleteGmailMessage(database: Database, messageId: string): Promise<void> {
   await database.deleteFrom('inboundMessages').where('id', '=', messageId).execute();
 }

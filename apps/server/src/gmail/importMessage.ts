@@ -2,7 +2,11 @@ import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies';
 import { completeMessage, startAttempt } from '../inboundMessages/inboundMessageRepository';
 import { processInboundMessage } from '../inboundMessages/processInboundMessage';
-import { deleteGmailMessage, type QueuedGmailMessage } from './gmailMessageRepository';
+import {
+  deleteGmailMessage,
+  setReceivedAt,
+  type QueuedGmailMessage,
+} from './gmailMessageRepository';
 import type { GmailClient } from './google/gmailClient';
 import { hasGoogleErrorKind } from './google/googleError';
 
@@ -31,9 +35,11 @@ export async function importMessage(
   client: GmailClient,
   message: QueuedGmailMessage,
 ): Promise<void> {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
   try {
     const rawMessage = await client.fetchRawMessage(message.externalId);
+    // Sorts the message above those that are still queued in the user's email activity.
+    await setReceivedAt(database, message.id, clock.getNow().toISOString());
     await limitProcessing(() => processInboundMessage(dependencies, message.id, () => rawMessage));
   } catch (error) {
     if (hasGoogleErrorKind(error, 'not_found')) {

@@ -68,6 +68,19 @@ describe('the first import', () => {
     expect((await user.pullRows()).purchases).toHaveLength(2);
   });
 
+  test('lists a processed message above the queued ones in the email activity', async () => {
+    const olderMessage = await mailbox.addMessage(LAMP_EMAIL);
+    await mailbox.addMessage(TENT_EMAIL);
+    const releaseFetch = stallMessageFetch(mailbox, olderMessage.id);
+
+    await user.connectMailbox(mailbox);
+    await waitUntil(() => listFetchedMessageIds(mailbox).length === 2);
+    const { body } = await user.sendRequest('GET', '/email-activity');
+    releaseFetch();
+
+    expect(body.entries).toMatchObject([{ outcome: 'items_added' }, { outcome: 'queued' }]);
+  });
+
   test('reports its progress over every page of the search', async () => {
     await Promise.all(Array.from({ length: 500 }, () => mailbox.addMessage(LAMP_EMAIL)));
     const secondNewestMessage = await mailbox.addMessage(LAMP_EMAIL);
