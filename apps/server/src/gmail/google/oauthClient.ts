@@ -11,7 +11,6 @@ const TIMEOUT_MS = 10_000;
 export type GoogleDependencies = Pick<Dependencies, 'config' | 'googleEndpoints'>;
 
 type OAuthClient = InstanceType<typeof auth.OAuth2>;
-type AuthorizationOptions = NonNullable<Parameters<OAuthClient['generateAuthUrl']>[0]>;
 
 export type GoogleTokens = OAuthClient['credentials'];
 
@@ -43,16 +42,16 @@ export function createAuthorizationUrl(
   dependencies: GoogleDependencies,
   { state, codeVerifier }: { state: string; codeVerifier: string },
 ): string {
-  return createOAuthClient(dependencies).generateAuthUrl({
+  const url = createOAuthClient(dependencies).generateAuthUrl({
     scope: GMAIL_SCOPE,
     access_type: 'offline',
     // Without it, only a mailbox's first authorization returns a refresh token.
     prompt: 'consent',
     state,
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
-    // The package does not export the enum of this option.
-    code_challenge_method: 'S256' as AuthorizationOptions['code_challenge_method'],
   });
+  // The option for this parameter requires an enum that the package does not export.
+  return `${url}&code_challenge_method=S256`;
 }
 
 export async function exchangeCode(
