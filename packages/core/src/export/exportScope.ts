@@ -1,3 +1,4 @@
+import { CATEGORY_LABELS } from '../categories/category';
 import type { CalendarDate } from '../dates';
 import {
   getDisposalDate,
@@ -10,6 +11,21 @@ import {
 } from '../inventory';
 import { createNameKey } from '../text';
 import type { ExportScope } from './exportApi';
+
+export function getScopeLabel(scope: ExportScope): string {
+  switch (scope.type) {
+    case 'all':
+      return 'Everything';
+    case 'losses':
+      return 'Stolen, lost or damaged';
+    case 'selection':
+      return 'Selection';
+    case 'room':
+      return scope.room;
+    case 'category':
+      return CATEGORY_LABELS[scope.category];
+  }
+}
 
 export function isLossReason(reason: RemovalReason | null): boolean {
   return reason === 'stolen' || reason === 'lost' || reason === 'damaged';

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, formatDate, type ExportScope } from '@inventory/core';
+import { formatDate, getScopeLabel } from '@inventory/core';
 import { AMOUNT_LABELS, type AmountKind } from './amountColumns';
 import type { Block } from './blocks';
 import type { ReportContext } from './reportContext';
@@ -12,25 +12,10 @@ const TILE_GAP = 8;
 const TILE_PADDING = 13;
 const TILE_RADIUS = 12;
 
-function describeScope(scope: ExportScope): string {
-  switch (scope.type) {
-    case 'all':
-      return 'All belongings';
-    case 'losses':
-      return 'Stolen, lost or damaged';
-    case 'selection':
-      return 'Selected belongings';
-    case 'room':
-      return scope.room;
-    case 'category':
-      return CATEGORY_LABELS[scope.category];
-  }
-}
-
 /** The first block of the report. Its background extends to the edges of the page. */
 export function createHero({ document, claim, title, locale, contentWidth }: ReportContext): Block {
   const { scope, lossDate } = claim.request;
-  const subtitle = joinParts(describeScope(scope), formatQuantity(claim.items.length, 'item'));
+  const subtitle = joinParts(getScopeLabel(scope), formatQuantity(claim.items.length, 'item'));
   const headingParagraphs = [
     { text: title, style: TEXT_STYLES.display },
     { text: subtitle, style: TEXT_STYLES.heroSubtitle },

@@ -1,0 +1,68 @@
+import { calculateAmountPaid, convertCurrency, hasProof, selectExportAssets, type CurrencyConversion, type PricedAsset } from '@inventory/core';
+import { FlashList } from '@shopify/flash-list';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState, NavigationHeader, Screen, Text, useListContentStyle } from '../../components';
+import type { RootScreenProps, RootStackParamList } from '../../navigation';
+import { useCurrencyConversion } from '../../sync';
+import { createThemedStyles } from '../../theme';
+import { AssetPriceRow } from '../assetRows/AssetPriceRow';
+import { ExportDataLoader, type ExportData } from './ExportDataLoader';
+
+const TITLE = 'Add proof';
+
+/** Most expensive first. An amount with no exchange rate is last. */
+function sortByAmountPaid(assets: PricedAsset[], { homeCurrency, exchangeRates }: CurrencyConversion): PricedAsset[] {
+  return assets
+    .map((asset) => {
+      const paid = { amountMinor: calculateAmountPaid(asset), currency: asset.currency };
+      return { asset, paidMinor: convertCurrency(paid, homeCurrency, exchangeRates) ?? 0 };
+    })
+    .sort((first, second) => second.paidMinor - first.paidMinor)
+    .map(({ asset }) => asset);
+}
+
+function MissingProofList({ assets, purchaseById, attachmentsByParentId, scope, date }: ExportData & RootStackParamList['MissingProof']): ReactElement {
+  const styles = useStyles();
+  const contentStyle = useListContentStyle();
+  const conversion = useCurrencyConversion();
+  const unprovenAssets = useMemo(() => {
+    const sources = { purchaseById, attachmentsByParentId };
+    const exportAssets = selectExportAssets(assets, scope, date);
+    return sortByAmountPaid(exportAssets.filter((asset) => !hasProof(asset, sources)), conversion);
+  }, [assets, purchaseById, attachmentsByParentId, scope, date, conversion]);
+  const header = <NavigationHeader title={TITLE} />;
+
+  if (unprovenAssets.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon={ShieldCheck} title="Everything has proof" message="Each of these items has a receipt or an order number." />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlashList
+        data={unprovenAssets}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: asset, index }) => (
+          <AssetPriceRow asset={asset} purchase={purchaseById.get(asset.purchaseId)} isFirst={index === 0} isLast={index === unprovenAssets.length - 1} />
+        )}
+        ListHeaderComponent={
+          <Text color="textSecondary" style={styles.introduction}>
+            Open an item to add its receipt or order number. The most expensive come first.
+          </Text>
+        }
+        contentContainerStyle={contentStyle}
+      />
+    </Screen>
+  );
+}
+
+export function MissingProofScreen({ route }: RootScreenProps<'MissingProof'>): ReactElement {
+  return <ExportDataLoader title={TITLE}>{(data) => <MissingProofList {...data} {...route.params} />}</ExportDataLoader>;
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  introduction: { margin: spacing.xs, marginBottom: spacing.md },
+}));
