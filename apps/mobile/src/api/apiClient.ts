@@ -17,10 +17,15 @@ export type ApiRequest = {
   signal?: AbortSignal;
 };
 
+/** `totalBytes` is null when the response does not declare its length. */
+type ChunkHandler = (chunk: Bytes, totalBytes: number | null) => void;
+
 /** Each function rejects only with an ApiError. */
 export type ApiClient = {
   requestJson: <ResponseBody>(request: ApiRequest) => Promise<ResponseBody>;
   requestBytes: (request: ApiRequest) => Promise<Bytes>;
+  /** For a response too large for memory. What `onChunk` throws is the `cause` of the rejection. */
+  requestChunks: (request: ApiRequest, onChunk: ChunkHandler) => Promise<void>;
   /** For a response with no body. */
   sendRequest: (request: ApiRequest) => Promise<void>;
 };
@@ -51,6 +56,21 @@ async function readApiError(response: Response): Promise<ApiError> {
     code: 'service_unavailable',
     message: `Response has no known error code: status=${response.status}`,
   });
+}
+
+async function readChunks(response: Response, onChunk: ChunkHandler): Promise<void> {
+  const totalBytes = Number(response.headers.get('Content-Length')) || null;
+  const reader = response.body?.getReader();
+  if (!reader) {
+    throw new Error(`Response has no body: status=${response.status}`);
+  }
+  try {
+    for (let result = await reader.read(); !result.done; result = await reader.read()) {
+      onChunk(result.value, totalBytes);
+    }
+  } finally {
+    await reader.cancel();
+  }
 }
 
 /** `fetch` can leave a body read pending after an abort, which would block every later sync. */
@@ -111,6 +131,8 @@ export function createApiClient(
       fetchBody(request, async (response) => JSON.parse(await response.text()) as ResponseBody),
     requestBytes: (request) =>
       fetchBody(request, async (response) => new Uint8Array(await response.arrayBuffer())),
+    requestChunks: (request, onChunk) =>
+      fetchBody(request, (response) => readChunks(response, onChunk)),
     sendRequest: (request) => fetchBody(request, () => Promise.resolve()),
   };
 }

@@ -9,6 +9,8 @@ import { NewFileViewerScreen } from '../features/attachments/viewer/NewFileViewe
 import { CapturedItemFormScreen } from '../features/capture/CapturedItemFormScreen';
 import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { EmailActivityScreen } from '../features/emailActivity/EmailActivityScreen';
+import { ExportScreen } from '../features/export/ExportScreen';
+import { MissingProofScreen } from '../features/export/MissingProofScreen';
 import { ForwardingScreen } from '../features/forwarding/ForwardingScreen';
 import { ConnectGmailScreen } from '../features/gmail/ConnectGmailScreen';
 import { ImportDraftNavigator } from '../features/import/draft/ImportDraftNavigator';
@@ -59,6 +61,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="ImportDraft" component={ImportDraftNavigator} />
         <Stack.Screen name="ImportDone" component={ImportDoneScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="MissingProof" component={MissingProofScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Recap" component={RecapScreen} />

@@ -1,4 +1,12 @@
-import type { FileImport, ImportDraft, SpendingFilter, SpendingPeriod } from '@inventory/core';
+import type {
+  CalendarDate,
+  ExportRequest,
+  ExportScope,
+  FileImport,
+  ImportDraft,
+  SpendingFilter,
+  SpendingPeriod,
+} from '@inventory/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AssetDraft } from '../features/assetForm/assetFormValues';
@@ -37,6 +45,8 @@ export type RootStackParamList = {
   Import: undefined;
   ImportDraft: { draft: ImportDraft };
   ImportDone: { fileImport: FileImport };
+  Export: Partial<Pick<ExportRequest, 'format' | 'scope' | 'lossDate'>> | undefined;
+  MissingProof: { scope: ExportScope; date: CalendarDate };
   Password: undefined;
   Privacy: undefined;
   Recap: undefined;

@@ -1,12 +1,22 @@
 export function createFakeDocuments(fileSystem) {
   const queuedDocuments = [];
   const sharedFiles = [];
+  let hasSharedFile = false;
   return {
     services: {
       documentPicker: { pickDocument: async () => queuedDocuments.shift() ?? null },
       sharing: {
-        async shareFile(file) {
-          sharedFiles.push(file);
+        async createFile({ name, mimeType }) {
+          const chunks = [];
+          hasSharedFile = true;
+          return {
+            appendBytes: (bytes) => chunks.push(bytes),
+            share: async () =>
+              sharedFiles.push({ name, mimeType, bytes: new Uint8Array(Buffer.concat(chunks)) }),
+          };
+        },
+        async deleteFile() {
+          hasSharedFile = false;
         },
       },
     },
@@ -18,6 +28,7 @@ export function createFakeDocuments(fileSystem) {
         queuedDocuments.push({ name, mimeType, sizeBytes, uri, readBytes });
       },
       getSharedFiles: () => sharedFiles,
+      hasSharedFileOnDisk: () => hasSharedFile,
     },
   };
 }

@@ -16,10 +16,17 @@ export type DocumentPicker = {
   pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
 };
 
-/** `name` has an extension and no slash. */
-export type SharedFile = { name: string; mimeType: string; bytes: Bytes };
+/** A temporary file that is written in chunks, so that its size is not limited by memory. */
+export type SharedFile = {
+  /** Throws when the disk is full. */
+  appendBytes: (bytes: Bytes) => void;
+  /** Opens the share sheet. Resolves when it closes, whether or not the user shared the file. */
+  share: () => Promise<void>;
+};
 
 export type Sharing = {
-  /** Opens the share sheet. Resolves when it closes, whether or not the user shared the file. */
-  shareFile: (file: SharedFile) => Promise<void>;
+  /** Replaces the previous file with an empty one. `name` has an extension and no slash. */
+  createFile: (description: { name: string; mimeType: string }) => Promise<SharedFile>;
+  /** Does nothing when there is no file. */
+  deleteFile: () => Promise<void>;
 };

@@ -1,7 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { TextField, type SheetVisibilityProps } from '../../components';
+import { TextField, TextLink, type SheetVisibilityProps } from '../../components';
 import { useFormatters } from '../../formatting';
+import { useRootNavigation } from '../../navigation';
 import { useSessionManager } from '../../session';
 import { useAccount, useAssets } from '../../sync';
 import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
@@ -22,6 +23,7 @@ function useDeletionMessage(): string {
 }
 
 export function DeleteAccountSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
+  const navigation = useRootNavigation();
   const { deleteAccount } = useSessionManager();
   const message = useDeletionMessage();
   const [typedWord, setTypedWord] = useState('');
@@ -29,6 +31,11 @@ export function DeleteAccountSheet({ isOpen, onClose }: SheetVisibilityProps): R
   function handleClose(): void {
     setTypedWord('');
     onClose();
+  }
+
+  function openExport(): void {
+    handleClose();
+    navigation.navigate('Export', { format: 'zip' });
   }
 
   return (
@@ -43,6 +50,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: SheetVisibilityProps): R
       isConfirmDisabled={typedWord.trim() !== CONFIRMATION_WORD}
       sendRequest={deleteAccount}
     >
+      <TextLink label="Export first" onPress={openExport} />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         type="identifier"

@@ -11,18 +11,20 @@ type MutationSheetProps<Values extends FieldValues, Output> = SheetVisibilityPro
   title: string;
   subtitle: string;
   form: SchemaForm<Values, Output>;
-  createMutation: (output: Output) => MutationInput;
+  createMutation: (output: Output) => MutationInput | MutationInput[];
   submitLabel: string;
   successMessage: string;
+  onSaved?: (output: Output) => void;
   children: ReactNode;
 };
 
-/** A form sheet that commits one mutation and closes. */
+/** A form sheet that commits one edit and closes. */
 export function MutationSheet<Values extends FieldValues, Output>({
   form,
   createMutation,
   submitLabel,
   successMessage,
+  onSaved,
   ...sheetProps
 }: MutationSheetProps<Values, Output>): ReactElement {
   const { haptics } = useDeviceServices();
@@ -41,6 +43,7 @@ export function MutationSheet<Values extends FieldValues, Output>({
     sheetProps.onClose();
     haptics.playFeedback('success');
     showToast(successMessage);
+    onSaved?.(output);
   });
 
   const footer = (

@@ -1,7 +1,12 @@
 import { REMOVAL_REASON_LABELS, REMOVAL_REASONS, type RemovalReason } from '@inventory/core';
+import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { Field, ListGroup, ListRow } from '../../components';
 import { ICON_BY_REMOVAL_REASON } from './removalIcons';
+
+export const removalReasonSchema = Joi.valid(...REMOVAL_REASONS).messages({
+  'any.only': 'Choose what happened.',
+});
 
 type RemovalReasonFieldProps = {
   value: RemovalReason | null;

@@ -1,10 +1,4 @@
-import {
-  quantitySchema,
-  REMOVAL_REASONS,
-  type Asset,
-  type PricedAsset,
-  type RemoveAsset,
-} from '@inventory/core';
+import { quantitySchema, type Asset, type PricedAsset, type RemoveAsset } from '@inventory/core';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { DateField, FieldRow, QuantityStepper, type SheetVisibilityProps } from '../../components';
@@ -12,14 +6,14 @@ import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useFormatters } from '../../formatting';
 import { ControlledField, createDisposalDateSchema, useSheetForm } from '../../forms';
 import { MutationSheet } from '../asset/MutationSheet';
-import { RemovalReasonField } from './RemovalReasonField';
+import { RemovalReasonField, removalReasonSchema } from './RemovalReasonField';
 
 type RemovalValues = Pick<Asset, 'removalReason' | 'removalDate' | 'quantity'>;
 type RemovalOutput = Pick<RemoveAsset, keyof RemovalValues>;
 
 function createRemovalSchema(asset: PricedAsset): Joi.ObjectSchema<RemovalOutput> {
   return Joi.object<RemovalOutput>({
-    removalReason: Joi.valid(...REMOVAL_REASONS).messages({ 'any.only': 'Choose what happened.' }),
+    removalReason: removalReasonSchema,
     removalDate: createDisposalDateSchema(asset.purchaseDate),
     quantity: quantitySchema.max(asset.quantity),
   });

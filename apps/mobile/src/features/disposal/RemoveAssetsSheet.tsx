@@ -16,14 +16,19 @@ type RemovalOutput = Pick<RemoveAsset, keyof RemovalValues>;
 type RemoveAssetsSheetProps = SheetVisibilityProps & { assets: Asset[]; onRemoved: () => void };
 
 /** Removes the whole quantity of several assets. After a loss, it continues to their claim. */
-export function RemoveAssetsSheet({ assets, onRemoved, ...sheetProps }: RemoveAssetsSheetProps): ReactElement {
+export function RemoveAssetsSheet({
+  assets,
+  onRemoved,
+  ...sheetProps
+}: RemoveAssetsSheetProps): ReactElement {
   const navigation = useRootNavigation();
   const { createUuid } = useDeviceServices();
   const { formatCount, getToday } = useFormatters();
   const today = getToday();
   const countText = formatCount(assets.length, 'item');
   const latestPurchaseDate = assets.reduce(
-    (latestDate, { purchaseDate }) => (purchaseDate !== null && purchaseDate > latestDate ? purchaseDate : latestDate),
+    (latestDate, { purchaseDate }) =>
+      purchaseDate !== null && purchaseDate > latestDate ? purchaseDate : latestDate,
     MIN_CALENDAR_DATE,
   );
   const form = useSheetForm<RemovalValues, RemovalOutput>(
@@ -37,14 +42,23 @@ export function RemoveAssetsSheet({ assets, onRemoved, ...sheetProps }: RemoveAs
   const isLoss = isLossReason(useWatch({ control: form.control, name: 'removalReason' }));
 
   function createMutations(removal: RemovalOutput): RemoveAsset[] {
-    return assets.map(({ id, quantity }) => ({ ...removal, type: 'removeAsset', assetId: id, quantity, splitAssetId: createUuid() }));
+    return assets.map(({ id, quantity }) => ({
+      ...removal,
+      type: 'removeAsset',
+      assetId: id,
+      quantity,
+      splitAssetId: createUuid(),
+    }));
   }
 
   function handleSaved({ removalReason, removalDate }: RemovalOutput): void {
     onRemoved();
     if (isLossReason(removalReason)) {
       const assetIds = assets.map(({ id }) => id);
-      navigation.navigate('Export', { scope: { type: 'selection', assetIds }, lossDate: removalDate });
+      navigation.navigate('Export', {
+        scope: { type: 'selection', assetIds },
+        lossDate: removalDate,
+      });
     }
   }
 
@@ -59,8 +73,18 @@ export function RemoveAssetsSheet({ assets, onRemoved, ...sheetProps }: RemoveAs
       successMessage={`${countText} moved to History`}
       onSaved={handleSaved}
     >
-      <ControlledField form={form} name="removalReason" render={(field) => <RemovalReasonField {...field} />} />
-      <ControlledField form={form} name="removalDate" render={(field) => <DateField {...field} label="When" minDate={latestPurchaseDate} maxDate={today} />} />
+      <ControlledField
+        form={form}
+        name="removalReason"
+        render={(field) => <RemovalReasonField {...field} />}
+      />
+      <ControlledField
+        form={form}
+        name="removalDate"
+        render={(field) => (
+          <DateField {...field} label="When" minDate={latestPurchaseDate} maxDate={today} />
+        )}
+      />
     </MutationSheet>
   );
 }

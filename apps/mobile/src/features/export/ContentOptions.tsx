@@ -1,6 +1,24 @@
-import { findLatestLossDate, getScopeLabel, listScopeAssets, type Asset, type CalendarDate, type ExportGrouping, type ExportRequest, type ExportScope } from '@inventory/core';
+import {
+  findLatestLossDate,
+  getScopeLabel,
+  listScopeAssets,
+  type Asset,
+  type CalendarDate,
+  type ExportGrouping,
+  type ExportRequest,
+  type ExportScope,
+} from '@inventory/core';
 import { useMemo, type ReactElement } from 'react';
-import { DateSheet, DetailRow, Footnote, GroupLabel, ListGroup, ListRow, OptionSheet, useSheet } from '../../components';
+import {
+  DateSheet,
+  DetailRow,
+  Footnote,
+  GroupLabel,
+  ListGroup,
+  ListRow,
+  OptionSheet,
+  useSheet,
+} from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
 import { ScopeSheet } from './ScopeSheet';
 
@@ -48,10 +66,24 @@ export function ContentOptions(props: ContentOptionsProps): ReactElement {
     <>
       <GroupLabel title="What to include" />
       <ListGroup>
-        <DetailRow label="Items" value={scope.type === 'all' ? `All ${countText}` : joinDetails(getScopeLabel(scope), countText)} onPress={scopeSheet.open} />
-        <DetailRow label={lossDate === null ? 'Values as of' : 'Date of loss'} value={lossDate === null ? 'Today' : formatDate(lossDate)} onPress={dateSheet.open} />
+        <DetailRow
+          label="Items"
+          value={
+            scope.type === 'all' ? `All ${countText}` : joinDetails(getScopeLabel(scope), countText)
+          }
+          onPress={scopeSheet.open}
+        />
+        <DetailRow
+          label={lossDate === null ? 'Values as of' : 'Date of loss'}
+          value={lossDate === null ? 'Today' : formatDate(lossDate)}
+          onPress={dateSheet.open}
+        />
         {format !== 'csv' && (
-          <DetailRow label="Group by" value={GROUPING_OPTIONS.find(({ value }) => value === grouping)?.label} onPress={groupingSheet.open} />
+          <DetailRow
+            label="Group by"
+            value={GROUPING_OPTIONS.find(({ value }) => value === grouping)?.label}
+            onPress={groupingSheet.open}
+          />
         )}
       </ListGroup>
       <DateNote {...props} />
@@ -67,8 +99,20 @@ export function ContentOptions(props: ContentOptionsProps): ReactElement {
         </ListGroup>
       )}
       <ScopeSheet {...scopeSheet.props} assets={assets} value={scope} onChange={changeScope} />
-      <DateSheet {...dateSheet.props} title="Date of loss" value={lossDate ?? today} maxDate={today} onChange={(date) => onChange({ lossDate: date })} />
-      <OptionSheet {...groupingSheet.props} title="Group by" options={GROUPING_OPTIONS} value={grouping} onChange={(value) => onChange({ grouping: value })} />
+      <DateSheet
+        {...dateSheet.props}
+        title="Date of loss"
+        value={lossDate ?? today}
+        maxDate={today}
+        onChange={(date) => onChange({ lossDate: date })}
+      />
+      <OptionSheet
+        {...groupingSheet.props}
+        title="Group by"
+        options={GROUPING_OPTIONS}
+        value={grouping}
+        onChange={(value) => onChange({ grouping: value })}
+      />
     </>
   );
 }

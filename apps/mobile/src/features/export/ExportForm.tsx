@@ -2,7 +2,16 @@ import { EXPORT_FORMATS, selectExportAssets, type ExportRequest } from '@invento
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement } from 'react';
-import { Banner, Button, Footnote, GroupLabel, ListGroup, ListRow, NavigationHeader, Screen } from '../../components';
+import {
+  Banner,
+  Button,
+  Footnote,
+  GroupLabel,
+  ListGroup,
+  ListRow,
+  NavigationHeader,
+  Screen,
+} from '../../components';
 import { useToday } from '../../session';
 import { useIsOffline, useSyncNow } from '../../sync';
 import { ContentOptions } from './ContentOptions';
@@ -18,9 +27,18 @@ function FormFooter({ isEmpty, onSubmit }: FormFooterProps): ReactElement {
   return (
     <>
       {isOffline && (
-        <Banner icon={CloudOff} message="Needs connection" action={{ label: 'Retry', onPress: () => void syncNow() }} />
+        <Banner
+          icon={CloudOff}
+          message="Needs connection"
+          action={{ label: 'Retry', onPress: () => void syncNow() }}
+        />
       )}
-      <Button label={isEmpty ? 'No items to export' : 'Create and share'} icon={Share} isDisabled={isOffline || isEmpty} onPress={onSubmit} />
+      <Button
+        label={isEmpty ? 'No items to export' : 'Create and share'}
+        icon={Share}
+        isDisabled={isOffline || isEmpty}
+        onPress={onSubmit}
+      />
     </>
   );
 }
@@ -31,19 +49,35 @@ type ExportFormProps = ExportData & {
   onSubmit: () => void;
 };
 
-export function ExportForm({ assets, request, onChange, onSubmit, ...proofSources }: ExportFormProps): ReactElement {
+export function ExportForm({
+  assets,
+  request,
+  onChange,
+  onSubmit,
+  ...proofSources
+}: ExportFormProps): ReactElement {
   const today = useToday();
   const { scope } = request;
   const date = request.lossDate ?? today;
-  const exportAssets = useMemo(() => selectExportAssets(assets, scope, date), [assets, scope, date]);
+  const exportAssets = useMemo(
+    () => selectExportAssets(assets, scope, date),
+    [assets, scope, date],
+  );
   const isArchive = request.format === 'zip';
 
   return (
     <Screen
       header={<NavigationHeader title="Export inventory" />}
-      footer={<FormFooter isEmpty={(isArchive ? assets : exportAssets).length === 0} onSubmit={onSubmit} />}
+      footer={
+        <FormFooter
+          isEmpty={(isArchive ? assets : exportAssets).length === 0}
+          onSubmit={onSubmit}
+        />
+      }
     >
-      {exportAssets.length > 0 && <ProofCard {...proofSources} assets={exportAssets} scope={scope} date={date} />}
+      {exportAssets.length > 0 && (
+        <ProofCard {...proofSources} assets={exportAssets} scope={scope} date={date} />
+      )}
       <GroupLabel title="Format" />
       <ListGroup>
         {EXPORT_FORMATS.map((format) => (
@@ -60,10 +94,17 @@ export function ExportForm({ assets, request, onChange, onSubmit, ...proofSource
       </ListGroup>
       {isArchive ? (
         <Footnote>
-          One ZIP file with a spreadsheet of all your items, including sold and removed ones, and every photo and receipt at full size.
+          One ZIP file with a spreadsheet of all your items, including sold and removed ones, and
+          every photo and receipt at full size.
         </Footnote>
       ) : (
-        <ContentOptions assets={assets} itemCount={exportAssets.length} today={today} request={request} onChange={onChange} />
+        <ContentOptions
+          assets={assets}
+          itemCount={exportAssets.length}
+          today={today}
+          request={request}
+          onChange={onChange}
+        />
       )}
     </Screen>
   );

@@ -35,7 +35,12 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactElement
   return (
     <ExportDataLoader title="Export inventory">
       {(data) => (
-        <ExportForm {...data} request={request} onChange={(changes) => setRequest({ ...request, ...changes })} onSubmit={handleSubmit} />
+        <ExportForm
+          {...data}
+          request={request}
+          onChange={(changes) => setRequest({ ...request, ...changes })}
+          onSubmit={handleSubmit}
+        />
       )}
     </ExportDataLoader>
   );

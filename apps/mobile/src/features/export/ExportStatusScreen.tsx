@@ -6,7 +6,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, IconTile, NavigationHeader, ProgressBar, Screen, Text, type Tone } from '../../components';
+import {
+  Button,
+  IconTile,
+  NavigationHeader,
+  ProgressBar,
+  Screen,
+  Text,
+  type Tone,
+} from '../../components';
 import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { createThemedStyles, useAppTheme } from '../../theme';
@@ -65,7 +73,10 @@ export function ExportStatusScreen(props: ExportStatusProps): ReactElement {
   useHardwareBack(onReset);
 
   return (
-    <Screen header={<NavigationHeader title="Export inventory" onBack={onReset} />} footer={<StatusActions {...props} />}>
+    <Screen
+      header={<NavigationHeader title="Export inventory" onBack={onReset} />}
+      footer={<StatusActions {...props} />}
+    >
       <View style={styles.content}>
         <IconTile icon={icon} size="huge" {...TILE_BY_STATUS[state.status]} />
         <Text variant="title" align="center" role="heading" aria-live="polite" style={styles.title}>
@@ -86,7 +97,13 @@ export function ExportStatusScreen(props: ExportStatusProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
   title: { marginTop: spacing.md },
   progress: { alignSelf: 'stretch', gap: spacing.xl, marginTop: spacing.lg },
 }));

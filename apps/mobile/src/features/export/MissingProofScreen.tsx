@@ -1,4 +1,11 @@
-import { calculateAmountPaid, convertCurrency, hasProof, selectExportAssets, type CurrencyConversion, type PricedAsset } from '@inventory/core';
+import {
+  calculateAmountPaid,
+  convertCurrency,
+  hasProof,
+  selectExportAssets,
+  type CurrencyConversion,
+  type PricedAsset,
+} from '@inventory/core';
 import { FlashList } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, type ReactElement } from 'react';
@@ -12,7 +19,10 @@ import { ExportDataLoader, type ExportData } from './ExportDataLoader';
 const TITLE = 'Add proof';
 
 /** Most expensive first. An amount with no exchange rate is last. */
-function sortByAmountPaid(assets: PricedAsset[], { homeCurrency, exchangeRates }: CurrencyConversion): PricedAsset[] {
+function sortByAmountPaid(
+  assets: PricedAsset[],
+  { homeCurrency, exchangeRates }: CurrencyConversion,
+): PricedAsset[] {
   return assets
     .map((asset) => {
       const paid = { amountMinor: calculateAmountPaid(asset), currency: asset.currency };
@@ -22,21 +32,34 @@ function sortByAmountPaid(assets: PricedAsset[], { homeCurrency, exchangeRates }
     .map(({ asset }) => asset);
 }
 
-function MissingProofList({ assets, purchaseById, attachmentsByParentId, scope, date }: ExportData & RootStackParamList['MissingProof']): ReactElement {
+function MissingProofList({
+  assets,
+  purchaseById,
+  attachmentsByParentId,
+  scope,
+  date,
+}: ExportData & RootStackParamList['MissingProof']): ReactElement {
   const styles = useStyles();
   const contentStyle = useListContentStyle();
   const conversion = useCurrencyConversion();
   const unprovenAssets = useMemo(() => {
     const sources = { purchaseById, attachmentsByParentId };
     const exportAssets = selectExportAssets(assets, scope, date);
-    return sortByAmountPaid(exportAssets.filter((asset) => !hasProof(asset, sources)), conversion);
+    return sortByAmountPaid(
+      exportAssets.filter((asset) => !hasProof(asset, sources)),
+      conversion,
+    );
   }, [assets, purchaseById, attachmentsByParentId, scope, date, conversion]);
   const header = <NavigationHeader title={TITLE} />;
 
   if (unprovenAssets.length === 0) {
     return (
       <Screen header={header}>
-        <EmptyState icon={ShieldCheck} title="Everything has proof" message="Each of these items has a receipt or an order number." />
+        <EmptyState
+          icon={ShieldCheck}
+          title="Everything has proof"
+          message="Each of these items has a receipt or an order number."
+        />
       </Screen>
     );
   }
@@ -46,7 +69,12 @@ function MissingProofList({ assets, purchaseById, attachmentsByParentId, scope, 
         data={unprovenAssets}
         keyExtractor={({ id }) => id}
         renderItem={({ item: asset, index }) => (
-          <AssetPriceRow asset={asset} purchase={purchaseById.get(asset.purchaseId)} isFirst={index === 0} isLast={index === unprovenAssets.length - 1} />
+          <AssetPriceRow
+            asset={asset}
+            purchase={purchaseById.get(asset.purchaseId)}
+            isFirst={index === 0}
+            isLast={index === unprovenAssets.length - 1}
+          />
         )}
         ListHeaderComponent={
           <Text color="textSecondary" style={styles.introduction}>
@@ -60,7 +88,11 @@ function MissingProofList({ assets, purchaseById, attachmentsByParentId, scope, 
 }
 
 export function MissingProofScreen({ route }: RootScreenProps<'MissingProof'>): ReactElement {
-  return <ExportDataLoader title={TITLE}>{(data) => <MissingProofList {...data} {...route.params} />}</ExportDataLoader>;
+  return (
+    <ExportDataLoader title={TITLE}>
+      {(data) => <MissingProofList {...data} {...route.params} />}
+    </ExportDataLoader>
+  );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({

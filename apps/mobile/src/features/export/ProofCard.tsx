@@ -9,7 +9,13 @@ import { useCurrencyConversion } from '../../sync';
 
 type ProofCardProps = ProofSources & RootStackParamList['MissingProof'] & { assets: PricedAsset[] };
 
-export function ProofCard({ assets, purchaseById, attachmentsByParentId, scope, date }: ProofCardProps): ReactElement {
+export function ProofCard({
+  assets,
+  purchaseById,
+  attachmentsByParentId,
+  scope,
+  date,
+}: ProofCardProps): ReactElement {
   const navigation = useRootNavigation();
   const conversion = useCurrencyConversion();
   const { formatCount, formatPercent } = useFormatters();

@@ -7,7 +7,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { CategoryTile, IconTile, OptionSheet, type SheetVisibilityProps } from '../../components';
 import { listScopes } from './listScopes';
 
-const ICON_BY_SCOPE_TYPE = { all: Package, losses: ShieldAlert, selection: ListChecks, room: DoorOpen };
+const ICON_BY_SCOPE_TYPE = {
+  all: Package,
+  losses: ShieldAlert,
+  selection: ListChecks,
+  room: DoorOpen,
+};
 
 // A room and a category can have the same name, such as "Office".
 const DESCRIPTION_BY_SCOPE_TYPE: Record<ExportScope['type'], string> = {
@@ -34,13 +39,20 @@ type ScopeSheetProps = SheetVisibilityProps & {
 export function ScopeSheet({ assets, value, ...sheetProps }: ScopeSheetProps): ReactElement {
   // A selection from Inventory stays available after the user has tried another scope.
   const [selectionScopes] = useState(value.type === 'selection' ? [value] : []);
-  const scopes = useMemo(() => [...selectionScopes, ...listScopes(assets)], [selectionScopes, assets]);
+  const scopes = useMemo(
+    () => [...selectionScopes, ...listScopes(assets)],
+    [selectionScopes, assets],
+  );
   const options = scopes.map((scope) => ({
     value: scope,
     label: getScopeLabel(scope),
     description: DESCRIPTION_BY_SCOPE_TYPE[scope.type],
     leading: <ScopeTile scope={scope} />,
   }));
-  const selectedScope = scopes.find((scope) => scope.type === value.type && getScopeLabel(scope) === getScopeLabel(value));
-  return <OptionSheet {...sheetProps} title="Items to include" options={options} value={selectedScope} />;
+  const selectedScope = scopes.find(
+    (scope) => scope.type === value.type && getScopeLabel(scope) === getScopeLabel(value),
+  );
+  return (
+    <OptionSheet {...sheetProps} title="Items to include" options={options} value={selectedScope} />
+  );
 }

@@ -26,7 +26,10 @@ function formatSize(sizeBytes: number, { formatNumber }: Formatters): string {
 
 function describeFailure(error: unknown, noun: string): StateDescription {
   if (isFileWriteError(error) || !(error instanceof ApiError)) {
-    return { title: `Couldn’t save your ${noun}`, message: 'Your phone may be out of space. Free some up and try again.' };
+    return {
+      title: `Couldn’t save your ${noun}`,
+      message: 'Your phone may be out of space. Free some up and try again.',
+    };
   }
   if (hasApiErrorCode(error, 'network_error')) {
     return { title: 'Needs connection', message: 'Check that you’re online and try again.' };
@@ -35,7 +38,11 @@ function describeFailure(error: unknown, noun: string): StateDescription {
 }
 
 /** @param noun - What is being exported, such as "report". */
-export function describeExportState(state: ExportState, noun: string, formatters: Formatters): StateDescription {
+export function describeExportState(
+  state: ExportState,
+  noun: string,
+  formatters: Formatters,
+): StateDescription {
   const title = `Creating your ${noun}`;
   switch (state.status) {
     case 'syncing':
@@ -58,7 +65,10 @@ export function describeExportState(state: ExportState, noun: string, formatters
         message: `Edits and photos that are only on this phone would be missing from your ${noun}.`,
       };
     case 'done':
-      return { title: `Your ${noun} is ready`, message: `${state.fileName}\n${formatSize(state.sizeBytes, formatters)}` };
+      return {
+        title: `Your ${noun} is ready`,
+        message: `${state.fileName}\n${formatSize(state.sizeBytes, formatters)}`,
+      };
     case 'failed':
       return describeFailure(state.error, noun);
   }

@@ -1,6 +1,6 @@
 import { MIME_TYPE_BY_EXPORT_FORMAT, type ExportRequest } from '@inventory/core';
 import { ApiError, type ApiClient } from '../../api';
-import type { Sharing, StreamedFile } from '../../device/deviceServices';
+import type { Sharing, SharedFile } from '../../device/deviceServices';
 import type { UserSession } from '../../session/userSession';
 
 /** An archive can be several gigabytes, and the user can cancel at any time. */
@@ -24,7 +24,11 @@ export function isFileWriteError(error: unknown): boolean {
 }
 
 /** Sends the device's edits and files. Resolves to the number that the server still lacks. */
-export async function sendUnsentChanges({ syncEngine, uploader, replica }: UserSession): Promise<number> {
+export async function sendUnsentChanges({
+  syncEngine,
+  uploader,
+  replica,
+}: UserSession): Promise<number> {
   if ((await syncEngine.runSync()) === 'offline') {
     throw new ApiError({ code: 'network_error', message: 'Sync failed: outcome=offline' });
   }
@@ -37,7 +41,7 @@ export async function downloadExport(
   apiClient: ApiClient,
   sharing: Sharing,
   { request, fileName, signal, onProgress }: DownloadOptions,
-): Promise<{ file: StreamedFile; sizeBytes: number }> {
+): Promise<{ file: SharedFile; sizeBytes: number }> {
   const mimeType = MIME_TYPE_BY_EXPORT_FORMAT[request.format];
   const file = await sharing.createFile({ name: fileName, mimeType });
   let receivedBytes = 0;

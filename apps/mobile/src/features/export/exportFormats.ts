@@ -14,8 +14,28 @@ type FormatDescription = {
 };
 
 export const DESCRIPTION_BY_FORMAT: Record<ExportFormat, FormatDescription> = {
-  pdf: { icon: FileText, title: 'Claim report (PDF)', subtitle: 'With photos and receipts', noun: 'report' },
-  xlsx: { icon: ClipboardList, title: 'Claim worksheet (XLSX)', subtitle: 'The columns adjusters ask for', noun: 'worksheet' },
-  csv: { icon: FileSpreadsheet, title: 'Spreadsheet (CSV)', subtitle: 'Every field, for Excel or Sheets', noun: 'spreadsheet' },
-  zip: { icon: FolderArchive, title: 'Download all my data', subtitle: 'Every item, photo and receipt', noun: 'download' },
+  pdf: {
+    icon: FileText,
+    title: 'Claim report (PDF)',
+    subtitle: 'With photos and receipts',
+    noun: 'report',
+  },
+  xlsx: {
+    icon: ClipboardList,
+    title: 'Claim worksheet (XLSX)',
+    subtitle: 'The columns adjusters ask for',
+    noun: 'worksheet',
+  },
+  csv: {
+    icon: FileSpreadsheet,
+    title: 'Spreadsheet (CSV)',
+    subtitle: 'Every field, for Excel or Sheets',
+    noun: 'spreadsheet',
+  },
+  zip: {
+    icon: FolderArchive,
+    title: 'Download all my data',
+    subtitle: 'Every item, photo and receipt',
+    noun: 'download',
+  },
 };

@@ -1,4 +1,10 @@
-import { CATEGORIES, findLatestLossDate, isAcceptedAsset, type Asset, type ExportScope } from '@inventory/core';
+import {
+  CATEGORIES,
+  findLatestLossDate,
+  isAcceptedAsset,
+  type Asset,
+  type ExportScope,
+} from '@inventory/core';
 import { rankEntries } from '../assetForm/suggestions';
 
 /** Returns the scopes that have an asset on some date, apart from a selection. */

@@ -1,7 +1,7 @@
 import { createExportFileName, type ExportRequest } from '@inventory/core';
 import { useEffect, useRef, useState } from 'react';
 import { showErrorToast } from '../../components';
-import type { StreamedFile } from '../../device/deviceServices';
+import type { SharedFile } from '../../device/deviceServices';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useToday, useUserSession } from '../../session';
 import { downloadExport, sendUnsentChanges, type DownloadProgress } from './downloadExport';
@@ -35,7 +35,7 @@ export function useExport(): Exporter {
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function shareFile(file: StreamedFile): void {
+  function shareFile(file: SharedFile): void {
     file.share().catch(() => showErrorToast('Couldn’t open sharing. Please try again.'));
   }
 

@@ -1,12 +1,16 @@
 import { CATEGORY_LABELS, type Asset, type Category } from '@inventory/core';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Flag from 'lucide-react-native/icons/flag';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { CategorySheet, useSheet } from '../../components';
 import { useFormatters } from '../../formatting';
+import { useRootNavigation } from '../../navigation';
 import { useCommitWithToast } from '../asset/useCommitWithToast';
 import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
+import { RemoveAssetsSheet } from '../disposal/RemoveAssetsSheet';
 import { RoomSheet } from './RoomSheet';
 import { SelectionToolbar, type ToolbarAction } from './SelectionToolbar';
 import { useHardwareBack } from './useHardwareBack';
@@ -18,10 +22,12 @@ type SelectionActionsProps = {
 };
 
 export function SelectionActions({ assets, onEnd }: SelectionActionsProps): ReactElement {
+  const navigation = useRootNavigation();
   const commitWithToast = useCommitWithToast();
   const { formatCount } = useFormatters();
   const categorySheet = useSheet();
   const roomSheet = useSheet();
+  const removeSheet = useSheet();
   const deleteSheet = useSheet();
   useHardwareBack(onEnd);
   const assetIds = assets.map(({ id }) => id);
@@ -38,9 +44,15 @@ export function SelectionActions({ assets, onEnd }: SelectionActionsProps): Reac
     commitWithToast({ type: 'updateAssets', assetIds, changes: { room } }, message, onEnd);
   }
 
+  function openExport(): void {
+    navigation.navigate('Export', { scope: { type: 'selection', assetIds } });
+  }
+
   const actions: ToolbarAction[] = [
     { label: 'Category', icon: Shapes, onPress: categorySheet.open },
     { label: 'Room', icon: DoorOpen, onPress: roomSheet.open },
+    { label: 'Mark as', icon: Flag, onPress: removeSheet.open },
+    { label: 'Export', icon: Share, onPress: openExport },
     { label: 'Delete', icon: Trash2, color: 'negative', onPress: deleteSheet.open },
   ];
 
@@ -58,6 +70,7 @@ export function SelectionActions({ assets, onEnd }: SelectionActionsProps): Reac
 
         onChange={changeRoom}
       />
+      <RemoveAssetsSheet {...removeSheet.props} assets={assets} onRemoved={onEnd} />
       <DeleteAssetsSheet {...deleteSheet.props} assets={assets} onDeleted={onEnd} />
     </>
   );

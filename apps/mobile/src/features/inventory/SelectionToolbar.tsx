@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon, PressableOpacity, Text, type Action } from '../../components';
 import { createThemedStyles, type ColorToken } from '../../theme';
 
-// The largest scale at which four labels fit a 320 pt screen.
-const MAX_LABEL_FONT_SCALE = 1.2;
+// The largest scale at which five labels fit a 320 pt screen.
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 export type ToolbarAction = Required<Action> & { color?: ColorToken };
 

@@ -1,4 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup, ListRow } from '../../components';
@@ -11,6 +12,11 @@ export function DataGroup(): ReactElement {
     <>
       <GroupLabel title="Your data" />
       <ListGroup>
+        <ListRow
+          icon={Share}
+          title="Export inventory"
+          onPress={() => navigation.navigate('Export')}
+        />
         <OnlineRow
           icon={FileUp}
           title="Import a file"

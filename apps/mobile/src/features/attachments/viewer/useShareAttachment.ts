@@ -26,7 +26,9 @@ export function useShareAttachment(): UseMutationResult<void, Error, Attachment>
       return;
     }
     const name = `${kind}.${EXTENSION_BY_CONTENT_TYPE[contentType]}`;
-    await sharing.shareFile({ name, mimeType: contentType, bytes });
+    const file = await sharing.createFile({ name, mimeType: contentType });
+    file.appendBytes(bytes);
+    await file.share();
   }
 
   return useMutation({
