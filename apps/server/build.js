@@ -6,7 +6,8 @@ const OUTPUT_DIRECTORY = 'dist';
 // Each worker thread has its own entry point.
 const ENTRY_POINTS = {
   main: 'src/main.ts',
-  exportWorker: 'src/export/exportWorker.ts',
+  claimWorker: 'src/export/claimWorker.ts',
+  csvWorker: 'src/export/csvWorker.ts',
   extractionWorker: 'src/extraction/extractionWorker.ts',
 };
 
@@ -24,8 +25,6 @@ const { metafile } = await build({
   outdir: OUTPUT_DIRECTORY,
   external: (await Promise.all(BUNDLED_WORKSPACES.map(listNpmDependencies))).flat(),
   bundle: true,
-  // Without it, the npm dependencies of a dynamically imported module would load at start.
-  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

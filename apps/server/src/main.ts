@@ -21,8 +21,10 @@ const extractionPool = createExtractionPool({
   workerFileUrl: new URL('extractionWorker.js', import.meta.url),
   execArgv: [],
 });
-const exportWorker = { workerFileUrl: new URL('exportWorker.js', import.meta.url), execArgv: [] };
-const adapters = createAdapters(config, logger, extractionPool, exportWorker);
+const adapters = createAdapters(config, logger, extractionPool, {
+  resolveWorkerUrl: (name) => new URL(`${name}.js`, import.meta.url),
+  execArgv: [],
+});
 const server = await startServer(config, adapters);
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

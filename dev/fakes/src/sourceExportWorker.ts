@@ -6,6 +6,6 @@ const require = createRequire(import.meta.url);
 
 /** The real export worker, run from its TypeScript source in place of the bundle. */
 export const SOURCE_EXPORT_WORKER: ExportWorkerEntry = {
-  workerFileUrl: pathToFileURL(require.resolve('@inventory/server/export/exportWorker')),
+  resolveWorkerUrl: (name) => pathToFileURL(require.resolve(`@inventory/server/export/${name}`)),
   execArgv: ['--import', 'tsx'],
 };

@@ -2,10 +2,10 @@ import { mkdtemp, open, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
+import type { ExportFormat } from '@inventory/core';
 import { Piscina } from 'piscina';
 import { ApiError } from '../http/apiError';
-import type { ExportTask } from './exportTask';
-import type { RenderRequest } from './exportWorker';
+import type { ExportTask, RenderRequest } from './exportTask';
 
 const MAX_THREADS = 2;
 /** Each waiting task holds a whole inventory in memory. */
@@ -14,6 +14,16 @@ const IDLE_THREAD_TIMEOUT_MS = 10_000;
 const RENDER_TIMEOUT_MS = 600_000;
 /** V8's default for a thread is several times larger, and rendering is no faster with it. */
 const YOUNG_GENERATION_MEGABYTES = 16;
+
+type WorkerName = 'claimWorker' | 'csvWorker';
+
+/** A CSV has its own entry point, because loading the PDF libraries takes longer than writing it. */
+const WORKER_NAME_BY_FORMAT: Record<ExportFormat, WorkerName> = {
+  pdf: 'claimWorker',
+  xlsx: 'claimWorker',
+  csv: 'csvWorker',
+  zip: 'csvWorker',
+};
 
 export type ExportFile = { stream: Readable; sizeBytes: number };
 
@@ -24,19 +34,18 @@ export type ExportRenderer = {
 };
 
 export type ExportWorkerEntry = {
-  /** The URL of exportWorker.ts, or of its production bundle. */
-  workerFileUrl: URL;
+  /** Returns the URL of the TypeScript file, or of its production bundle. */
+  resolveWorkerUrl: (name: WorkerName) => URL;
   /** `['--import', 'tsx']` for the TypeScript file; empty for the bundle. */
   execArgv: string[];
 };
 
 /** Renders in worker threads that exit when idle, which releases the fonts and PDF libraries. */
 export function createExportRenderer({
-  workerFileUrl,
+  resolveWorkerUrl,
   execArgv,
 }: ExportWorkerEntry): ExportRenderer {
   const piscina = new Piscina<RenderRequest, void>({
-    filename: String(workerFileUrl),
     execArgv,
     minThreads: 0,
     maxThreads: MAX_THREADS,
@@ -54,7 +63,10 @@ export function createExportRenderer({
     try {
       await piscina.run(
         { task, outputPath },
-        { signal: AbortSignal.any([signal, AbortSignal.timeout(RENDER_TIMEOUT_MS)]) },
+        {
+          filename: resolveWorkerUrl(WORKER_NAME_BY_FORMAT[task.request.format]).href,
+          signal: AbortSignal.any([signal, AbortSignal.timeout(RENDER_TIMEOUT_MS)]),
+        },
       );
       const { size } = await stat(outputPath);
       const handle = await open(outputPath);

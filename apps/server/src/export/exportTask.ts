@@ -11,3 +11,5 @@ export type ExportTask = {
   rows: ExportRows;
   mediaDirectory: string;
 };
+
+export type RenderRequest = { task: ExportTask; outputPath: string };
