@@ -2,6 +2,7 @@ export * from './apiClient';
 export * from './databaseScan';
 export * from './emailDelivery';
 export * from './emails';
+export * from './importFiles';
 export * from './tcpProxy';
 export * from './testServer';
 export * from './testStorage';

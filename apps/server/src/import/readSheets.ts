@@ -28,11 +28,11 @@ function validateSheetRowCount(rowCount: number): void {
 }
 
 function readTextSheet(name: string, bytes: Buffer): Sheet {
-  if (bytes.includes(0)) {
-    throw new FileRefusalError('unsupported_file_type', 'Expected UTF-8 text, XLSX or ZIP');
-  }
   if (!isUtf8(bytes)) {
-    throw new FileRefusalError('unsupported_encoding', 'Expected text encoded as UTF-8');
+    const isBinary = bytes.includes(0);
+    throw isBinary
+      ? new FileRefusalError('unsupported_file_type', 'Expected UTF-8 text, XLSX or ZIP')
+      : new FileRefusalError('unsupported_encoding', 'Expected text encoded as UTF-8');
   }
   return { name, rows: readDelimitedRows(bytes, validateSheetRowCount) };
 }

@@ -65,7 +65,7 @@ function groupIntoOrders(allLines: readonly OrderLine[]): ImportOrder[] {
 export function convertTable(guessedTable: ItemTable, options: ConversionOptions): ConvertedTable {
   const table = applyMapping(guessedTable, options.mapping);
   const parser = createValueParser(table, options);
-  const generateItemKey = createItemKeyGenerator();
+  const generateItemKey = createItemKeyGenerator(table);
   const includedRowIndexes = new Set(options.includedRowIndexes);
   const lines: OrderLine[] = [];
   const skippedRows: ConvertedTable['skippedRows'] = [];
@@ -76,7 +76,7 @@ export function convertTable(guessedTable: ItemTable, options: ConversionOptions
     if (result.outcome === 'parsed') {
       const item = {
         sourceRow: { rowIndex, sheetName, lineNumber, nonPhysicalKind: result.nonPhysicalKind },
-        itemKey: generateItemKey(result, sheetName),
+        itemKey: generateItemKey(row, result),
         ...result.item,
         isPhysical: result.item.isPhysical || includedRowIndexes.has(rowIndex),
       };

@@ -5,7 +5,10 @@ const MARK_PATTERN = /\p{L}+\.|[\p{L}\p{Sc}]+/gu;
 
 /** Returns the currencies that the most specific symbol or code in `text` can stand for. */
 export function findCurrencyCandidates(text: string): string[] | undefined {
-  return (text.match(MARK_PATTERN) ?? [])
+  const marks = text.normalize('NFKC').match(MARK_PATTERN) ?? [];
+  // The period is part of "Fr.", but not of "EUR.".
+  return marks
+    .flatMap((mark) => [mark, mark.replace('.', '')])
     .map((mark) => listCurrencies(mark).filter(isCurrencyCode))
     .filter((candidates) => candidates.length > 0)
     .sort((first, second) => first.length - second.length)[0];

@@ -1,29 +1,25 @@
 import type { CalendarDate, ImportRow, RowProblem } from '@inventory/core';
 import { findLeadingBrand } from '@inventory/extraction';
-import type { AssetDetails, IncomingItem, IncomingOrder } from '../../purchases/incomingOrder';
 import { getCell } from '../../tabular/table';
 import type { ItemRow, ItemTable } from '../itemTable';
 import { AMAZON_MERCHANT } from './amazonRules';
 import { findNonPhysicalKind, guessCategory } from './classifyItem';
 import { readDetails } from './detailFields';
+import { findItemId, type ItemIdentity } from './itemKeys';
 import { readPurchaseDate, readQuantity, readUnitPrice } from './purchaseFields';
 import { createRowReader, type RowReader } from './rowReader';
 import type { ValueParser } from './valueParser';
 
 const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub-?)?total[es]?|totaal|sum|summe|gesamt(?:summe)?) ?:?$/i;
+const SEPARATOR_ROW_PATTERN = /^[-–—=_*#~`]+$/;
 const CANCELLED_STATUS_PATTERN = /^(?:cancel|storniert|annul|geannuleerd)/i;
 
-export type ParsedItem = {
+export type ParsedItem = ItemIdentity & {
   outcome: 'parsed';
-  name: string;
-  order: Omit<IncomingOrder, 'items'>;
-  item: IncomingItem & { details: AssetDetails };
   nonPhysicalKind: ImportRow['nonPhysicalKind'];
   /** What the row added to its order's total, with tax and shipping. */
   lineTotalMinor: number | null;
-  productId: string | null;
-  itemId: string | null;
   purchaseId: string | null;
 };
 
@@ -47,7 +43,6 @@ function parseItem(
   const nonPhysicalKind = findNonPhysicalKind(reader, name);
   return {
     outcome: 'parsed',
-    name,
     order: {
       merchant,
       orderDate: purchaseDate,
@@ -68,16 +63,16 @@ function parseItem(
     nonPhysicalKind,
     lineTotalMinor: readAmount('lineTotal'),
     productId: readText('productId'),
-    itemId: readText('itemId'),
     purchaseId: readText('purchaseId'),
   };
 }
 
-/** Returns the label of a total, a repeated header or a Sortly folder, or null for any other row. */
+/** Returns the label of a total, separator, repeated header or Sortly folder; otherwise null. */
 function findStructuralLabel({ headers, columnIndexes }: ItemTable, row: ItemRow): string | null {
   const label = getCell(row, columnIndexes.name) || (row.cells.find(Boolean) ?? '');
   const isStructural =
     TOTAL_LABEL_PATTERN.test(label) ||
+    SEPARATOR_ROW_PATTERN.test(row.cells.join('')) ||
     row.cells.every((cell, index) => cell === headers[index]) ||
     getCell(row, columnIndexes.entryType) === 'Folder';
   return isStructural ? label : null;
@@ -92,7 +87,8 @@ export function parseRow(
   if (row.hasExtraCells) {
     return { outcome: 'invalid', name: '', problem: { code: 'extra_cells', cell: '' } };
   }
-  const structuralLabel = findStructuralLabel(table, row);
+  // An exported item can have any name, even "Total".
+  const structuralLabel = findItemId(table, row) === null ? findStructuralLabel(table, row) : null;
   if (structuralLabel !== null) {
     return { outcome: 'not_item', name: structuralLabel };
   }
