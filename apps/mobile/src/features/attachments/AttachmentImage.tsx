@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFileUri, type NewFile } from '../../uploads';
 
-type AttachmentImageProps = Pick<ImageProps, 'onLoad'> & {
+type AttachmentImageProps = Pick<ImageProps, 'onLoad' | 'allowDownscaling'> & {
   file: Attachment | NewFile;
   variant: FileVariant;
 };
@@ -13,7 +13,7 @@ type AttachmentImageProps = Pick<ImageProps, 'onLoad'> & {
 export function AttachmentImage({
   file,
   variant,
-  onLoad,
+  ...imageProps
 }: AttachmentImageProps): ReactElement | null {
   const { uri } = useFileUri(file, variant);
   if (uri === undefined) {
@@ -21,11 +21,11 @@ export function AttachmentImage({
   }
   return (
     <Image
+      {...imageProps}
       source={{ uri }}
       recyclingKey={uri}
       // A disk cache would be a second copy that survives signing out.
       cachePolicy="memory"
-      onLoad={onLoad}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -31,6 +31,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
     pointerEvents: 'none',
   },
   frame: { flex: 1, width: '100%', maxWidth: 300, maxHeight: 420 },

@@ -9,14 +9,18 @@ import { useIsOffline } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import type { CaptureProgress } from './itemDraft';
 
-export function CaptureNotice({ addedCount, room }: CaptureProgress): ReactElement {
+export function CaptureNotice({ addedCount, room }: CaptureProgress): ReactElement | null {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { formatCount } = useFormatters();
   const isOffline = useIsOffline();
+
+  if (addedCount === 0 && !isOffline) {
+    return null;
+  }
   return (
-    <View style={styles.banners}>
-      {addedCount > 0 && (
+    <View style={styles.notice}>
+      {addedCount > 0 ? (
         <Banner
           tone="positive"
           icon={CircleCheck}
@@ -26,8 +30,7 @@ export function CaptureNotice({ addedCount, room }: CaptureProgress): ReactEleme
             onPress: () => navigation.popTo('Tabs', { screen: 'Inventory' }),
           }}
         />
-      )}
-      {addedCount === 0 && isOffline && (
+      ) : (
         <Banner
           icon={CloudOff}
           message="Needs connection to read photos. You can still take one and fill in the details."
@@ -38,5 +41,5 @@ export function CaptureNotice({ addedCount, room }: CaptureProgress): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  banners: { paddingHorizontal: spacing.lg },
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

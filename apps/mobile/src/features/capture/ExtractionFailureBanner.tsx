@@ -5,7 +5,7 @@ import { Banner } from '../../components';
 import type { Capture } from './extractFile';
 
 export function ExtractionFailureBanner({ capture }: { capture: Capture }): ReactElement | null {
-  const { failure, file } = capture;
+  const { failure, file, response } = capture;
   if (failure === null) {
     return null;
   }
@@ -13,7 +13,7 @@ export function ExtractionFailureBanner({ capture }: { capture: Capture }): Reac
   const reasonByFailure = {
     offline: `Needs connection to read this ${fileType}.`,
     timeout: `Reading this ${fileType} took too long.`,
-    unreadable: `We couldn’t find an item in this ${fileType}.`,
+    unreadable: `We couldn’t ${response ? 'find an item in' : 'read'} this ${fileType}.`,
   };
   return (
     <Banner

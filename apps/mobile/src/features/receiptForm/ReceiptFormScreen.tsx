@@ -64,6 +64,13 @@ export function ReceiptFormScreen({
       footer={footer}
     >
       <ExtractionFailureBanner capture={capture} />
+      {result?.isReversal && (
+        <Banner
+          tone="warning"
+          icon={CircleAlert}
+          message="This looks like a refund, not a purchase."
+        />
+      )}
       {result && <DuplicateWarning form={form} result={result} />}
       <PurchaseFields form={form} file={capture.file} />
       <RowsSection form={form} result={result} />

@@ -7,6 +7,7 @@ import type { NewFile } from '../../../uploads';
 import { GalleryPage } from './GalleryPage';
 
 const PAGE_GAP = 24;
+const MAX_ZOOM_SCALE = 4;
 /** The current page and its two neighbors. */
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -28,6 +29,7 @@ export function FileGallery({ files, ...galleryProps }: FileGalleryProps): React
         data={[...files]}
         renderItem={(file) => <GalleryPage file={file} containerSize={layout ?? windowSize} />}
         gap={PAGE_GAP}
+        maxScale={MAX_ZOOM_SCALE}
         windowSize={MOUNTED_PAGE_COUNT}
         onSwipe={(direction) => direction === 'down' && navigation.goBack()}
       />

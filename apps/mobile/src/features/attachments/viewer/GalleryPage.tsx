@@ -73,7 +73,13 @@ function ImagePage({ file, containerSize }: GalleryPageProps): ReactElement {
       style={[styles.image, fitContainer(aspectRatio ?? 1, containerSize)]}
     >
       <AttachmentImage file={file} variant="thumbnail" onLoad={handleLoad} />
-      <AttachmentImage file={file} variant="original" onLoad={handleLoad} />
+      <AttachmentImage
+        file={file}
+        variant="original"
+        // A bitmap at the size of the view would be blurred when zoomed.
+        allowDownscaling={false}
+        onLoad={handleLoad}
+      />
       {!original.uri && !original.hasFailed && (
         <ActivityIndicator size="large" color={colors.heroAccent} />
       )}
