@@ -1,7 +1,7 @@
 import { findBrand } from '@inventory/core';
 
 const ACRONYMS = new Set(
-  'AA AAA USB LED OLED QLED HDMI UHD WLAN LAN RAM CPU GPU DIY UV AC EU UK US USA II III IV OLED'.split(
+  'AA AAA USB LED OLED QLED HDMI UHD WLAN LAN RAM CPU GPU DIY UV AC EU UK US USA II III IV'.split(
     ' ',
   ),
 );

@@ -41,13 +41,15 @@ export function readLevelReceipt(pages: OcrPage[], homeCurrency: string): Receip
 
 /** Reads a photo with its likeliest skew, unless the items add up only with another one. */
 export function readPhotographedReceipt(page: OcrPage, homeCurrency: string): Receipt {
-  let likeliestReceipt: Receipt | undefined;
+  const receipts: Receipt[] = [];
   for (const boxes of listLevelLayouts(listTextBoxes(page))) {
     const receipt = readRows(buildPrintedRows(boxes), homeCurrency);
     if (receipt.agreement === 'exact') {
       return receipt;
     }
-    likeliestReceipt ??= receipt;
+    receipts.push(receipt);
   }
-  return likeliestReceipt ?? readRows([], homeCurrency);
+  return (
+    receipts.find(({ items }) => items.length > 0) ?? receipts[0] ?? readRows([], homeCurrency)
+  );
 }

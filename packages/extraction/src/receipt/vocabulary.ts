@@ -15,8 +15,9 @@ export const SUBTOTAL_LABELS = extendLabels(
 );
 
 export const AMOUNT_DUE_LABELS = createPhraseSet(
-  `balance due, amount due, total due, to pay, payable, net amount, net amt, nett, bill amount, total rounded,
-  rounded total, total after, total with, total gst incl*, total vat incl*, total tax incl*`,
+  `balance due, amount due, total due, to pay, payable, net amount, net amt, nett, bill amount,
+  total rounded, rounded total, total after, total with, total gst incl*, total vat incl*,
+  total tax incl*`,
   'zu zahlen, zahlbetrag, à payer, a pagar, da pagare, te betalen, att betala, å betale',
 );
 
@@ -34,9 +35,9 @@ export const PAYMENT_LABELS = extendLabels(
   ['payment'],
   `tend, tender*, received, debit, credit, card, charge, master, mcard, maestro, eftpos, eft,
   amount, interac, contactless, upi, ebt`,
-  `bar, bargeld, barzahlung, gegeben, geg, betrag, karte, ec, girocard, kreditkarte, kartenzahlung,
-  espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin, pinnen, contant,
-  kontant, kort, tunai`,
+  `bar, bargeld, barzahlung, gegeben, geg, betrag, karte, ec, girocard, kreditkarte,
+  kartenzahlung, espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin,
+  pinnen, contant, kontant, kort, tunai`,
 );
 
 export const CHANGE_LABELS = createPhraseSet(
@@ -57,24 +58,27 @@ export const DISCOUNT_LABELS = extendLabels(
 export const GIFT_CARD_LABELS = createPhraseSet('gift card, gift certificate, gift voucher');
 
 export const VOID_LABELS = createPhraseSet(
-  'void, voided, cancelled, canceled, item correct*, *storno, annul*, anulado, anulación, correctie',
+  `void, voided, cancelled, canceled, item correct*, *storno, annul*, anulado, anulación,
+  correctie`,
 );
 
 /** Labels of amounts that were not charged. */
 export const REMARK_LABELS = extendLabels(
   ['formerPriceLabel'],
   `return value, comparable value, mrp, item price, itemprice, yousave, new price, sale price,
-  price after, total includes, total qty, tot qty, total quantity, items sold, item count, number of items,
+  final price, your price, our price, net price, member price, unit price, price after,
+  total includes, total qty, tot qty, total quantity, items sold, item count, number of items,
   points, qualifying, opening balance, closing balance, remaining balance, card balance`,
-  'normalpreis, alter preis, originalpreis, punkte, prix initial, normale prijs',
+  'normalpreis, alter preis, originalpreis, punkte, prix initial, dont, normale prijs',
 );
 
 /** Labels of the store's, the till's and the customer's details. */
 export const FIELD_LABELS = extendLabels(
   ['orderId', 'receiptId', 'idQualifier', 'attribute', 'productCode'],
-  `tel, telephone, phone, ph, fax, store, st, branch, till, reg, register, pos, terminal, lane, op,
-  tran, trn, bill, check, table, date, time, member, customer, gst, vat, abn, gstin, serial, s/n,
-  imei, art, article, sale, sales, tax, cash, simplified, copy, duplicate, original, official`,
+  `tel, telephone, phone, ph, fax, store, st, branch, till, reg, register, pos, terminal, lane,
+  op, tran, trn, bill, check, table, date, time, member, customer, name, server, staff, user,
+  payment, terms, address, gst, vat, abn, gstin, serial, s/n, imei, art, article, sale, sales,
+  tax, cash, simplified, copy, duplicate, original, official`,
   `telefon, filiale, kasse, bon, datum, ust, uid, steuernummer, seriennr, quittung, kassenbon,
   kassenzettel, barverkauf, verkauf, caisse, ticket, vente, siret, caja, cif, nif, venta,
   simplificada, cassa, documento commerciale, kassa, kassabon`,
@@ -84,12 +88,14 @@ export const FIELD_LABELS = extendLabels(
 export const HEADER_WORDS = createPhraseSet(
   `cashier, associate, salesperson, operator, manager, served by, welcome, thank you, thanks, www,
   receipt, invoice, return policy, sdn bhd, gmbh, ltd, llc`,
-  'kassierer*, bediener, bediente, willkommen, danke, vielen dank, bienvenue, merci, gracias, grazie, welkom, bedankt',
+  `kassierer*, bediener, bediente, willkommen, danke, vielen dank, bienvenue, merci, gracias,
+  grazie, welkom, bedankt`,
 );
 
 export const STREET_WORDS = createPhraseSet(
-  `street, road, rd, avenue, ave, blvd, boulevard, hwy, highway, pkwy, parkway, suite, mall, plaza,
-  jalan, jln, taman, *strasse, *strabe, str, *platz, *allee, rue, calle, avenida, avda, viale, *straat`,
+  `street, road, rd, avenue, ave, blvd, boulevard, hwy, highway, pkwy, parkway, suite, mall,
+  plaza, jalan, jln, taman, *strasse, *strabe, str, *platz, *allee, rue, calle, avenida, avda,
+  viale, *straat`,
 );
 
 /** Units, currencies and tax codes that stand between the numbers of an item's row. */
@@ -100,14 +106,15 @@ export const COLUMN_WORDS = extendLabels(
 );
 
 export const FOOD_DEPARTMENTS = createPhraseSet(
-  `grocery, groceries, produce, dairy, bakery, deli, meat, seafood, frozen, frozen foods, beverages,
-  liquor, food, refrigerated, lebensmittel, épicerie, alimentation, boissons, alimentación`,
+  `grocery, groceries, produce, dairy, bakery, deli, meat, seafood, frozen, frozen foods,
+  beverages, liquor, food, refrigerated, lebensmittel, épicerie, alimentation, boissons,
+  alimentación`,
 );
 
 /** A heading consists of these words, as "health and beauty" does. */
 export const OTHER_DEPARTMENTS = createPhraseSet(
   `and, supplies, goods, essentials, care, home, apparel, clothing, accessories, electronics,
   entertainment, toys, sporting, health, beauty, cosmetics, personal, cleaning, laundry, closet,
-  household, kitchen, hardware, automotive, garden, pet, pets, baby, stationery, office, general,
-  merchandise, seasonal, miscellaneous, misc, non food, bazar, textile, hygiène`,
+  household, kitchen, hardware, automotive, garden, pet, pets, baby, stationery, office,
+  general, merchandise, seasonal, miscellaneous, misc, non food, bazar, textile, hygiène`,
 );

@@ -3,7 +3,9 @@ import type { ReceiptRow } from '../rows/receiptRow';
 import { isWithinOneEdit } from '../spelling';
 import { AMBIGUOUS_RETAILERS, DISTINCTIVE_RETAILERS, RETAILER_BY_ALIAS } from './retailers';
 
-const STORE_WORDS = createPhraseSet('the, store, stores, uk, ltd, inc, gmbh, drogerie, markt, com');
+const STORE_WORDS = createPhraseSet(
+  'the, store, stores, factory, outlet, uk, limited, ltd, inc, gmbh, drogerie, markt, com',
+);
 const MAX_NAME_WORD_COUNT = 4;
 /** "CA 94112" does not start with the chain C&A. */
 const MIN_PREFIX_LENGTH = 3;

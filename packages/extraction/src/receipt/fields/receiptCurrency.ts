@@ -5,11 +5,7 @@ import type { Line } from '../../normalize/line';
 
 /** Tax names, company forms, postcodes and domains. Of two equal matches, the first is selected. */
 const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
-  MYR: [
-    /\bsdn\.? ?bhd\b/i,
-    /\bRM(?![a-z])/i,
-    /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i,
-  ],
+  MYR: [/bhd\b/i, /\bRM(?![a-z])/i, /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i],
   SGD: [/\bsingapore\b/i, /\bpte\.? ltd\b/i, /\bUEN\b/],
   INR: [/\b(?:gstin|[csi]gst|hsn)\b/i, /\b(?:pvt\.? ltd|india)\b/i],
   IDR: [/\b(?:npwp|ppn|tunai|kembali)\b/i, /\bRp\.? ?\d/, /\bjakarta\b/i],

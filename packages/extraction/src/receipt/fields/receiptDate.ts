@@ -3,16 +3,16 @@ import type { CalendarDate } from '@inventory/core';
 import { findMaximum, sumValues } from '../../collections';
 import { findDate } from '../../dates/dates';
 import { compileLabels } from '../../labels/labels';
+import { createPhraseSet } from '../../labels/phraseSet';
 import type { Line } from '../../normalize/line';
-import { extendLabels } from '../vocabulary';
 
 type Candidate = { date: CalendarDate; score: number };
 
 const DATE_LABELS = compileLabels('orderDate');
-const DEADLINE_WORDS = extendLabels(
-  [],
-  `return*, refund*, exchange*, expir*, until, thru, through, before, after, valid, ends, warranty,
-  due date, deliver*, bis, gültig, umtausch*, garantie, jusqu, avant, valable, hasta, entro, geldig`,
+const DEADLINE_WORDS = createPhraseSet(
+  `return*, refund*, exchange*, expir*, until, thru, through, before, after, valid, ends,
+  warranty, due date, deliver*, bis, gültig, umtausch*, garantie, jusqu, avant, valable, hasta,
+  entro, geldig`,
 );
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
 const TIME_PATTERN = /\d:[0-5]\d/;
@@ -35,7 +35,9 @@ function readCandidate(line: Line, previousKey: string, isMonthFirst: boolean): 
   }
   const { date, precedingKey } = printedDate;
   const hasTime = TIME_PATTERN.test(line.text);
-  const hasLabel = DATE_LABELS.matchesPart(precedingKey);
+  const hasLabel =
+    DATE_LABELS.matchesPart(precedingKey) ||
+    (precedingKey === '' && DATE_LABELS.matchesStart(previousKey));
   // The sentence that states a deadline can start on the previous row.
   const contextKey = hasLabel ? precedingKey : `${previousKey} ${precedingKey}`;
   if (!hasTime && DEADLINE_WORDS.matchesPart(contextKey)) {

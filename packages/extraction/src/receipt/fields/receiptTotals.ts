@@ -13,6 +13,8 @@ export type ReceiptTotals = Totals & {
 
 type Evidence = { amountsMinor: number[]; weight: number };
 
+const MAX_TAX_RATE = 0.3;
+const MAX_ROUNDING_MINOR = 50;
 const SUMMARY_KIND_BY_ROW_KIND: Partial<Record<RowKind, SummaryKind>> = {
   subtotal: 'subtotal',
   tax: 'tax',
@@ -31,44 +33,54 @@ function listNetPayments(summary: ReceiptRow[]): number[] {
   return listAmounts(summary, 'payment').map((paymentMinor) => paymentMinor - changeMinor);
 }
 
-/** Taxes are listed one by one, as their sum, or both. */
+/** Taxes are listed one by one, as their sum, or both, and sometimes with the taxable amount. */
 function listTaxedSubtotals(rows: ReceiptRow[]): number[] {
   const [subtotalMinor] = listAmounts(rows, 'subtotal');
-  const taxes = listAmounts(rows, 'tax');
-  return subtotalMinor === undefined
-    ? []
-    : [sumValues(taxes), ...taxes.slice(-1)].map((taxMinor) => subtotalMinor + taxMinor);
+  if (subtotalMinor === undefined) {
+    return [];
+  }
+  const taxes = listAmounts(rows, 'tax').filter(
+    (taxMinor) => taxMinor <= subtotalMinor * MAX_TAX_RATE,
+  );
+  return [sumValues(taxes), ...taxes.slice(-1)].map((taxMinor) => subtotalMinor + taxMinor);
+}
+
+/** A later total replaces an earlier one after a charge or rounding, but not when it ends a table. */
+function findFinalTotal(rows: ReceiptRow[]): ReceiptRow | undefined {
+  return rows.findLast(({ kind, amountMinor, columns }, index) => {
+    const previousRow = rows[index - 1];
+    const previousTotalMinor = previousRow?.kind === 'total' ? previousRow.amountMinor : null;
+    return (
+      kind === 'total' &&
+      amountMinor !== null &&
+      columns.every(Number.isInteger) &&
+      Math.abs(amountMinor - (previousTotalMinor ?? amountMinor)) <= MAX_ROUNDING_MINOR
+    );
+  });
 }
 
 /** Any one amount can be misread, so the total is the amount with the most evidence. */
 function selectTotal({ body, summary }: Sections): number | null {
   const rows = listRowsBeforePayment(summary);
-  // A total with several amounts is the last row of a table.
-  const totals = listAmounts(
-    rows.filter(({ columns }) => columns.every(Number.isInteger)),
-    'total',
-  );
-  const printedEvidence: Evidence[] = [
-    { amountsMinor: totals.slice(-1), weight: 2 },
+  const directEvidence: Evidence[] = [
+    { amountsMinor: [findFinalTotal(rows)?.amountMinor ?? 0], weight: 2 },
     { amountsMinor: listAmounts(summary, 'total'), weight: 2 },
     { amountsMinor: listNetPayments(summary), weight: 3 },
     { amountsMinor: listTaxedSubtotals(rows), weight: 2 },
   ];
-  const evidence = [
-    ...printedEvidence,
+  const evidence: Evidence[] = [
+    ...directEvidence,
     { amountsMinor: [sumValues(listAmounts(body, 'text'))], weight: 1.5 },
+    { amountsMinor: listAmounts(summary, 'text'), weight: 1 },
   ];
-  const candidates = printedEvidence.flatMap(({ amountsMinor }) => amountsMinor);
-  const scoreAmount = (amountMinor: number): number =>
+  const candidates = directEvidence
+    .flatMap(({ amountsMinor }) => amountsMinor)
+    .filter((amountMinor) => amountMinor > 0);
+  const sumWeights = (amountMinor: number): number =>
     sumValues(
       evidence.map(({ amountsMinor, weight }) => (amountsMinor.includes(amountMinor) ? weight : 0)),
     );
-  return (
-    findMaximum(
-      candidates.filter((amountMinor) => amountMinor > 0),
-      scoreAmount,
-    ) ?? null
-  );
+  return findMaximum(candidates, sumWeights) ?? null;
 }
 
 function findConfirmedSum(summary: ReceiptRow[], totalMinor: number): number | null {

@@ -36,8 +36,9 @@ export const DISTINCTIVE_RETAILERS = [
 
 /** Names that are also words, places or people, and so identify a chain only on their own. */
 export const AMBIGUOUS_RETAILERS = splitNames(
-  `Target, Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona, Boots,
-  Next, Saturn, Conrad, dm, Müller, Douglas, KiK, Action, Boulanger, Mango, Gamma, Praxis, Myer`,
+  `Target, Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona,
+  Boots, Next, Saturn, Conrad, dm, Müller, Douglas, KiK, Action, Boulanger, Mango, Gamma,
+  Praxis, Myer`,
 );
 
 /** Short names, and slogans that are printed as text below a logo. */

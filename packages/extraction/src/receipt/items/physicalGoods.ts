@@ -10,18 +10,20 @@ import type { FoodMark } from './foodMarks';
 export type MarkedItem = { item: ExtractedItem; foodMark: FoodMark };
 
 const TILL_CHARGES = createPhraseSet(
-  `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life, levy,
-  eco fee, recycl* fee, service charge, cashback, cash back, lottery, kitten food, puppy food`,
+  `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life,
+  levy, eco fee, recycl* fee, service charge, cashback, cash back, lottery, kitten food,
+  puppy food`,
   '*pfand, leergut, tragetasche, consigne, eco part*, ecotaxe, statiegeld',
 );
 /** Goods of a supermarket's household aisles, which the category lexicon does not cover. */
 const HOUSEHOLD_GOODS = createPhraseSet(
-  `foil, cling film, bin liner*, bin bag*, trash bag*, tissue*, toilet, paper towel*, kitchen roll*,
-  napkin*, wipes, detergent, bleach, softener, dish, sponge*, cleaner, andrex, charmin, kleenex,
-  palmolive, persil, ariel, tide, clorox, lysol, ziploc`,
+  `foil, cling film, bin liner*, bin bag*, trash bag*, tissue*, toilet, paper towel*,
+  kitchen roll*, napkin*, wipes, detergent, bleach, softener, dish, sponge*, cleaner, andrex,
+  charmin, kleenex, palmolive, persil, ariel, tide, clorox, lysol, ziploc`,
 );
 const RESTAURANT_WORDS = createPhraseSet(
-  'restaurant, restoran, ristorante, cafe, bistro, dine in, take away, takeaway, guests, gratuity, tisch',
+  `restaurant, restoran, ristorante, cafe, bistro, dine in, take away, takeaway, guests,
+  gratuity, tisch`,
 );
 const FOOD_ABBREVIATIONS = createPhraseSet(
   `ckn, chkn, chk, chs, chse, ched, choc, ckie*, crkr*, yog, ygrt, brd, mlk, bev, drnk, jce, wtr,

@@ -19,7 +19,9 @@ export type Description = {
 
 const MIN_CODE_DIGIT_COUNT = 5;
 const MIN_CODE_DIGIT_FRACTION = 0.7;
-const MULTIPLIED_NAME_PATTERN = /^(\d{1,3}) ?(?:[x×*]|pcs?|stk?\.?|ea)(?: (?!\d+(?: |$))|$)/i;
+const MULTIPLIED_NAME_PATTERN = /^(\d{1,3}) ?(?:[x×*]|pcs?|stk?\.?|ea|qty)(?: (?!\d+(?: |$))|$)/i;
+/** In "2 units 70.00", the word follows the quantity and is not the label of the next number. */
+const COUNTED_UNIT_PATTERN = /\d ?(?:units|stk|stück|unidades|uds)\.? \d/i;
 const LEADING_NUMBER_PATTERN = /^\d{1,2}(?:[.,]0{1,3}|[.)])?$/;
 const MEASURE_UNIT_PATTERN = /^(?:in|inch|ft|oz|lb|qt|gal|pk|pack|ct|[mc]?m|m?l|k?g|[vw]|gb)\.?$/i;
 const COLUMN_NUMBER_PATTERN = /^(?:[\p{Sc}@(*-]|RM|Rs\.?){0,2}(\d[\d.,]*)[\p{Sc})x*]?$/iu;
@@ -68,7 +70,7 @@ function findColumnsIndex(words: string[], cellStarts: Set<string>): number {
 
 /** @param cellStarts - The first word of each of the row's cells. */
 export function parseDescription(label: string, cellStarts: Set<string>): Description {
-  const labelled = findLabelledQuantity(label);
+  const labelled = COUNTED_UNIT_PATTERN.test(label) ? null : findLabelledQuantity(label);
   const multiplied = MULTIPLIED_NAME_PATTERN.exec(label);
   const words = (labelled?.rest ?? label.slice(multiplied?.[0].length)).split(' ').filter(Boolean);
   const columnsIndex = findColumnsIndex(words, cellStarts);

@@ -1,52 +1,19 @@
-import { categorizeItem } from '@inventory/core';
-
 import { findDate } from '../../dates/dates';
 import { compileLabels } from '../../labels/labels';
-import { createKey, hasLetter, type PhraseSet } from '../../labels/phraseSet';
 import type { Line } from '../../normalize/line';
 import { correctLabelSpelling } from '../spelling';
 import * as vocabulary from '../vocabulary';
+import { findLabelKind, listWords, type LabelKind } from './labelKind';
 import type { PrintedRow } from './printedRows';
 import type { RowAmounts } from './rowAmounts';
 
-/**
- * A `remark` is an item's attribute or an amount that was not charged.
- * `metadata` is an address, a date, a labelled
- * field or a column header. Any `text` row may be a part of an item.
- */
-export type RowKind =
-  | 'subtotal'
-  | 'total'
-  | 'tax'
-  | 'rounding'
-  | 'payment'
-  | 'change'
-  | 'discount'
-  | 'void'
-  | 'remark'
-  | 'department'
-  | 'metadata'
-  | 'text';
+/** `metadata` is an address, a date, a labelled field or a column header. */
+export type RowKind = LabelKind | 'void' | 'department' | 'metadata';
 
-/** In order of precedence: "total savings" is a discount, and "total tax" is a tax. */
-const LABELS_BY_KIND: [RowKind, PhraseSet][] = [
-  ['text', vocabulary.GIFT_CARD_LABELS],
-  ['change', vocabulary.CHANGE_LABELS],
-  ['total', vocabulary.AMOUNT_DUE_LABELS],
-  ['rounding', vocabulary.ROUNDING_LABELS],
-  ['discount', vocabulary.DISCOUNT_LABELS],
-  ['remark', vocabulary.REMARK_LABELS],
-  ['subtotal', vocabulary.SUBTOTAL_LABELS],
-  ['tax', vocabulary.TAX_LABELS],
-  ['payment', vocabulary.PAYMENT_LABELS],
-  ['total', vocabulary.TOTAL_LABELS],
-];
 const UNPRICED_KIND_BY_LABEL_KIND: Partial<Record<RowKind, RowKind>> = {
   text: 'text',
   tax: 'metadata',
 };
-/** Their labels can follow unknown words, as in "member savings". "Magnum bar" is no payment. */
-const QUALIFIED_KINDS: RowKind[] = ['text', 'discount', 'tax', 'total', 'rounding'];
 const SIGNED_KINDS: RowKind[] = ['change', 'rounding', 'payment', 'total', 'subtotal'];
 
 /** Unlike "items" or "net", these are labels of a sum even when their amount is illegible. */
@@ -59,56 +26,14 @@ const ATTRIBUTE_LABELS = vocabulary.extendLabels(
   'art, article, artikel, serial, imei, seriennr',
 );
 const QUANTITY_LABELS = compileLabels('quantityLabel');
-const INCLUSIONS = compileLabels('inclusion');
-const QUALIFIERS = vocabulary.extendLabels(
-  ['summaryQualifier', 'inclusion'],
-  'amt, adj, ex, excl*, per, us, type, acct',
-);
-const KNOWN_PHRASES = [
-  ...LABELS_BY_KIND.map(([, labels]) => labels),
-  QUALIFIERS,
-  vocabulary.COLUMN_WORDS,
-];
 const COLUMN_HEADERS = vocabulary.extendLabels(
   ['nameLabel', 'quantityLabel', 'priceLabel', 'unitPriceLabel', 'lineTotalLabel', 'tax'],
   'desc, amt, disc, code, hsn, mrp, pos',
 );
 
-const PRODUCT_CODE_PATTERN = /^(?:\w )?\d{6}|\b\d{12}/;
 const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
 const CONTACT_PATTERN =
   /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
-
-function listWords(key: string): string[] {
-  return key.match(/\p{L}{3,}/gu) ?? [];
-}
-
-/** "Colgate Total" and "cash box" contain a label, but their other words name a product. */
-function isLabel(key: string, kind: RowKind, labels: PhraseSet): boolean {
-  const unknownKey = [labels, ...KNOWN_PHRASES].reduce(
-    (rest, phrases) => phrases.removePhrases(rest),
-    key,
-  );
-  if (!/\p{L}{2}/u.test(unknownKey)) {
-    return true;
-  }
-  const isProminent =
-    labels.matchesStart(key.replace(/^[\d ]+/, '')) ||
-    (QUALIFIED_KINDS.includes(kind) && listWords(unknownKey).length <= 2);
-  const hasProductCode = kind !== 'discount' && PRODUCT_CODE_PATTERN.test(key);
-  return isProminent && !hasProductCode && !categorizeItem({ name: unknownKey }).isMatched;
-}
-
-function findLabelKind(label: string): RowKind | undefined {
-  const key = correctLabelSpelling(createKey(label));
-  const [kind, labels] = LABELS_BY_KIND.find(([, phrases]) => phrases.matchesPart(key)) ?? [];
-  const [headKey = '', includedKey] = INCLUSIONS.splitKey(key);
-  // "Total incl. VAT" is a total.
-  if (kind === 'tax' && includedKey !== undefined && hasLetter(headKey)) {
-    return findLabelKind(headKey) ?? kind;
-  }
-  return labels && kind && isLabel(key, kind, labels) ? kind : undefined;
-}
 
 function hasDate(text: string): boolean {
   return findDate(text, { referenceDate: null, isMonthFirst: false }) !== null;
@@ -117,7 +42,7 @@ function hasDate(text: string): boolean {
 function isLabelledField({ text, key }: Line): boolean {
   const [, value] = /^[\p{L} ./-]{2,20}:(.*)/u.exec(text) ?? [];
   if (!vocabulary.FIELD_LABELS.matchesStart(key)) {
-    return value !== undefined && listWords(value).length < 2;
+    return value !== undefined && listWords(value).length === 0;
   }
   const hasOnlyCodes = listWords(vocabulary.FIELD_LABELS.removePhrases(key)).length === 0;
   return value !== undefined || text.includes('#') || hasOnlyCodes;
