@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readRows } from '../../src/sync/readRows';
 import { deliverEmail } from '../emailDelivery';
 import { startGmailTestServer } from '../gmail';
 import { revalueWithPriceFile } from '../priceFile';
@@ -31,6 +32,8 @@ export async function startRemoteServer() {
       const { token, account } = await server.signInUser(options);
       return { token, account };
     },
+
+    readRows: ({ userId, table }) => readRows({ database, userId }, table),
 
     writeRows: ({ userId, ...rowChanges }) => server.writeRows(userId, rowChanges),
 

@@ -138,9 +138,11 @@ const FIELDS_BY_MUTATION_TYPE: Record<Mutation['type'], Joi.SchemaMap> = {
   },
 };
 
+export const MUTATION_TYPES = Object.keys(FIELDS_BY_MUTATION_TYPE);
+
 const mutationSchema = Joi.object<Mutation>({
   id: uuidSchema,
-  type: Joi.valid(...Object.keys(FIELDS_BY_MUTATION_TYPE)),
+  type: Joi.valid(...MUTATION_TYPES),
   createdAt: timestampSchema,
   localDate: calendarDateSchema,
 }).when('.type', {
