@@ -1,4 +1,5 @@
 import {
+  compareText,
   groupBy,
   type Asset,
   type Attachment,
@@ -37,11 +38,14 @@ function selectReviewCount(assetById: RowById<Asset>): number {
 function groupAttachmentsByParentId(
   attachmentById: RowById<Attachment>,
 ): Map<string, Attachment[]> {
-  const getSortKey = ({ createdAt, id }: Attachment): string => `${createdAt} ${id}`;
-  const attachments = selectRows(attachmentById).sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
-  );
-  return groupBy(attachments, ({ parentId }) => parentId);
+  const groups = groupBy(selectRows(attachmentById), ({ parentId }) => parentId);
+  for (const attachments of groups.values()) {
+    attachments.sort(
+      (first, second) =>
+        compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id),
+    );
+  }
+  return groups;
 }
 
 // Every row of a list selects from the groups, so they are built once per version of the table.

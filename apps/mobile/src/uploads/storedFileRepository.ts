@@ -9,10 +9,11 @@ export async function deleteStoredFile(connection: SqlDatabase, fileId: string):
   await connection.runAsync('delete from storedFiles where fileId = ?', [fileId]);
 }
 
+/** The `+` removes the column's affinity, so that SQLite uses the expression index. */
 export async function listUnlinkedFileIds(connection: SqlDatabase): Promise<string[]> {
   const rows = await connection.getAllAsync<{ fileId: string }>(
     `select fileId from storedFiles
-     where fileId not in (select document ->> 'fileId' from attachments)
+     where not exists (select 1 from attachments where document ->> 'fileId' = +fileId)
        and fileId not in (select fileId from uploads)`,
     [],
   );

@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { createAttachmentId, type Attachment } from '@inventory/core';
+import { readRows } from '@inventory/server/sync/readRows';
+import { runUserTransaction } from '@inventory/server/sync/userTransaction';
+import { writeRowChanges } from '@inventory/server/sync/writeRowChanges';
 import { drawLaptopPhoto, drawReceiptPhoto, SAMPLE_PDF } from '../samplePhotos';
 import type { Scenario, ScenarioContext } from '../scenario';
 import { buildLaptopOrder, openOnlyItem, scrollToText } from '../singleItemScenario';
@@ -38,6 +43,25 @@ async function addReceipts(context: ScenarioContext): Promise<void> {
   await scrollToText('Proof of purchase')(context);
 }
 
+/** Gives each asset a photo that another device has attached and not uploaded yet. */
+function seedPendingPhotos({ server, session }: ScenarioContext): Promise<void> {
+  const { database } = server.dependencies;
+  return runUserTransaction(database, session.account.userId, async (transaction) => {
+    const fileId = randomUUID();
+    const assets = await readRows(transaction, 'assets');
+    const attachments = assets.map(({ id: parentId, createdAt }): Attachment => ({
+      id: createAttachmentId(parentId, fileId),
+      kind: 'photo',
+      parentId,
+      fileId,
+      contentType: 'image/jpeg',
+      isUploaded: false,
+      createdAt,
+    }));
+    await writeRowChanges(transaction, { upserts: { attachments } });
+  });
+}
+
 const refuseUploads: Scenario['prepare'] = ({ failRequests }) =>
   failRequests('/files/*', 'storage_limit_exceeded');
 
@@ -72,6 +96,12 @@ const LAPTOP_SCENARIOS: Scenario[] = [
     name: 'attachments-viewer-delete',
     interact: addPhotosAndTap('Photo 2 of 2', 'Delete photo'),
     expectedText: 'Delete this photo?',
+  },
+  {
+    name: 'attachments-viewer-other-device',
+    prepare: seedPendingPhotos,
+    interact: ({ tapControl }) => tapControl(/^Photo 1 of 1/),
+    expectedText: 'Still on your other device',
   },
   { name: 'attachments-receipts', interact: addReceipts },
   {
