@@ -3,11 +3,13 @@ import { listEmailActivity } from '../src/inboundMessages/emailActivityRepositor
 import type { TestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
+export type EmailServer = Pick<TestServer, 'database' | 'sendEmail'>;
+
 type Recipient = { account: Account };
 
 /** Waits until none of the user's messages is queued, and returns the user's email activity. */
 export async function waitUntilProcessed(
-  { database }: TestServer,
+  { database }: EmailServer,
   { account }: Recipient,
   timeoutMs?: number,
 ) {
@@ -23,7 +25,7 @@ export async function waitUntilProcessed(
 
 /** Sends a message to the user's forwarding address, and returns its entry once it is processed. */
 export async function deliverEmail(
-  server: TestServer,
+  server: EmailServer,
   user: Recipient,
   rawMessage: string | Buffer,
 ) {
