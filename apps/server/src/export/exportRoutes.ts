@@ -57,6 +57,7 @@ export function createExportRouter(dependencies: ExportDependencies): Router {
       if (!cancellation.signal.aborted) {
         throw error;
       }
+      dependencies.logger.info({ error, userId }, 'Export interrupted');
     }
   });
 

@@ -9,7 +9,14 @@ import type { ExportTask } from './exportTask';
 
 export type ExportDependencies = Pick<
   Dependencies,
-  'clock' | 'config' | 'database' | 'exportRenderer' | 'mediaStore' | 'rateLimiter' | 'rateTable'
+  | 'clock'
+  | 'config'
+  | 'database'
+  | 'exportRenderer'
+  | 'logger'
+  | 'mediaStore'
+  | 'rateLimiter'
+  | 'rateTable'
 >;
 
 export async function createExport(

@@ -3,6 +3,7 @@ import { CELL_PADDING, COLORS, CORNER_RADIUS, PAGE_MARGIN } from './reportTheme'
 import { layOutText, type Alignment, type Paragraph } from './typesetter';
 
 const RULE_WIDTH = 0.6;
+const DEFAULT_ROW_PADDING = 5;
 
 /** A full-width part of a page that is never split. */
 export type Block = {
@@ -39,7 +40,7 @@ export function drawRule({ document, contentWidth }: ReportContext, top: number)
 export function createRow(
   context: ReportContext,
   cells: Cell[],
-  { verticalPadding = 6, minContentHeight = 0, fillColor }: RowOptions = {},
+  { verticalPadding = DEFAULT_ROW_PADDING, minContentHeight = 0, fillColor }: RowOptions = {},
 ): Block {
   const { document, contentWidth } = context;
   const columns = cells.map(({ width, paragraphs, alignment }) => ({

@@ -4,13 +4,13 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { formatDate } from '@inventory/core';
 import type { Claim } from '../claim';
-import { drawBlocks, drawRule, paginateBlocks, type Block } from './blocks';
+import { createSpacer, drawBlocks, drawRule, paginateBlocks, type Block } from './blocks';
 import { createItemBlocks } from './itemBlocks';
 import { countReceiptPages, createReceiptPages } from './receiptPages';
 import { createReportContext, type ReportContext } from './reportContext';
 import type { UserMedia } from './reportFiles';
 import { joinParts } from './reportText';
-import { PAGE_MARGIN, TEXT_STYLES } from './reportTheme';
+import { PAGE_MARGIN, SECTION_GAP, TEXT_STYLES } from './reportTheme';
 import { createSummaryBlocks } from './summaryBlocks';
 import { layOutText } from './typesetter';
 
@@ -32,12 +32,21 @@ function drawFooter(context: ReportContext, pageNumber: number, pageCount: numbe
   layOutText(document, [pageLabel], contentWidth, 'right').draw(PAGE_MARGIN, top);
 }
 
+/** The items start on page 2, under the end of the summary if that needs more than a page. */
+function createListPages(context: ReportContext): Block[][] {
+  const maxHeight = context.contentBottom - PAGE_MARGIN;
+  const summaryBlocks = createSummaryBlocks(context);
+  const itemBlocks = createItemBlocks(context);
+  const summaryPages = paginateBlocks(summaryBlocks, maxHeight);
+  return summaryPages.length === 1
+    ? [...summaryPages, ...paginateBlocks(itemBlocks, maxHeight)]
+    : paginateBlocks([...summaryBlocks, createSpacer(SECTION_GAP), ...itemBlocks], maxHeight);
+}
+
 /** Pages are counted first and then written one at a time, so no image stays in memory. */
 async function drawPages(context: ReportContext, output: Writable): Promise<void> {
-  const { document, claim, contentBottom } = context;
-  const listPages = [createSummaryBlocks(context), createItemBlocks(context)].flatMap((blocks) =>
-    paginateBlocks(blocks, contentBottom - PAGE_MARGIN),
-  );
+  const { document, claim } = context;
+  const listPages = createListPages(context);
   const pageCount = listPages.length + (await countReceiptPages(context));
   let pageNumber = 0;
 

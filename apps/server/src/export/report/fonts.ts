@@ -24,8 +24,9 @@ const FALLBACK_PATH_BY_WEIGHT: Record<FontWeight, string> = {
 const primaryFont = createFont(readFileSync(PRIMARY_PATH_BY_WEIGHT.regular)) as Font;
 const primaryCodePoints = new Set(primaryFont.characterSet);
 
-// Within one run, Inter draws the "x" of "12x34" as a multiplication sign, in a serial number too.
-const RUN_END_PATTERN = /\dx$/;
+// Within one run, Inter draws "12x34" with a multiplication sign and "->" as an arrow, which would
+// alter a serial number. A new run starts at the last character of a match.
+const LIGATURE_PATTERN = /(\dx.|<.|>)$/;
 
 export function splitIntoFontRuns(text: string, weight: FontWeight): FontRun[] {
   const runs: FontRun[] = [];
@@ -33,7 +34,10 @@ export function splitIntoFontRuns(text: string, weight: FontWeight): FontRun[] {
     const isPrimary = primaryCodePoints.has(character.codePointAt(0) ?? 0);
     const fontPath = (isPrimary ? PRIMARY_PATH_BY_WEIGHT : FALLBACK_PATH_BY_WEIGHT)[weight];
     const lastRun = runs.at(-1);
-    if (lastRun?.fontPath === fontPath && !RUN_END_PATTERN.test(lastRun.text.slice(-2))) {
+    if (
+      lastRun?.fontPath === fontPath &&
+      !LIGATURE_PATTERN.test(lastRun.text.slice(-2) + character)
+    ) {
       lastRun.text += character;
     } else {
       runs.push({ text: character, fontPath });

@@ -54,7 +54,8 @@ function copyIndirectObject(context: CopyContext, reference: PDFRef): unknown {
   try {
     Object.assign(data, copyDictionary(context, object instanceof PDFDict ? object : object.dict));
     if (object instanceof PDFStream) {
-      // pdfkit adds the size of each write to Length.
+      // The contents are already encoded, and pdfkit adds their size to Length.
+      copy.compress = false;
       data.Length = 0;
       copy.write(Buffer.from(object.getContents()));
     }

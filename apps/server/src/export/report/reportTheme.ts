@@ -18,6 +18,7 @@ export const COLORS = {
 // Lengths are in points.
 export const PAGE_MARGIN = 40;
 export const FOOTER_HEIGHT = 54;
+export const SECTION_GAP = 20;
 export const CELL_PADDING = 8;
 export const CORNER_RADIUS = 7;
 

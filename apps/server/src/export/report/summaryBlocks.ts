@@ -3,12 +3,11 @@ import type { ClaimTotals } from '../claim';
 import { calculateLeadingWidth, createColumnHeader, createTotalCells } from './amountColumns';
 import { createRow, createSpacer, createTextBlock, type Block, type Cell } from './blocks';
 import type { ReportContext } from './reportContext';
-import { COLORS, TEXT_STYLES } from './reportTheme';
+import { COLORS, SECTION_GAP, TEXT_STYLES } from './reportTheme';
 import { createHero, createTotalTiles } from './summaryHeader';
 import type { TextStyle } from './typesetter';
 
 const COUNT_COLUMN_WIDTH = 60;
-const SECTION_GAP = 22;
 const TOTAL_ROW_GAP = 6;
 
 function createLeadingCells(

@@ -21,7 +21,9 @@ type Line = Paragraph & { width: number };
 
 const OFFSET_FRACTION_BY_ALIGNMENT: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
 const CAP_HEIGHT_FRACTION = 0.73;
-const WORD_PATTERN = /[^ ]+ ?/g;
+// In order of preference: after a separator, after a space, and anywhere, as Japanese text needs.
+const BREAK_PATTERNS = [/(?<= · )/, /(?<= )/, /(?<=.)/u];
+const TRAILING_SEPARATOR_PATTERN = /( ·)? $/;
 // Emoji and invisible formatting characters, which neither font has.
 const UNPRINTABLE_PATTERN = /[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]/gu;
 
@@ -33,9 +35,15 @@ function cleanText(text: string): string {
     .trim();
 }
 
-function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
-  return splitIntoFontRuns(text, style.weight).reduce(
-    (width, run) => width + document.font(run.fontPath, style.size).widthOfString(run.text),
+function getFontOptions({ isAmount }: Paragraph): PDFKit.Mixins.TextOptions {
+  return isAmount ? { features: ['tnum'] } : {};
+}
+
+function measureText(document: PDFKit.PDFDocument, paragraph: Paragraph): number {
+  const { weight, size } = paragraph.style;
+  return splitIntoFontRuns(paragraph.text, weight).reduce(
+    (width, { text, fontPath }) =>
+      width + document.font(fontPath, size).widthOfString(text, getFontOptions(paragraph)),
     0,
   );
 }
@@ -46,24 +54,27 @@ function wrapParagraph(
   paragraph: Paragraph,
   maxWidth: number,
 ): Line[] {
-  const measure = (text: string): number => measureText(document, text, paragraph.style);
-  const words = cleanText(paragraph.text).match(WORD_PATTERN) ?? [];
-  // A Japanese sentence or a long identifier has no spaces, and breaks at any character.
-  const segments = words.flatMap((word) => (measure(word) > maxWidth ? [...word] : word));
+  function createLine(text: string): Line {
+    return { ...paragraph, text, width: measureText(document, { ...paragraph, text }) };
+  }
+
+  let segments = [createLine(cleanText(paragraph.text))];
+  for (const pattern of BREAK_PATTERNS) {
+    segments = segments.flatMap((segment) =>
+      segment.width > maxWidth ? segment.text.split(pattern).map(createLine) : segment,
+    );
+  }
   const lines: Line[] = [];
-  for (const text of segments) {
-    const width = measure(text);
+  for (const segment of segments) {
     const lastLine = lines.at(-1);
-    if (lastLine && lastLine.width + width <= maxWidth) {
-      lastLine.text += text;
-      lastLine.width += width;
+    if (lastLine && lastLine.width + segment.width <= maxWidth) {
+      lastLine.text += segment.text;
+      lastLine.width += segment.width;
     } else {
-      lines.push({ ...paragraph, text, width });
+      lines.push(segment);
     }
   }
-  return lines.map((line) =>
-    line.text.endsWith(' ') ? { ...line, width: line.width - measure(' ') } : line,
-  );
+  return lines.map(({ text }) => createLine(text.replace(TRAILING_SEPARATOR_PATTERN, '')));
 }
 
 function shrinkParagraph(
@@ -71,10 +82,10 @@ function shrinkParagraph(
   paragraph: Paragraph,
   maxWidth: number,
 ): Line {
-  const { text, style } = paragraph;
-  const width = measureText(document, text, style);
+  const { style } = paragraph;
+  const width = measureText(document, paragraph);
   const scale = Math.min(1, maxWidth / width);
-  return { text, width: width * scale, style: { ...style, size: style.size * scale } };
+  return { ...paragraph, width: width * scale, style: { ...style, size: style.size * scale } };
 }
 
 function drawLine(document: PDFKit.PDFDocument, line: Line, left: number, top: number): void {
@@ -84,8 +95,12 @@ function drawLine(document: PDFKit.PDFDocument, line: Line, left: number, top: n
   document.fillColor(color);
   for (const { text, fontPath } of splitIntoFontRuns(line.text, weight)) {
     document.font(fontPath, size);
-    document.text(text, runLeft, baseline, { lineBreak: false, baseline: 'alphabetic' });
-    runLeft += document.widthOfString(text);
+    document.text(text, runLeft, baseline, {
+      ...getFontOptions(line),
+      lineBreak: false,
+      baseline: 'alphabetic',
+    });
+    runLeft = document.x;
   }
   if (line.destination !== undefined) {
     document.goTo(left, top, line.width, lineHeight, line.destination);
