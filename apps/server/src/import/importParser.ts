@@ -1,7 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { ImportDraft } from '@inventory/core';
 import { FileRefusalError, type FileRefusalCode } from '../tabular/fileRefusalError';
-import { createItemTable, type ItemTable } from './itemTable';
+import { classifyRows, createItemTable, type ItemTable } from './itemTable';
 import { readSheets, validateDataRowCount } from './readSheets';
 import { convertTable, type ConvertedTable } from './rows/convertTable';
 import type { ConversionOptions } from './rows/valueParser';
@@ -38,7 +38,7 @@ async function parseFile(bytes: Buffer): Promise<ParsedFile> {
       ? new FileRefusalError('only_refunds_in_file', 'The file lists refunds, not purchases')
       : new FileRefusalError('no_items_in_file', 'The file lists no items');
   }
-  const content = gzipSync(JSON.stringify(sheetTables), { level: 1 });
+  const content = gzipSync(JSON.stringify(sheetTables.map(classifyRows)), { level: 1 });
   return { status: 'parsed', tables: [firstTable, ...otherTables], content };
 }
 

@@ -6,6 +6,7 @@ import {
   type Table,
   type TableRow,
 } from '../tabular/table';
+import { classifyName, type NameClassification } from './classifyName';
 import { AMAZON_SYNONYMS, GENERIC_SYNONYMS, type ColumnField } from './headerSynonyms';
 
 /** A column after this one is retained only if its header is recognized. */
@@ -26,6 +27,8 @@ export type ItemRow = TableRow & {
   sheetName: string | null;
   /** True when an unquoted delimiter has shifted the row's cells. `cells` is then empty. */
   hasExtraCells: boolean;
+  /** Valid only while the name and merchant columns are the guessed ones. */
+  classification?: NameClassification;
 };
 
 /** The rows under a sheet's header, without address and card columns. */
@@ -105,4 +108,18 @@ export function createItemTable(
     ),
     rows: table.dataRows.map(createItemRow),
   };
+}
+
+/** Classification is the slowest step per row, so it is stored and not repeated for each preview. */
+export function classifyRows(table: ItemTable): ItemTable {
+  const { name: nameIndex, merchant: merchantIndex } = table.columnIndexes;
+  const rows = table.rows.map((row) => ({
+    classification: classifyName(
+      getCell(row, nameIndex),
+      getCell(row, merchantIndex),
+      table.format,
+    ),
+    ...row,
+  }));
+  return { ...table, rows };
 }

@@ -1,7 +1,6 @@
 import {
   addDays,
   DATE_ORDERS,
-  getCalendarDate,
   isCalendarDate,
   type CalendarDate,
   type DateOrder,
@@ -11,13 +10,17 @@ import { detectColumnFormat, resolveReadings, type CellResult } from './cellResu
 
 const MONTHS_PER_YEAR = 12;
 const YEAR_LAST_PATTERN = /^\D*(\d{1,2})[-/](\d{1,2})[-/]\d/;
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)/;
+const INSTANT_PATTERN = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)/;
 /** Programs that have no date type write a calendar date as midnight UTC. */
 const UTC_MIDNIGHT_PATTERN = /T00:00:00(?:\.0+)?(?:Z|\+00:?00)$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 /** A spreadsheet's day count, which a date cell becomes when it loses its format. */
 const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_DATE_EPOCH = '1899-12-30';
+/** Its short date format is YYYY-MM-DD. */
+const ISO_DATE_LOCALE = 'sv-SE';
+
+const dateFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** Returns the order that cells such as "28/08/2025" show for their column. */
 export function detectDateOrder(cells: readonly string[]): DateOrder | null {
@@ -32,6 +35,14 @@ export function detectDateOrder(cells: readonly string[]): DateOrder | null {
   });
 }
 
+/** Equivalent to `getCalendarDate`, which is too slow to call for each row of a large file. */
+function formatInstant(instantMs: number, timeZone: string): CalendarDate {
+  const dateFormat =
+    dateFormatByTimeZone.get(timeZone) ?? new Intl.DateTimeFormat(ISO_DATE_LOCALE, { timeZone });
+  dateFormatByTimeZone.set(timeZone, dateFormat);
+  return dateFormat.format(instantMs);
+}
+
 function readDate(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
   if (isCalendarDate(cell)) {
     return cell;
@@ -41,7 +52,7 @@ function readDate(cell: string, dateOrder: DateOrder, timeZone: string): Calenda
   }
   const instantMs = Date.parse(INSTANT_PATTERN.exec(cell)?.[0] ?? '');
   if (!Number.isNaN(instantMs)) {
-    return getCalendarDate(new Date(instantMs), timeZone);
+    return formatInstant(instantMs, timeZone);
   }
   const hints = { referenceDate: null, isMonthFirst: dateOrder === 'month_first' };
   return findDate(cell.replace(COMPACT_DATE_PATTERN, '$1-$2-$3'), hints)?.date ?? null;

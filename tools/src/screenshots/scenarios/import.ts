@@ -85,9 +85,9 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'import-unreadable',
-    ...createSteps({ name: 'Inventory 2009.xls', lines: ['\0'] }),
-    expectedText: 'can’t read that kind of file',
-    expectedConsoleError: /status of 415/,
+    ...createSteps({ name: 'Your Orders.zip', lines: ['PK\x03\x04'] }),
+    expectedText: 'It may be damaged',
+    expectedConsoleError: /status of 422/,
   },
   {
     name: 'import-preview',

@@ -15,7 +15,7 @@ const SOURCES = [
     icon: FileSpreadsheet,
     title: 'Any spreadsheet',
     subtitle: 'Excel, CSV or TSV',
-    text: 'Your own list, or an export from Homebox, Sortly or this app. Each item needs only a name.',
+    text: 'Your own list, or an export from Homebox, Sortly or this app. We match the columns, and you can correct them.',
   },
 ];
 

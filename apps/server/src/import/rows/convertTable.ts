@@ -31,7 +31,12 @@ function applyMapping(table: ItemTable, mapping: ColumnMapping): ItemTable {
   const fixedColumns = Object.entries(table.columnIndexes).filter(
     ([field]) => !(field in IMPORT_FIELD_LABELS),
   );
-  return { ...table, columnIndexes: { ...Object.fromEntries(fixedColumns), ...mapping } };
+  const { name: nameIndex, merchant: merchantIndex } = table.columnIndexes;
+  const isClassificationValid = mapping.name === nameIndex && mapping.merchant === merchantIndex;
+  const rows = isClassificationValid
+    ? table.rows
+    : table.rows.map(({ classification, ...row }) => row);
+  return { ...table, rows, columnIndexes: { ...Object.fromEntries(fixedColumns), ...mapping } };
 }
 
 /** A row without a purchase ID or a transaction ID is an order of its own. */

@@ -1,9 +1,14 @@
-import type { CalendarDate, ImportRow, RowProblem } from '@inventory/core';
-import { findLeadingBrand } from '@inventory/extraction';
+import {
+  categorizeItem,
+  type CalendarDate,
+  type Category,
+  type ImportRow,
+  type RowProblem,
+} from '@inventory/core';
 import { getCell } from '../../tabular/table';
+import { classifyName } from '../classifyName';
 import type { ItemRow, ItemTable } from '../itemTable';
-import { AMAZON_MERCHANT } from './amazonRules';
-import { findNonPhysicalKind, guessCategory } from './classifyItem';
+import { AMAZON_MERCHANT, isAmazonDigitalOrder } from './amazonRules';
 import { readDetails } from './detailFields';
 import { findItemId, type ItemIdentity } from './itemKeys';
 import { readPurchaseDate, readQuantity, readUnitPrice } from './purchaseFields';
@@ -29,10 +34,15 @@ export type SkippedRow = {
   problem?: RowProblem;
 };
 
+/** Converts the file's own category, such as "Furniture" or "LIGHT_BULB", to one of ours. */
+function guessCategoryFromCell({ readText }: RowReader): Category {
+  return categorizeItem({ name: readText('category')?.replaceAll('_', ' ') ?? '' }).category;
+}
+
 function parseItem(
   reader: RowReader,
-  name: string,
-  quantity: number,
+  row: ItemRow,
+  { name, quantity }: { name: string; quantity: number },
   today: CalendarDate,
 ): ParsedItem {
   const { format, readText, readAmount } = reader;
@@ -40,7 +50,8 @@ function parseItem(
   const unitPriceMinor = readUnitPrice(reader, quantity);
   const { date: purchaseDate, isEstimated } = readPurchaseDate(reader, today);
   const details = readDetails(reader, { purchaseDate, today });
-  const nonPhysicalKind = findNonPhysicalKind(reader, name);
+  const classification = row.classification ?? classifyName(name, merchant, format);
+  const nonPhysicalKind = isAmazonDigitalOrder(reader) ? 'digital' : classification.nonPhysicalKind;
   return {
     outcome: 'parsed',
     order: {
@@ -52,13 +63,13 @@ function parseItem(
     },
     item: {
       name,
-      category: details.category ?? guessCategory(reader, name, merchant),
+      category: details.category ?? classification.category ?? guessCategoryFromCell(reader),
       quantity,
       unitPriceMinor,
       isPhysical: nonPhysicalKind === undefined,
       confidence: 1,
       details: { isPurchaseDateEstimated: isEstimated, ...details },
-      ...(format === 'amazon' && findLeadingBrand(name)),
+      brand: classification.brand,
     },
     nonPhysicalKind,
     lineTotalMinor: readAmount('lineTotal'),
@@ -101,7 +112,7 @@ export function parseRow(
   if (quantity === 0 || CANCELLED_STATUS_PATTERN.test(reader.readText('status') ?? '')) {
     return { outcome: 'cancelled', name };
   }
-  const parsedItem = parseItem(reader, name, quantity, today);
+  const parsedItem = parseItem(reader, row, { name, quantity }, today);
   const problem = reader.getProblem();
   return problem ? { outcome: 'invalid', name, problem } : parsedItem;
 }

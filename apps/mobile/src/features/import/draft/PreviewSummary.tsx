@@ -68,7 +68,7 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
   const { draft, table } = useDraftState();
   const { formatCount } = useFormatters();
   const { currency } = props.preview.ambiguities;
-  const currencyNote = currency === undefined ? '' : `, with prices read as ${currency}`;
+  const currencyNote = currency === undefined ? '' : `\nPrices read as ${currency}`;
   return (
     <>
       <Card>
