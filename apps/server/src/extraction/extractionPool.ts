@@ -33,6 +33,7 @@ export type ExtractionPool = ItemExtractor &
 
 const DEFAULT_MAX_THREADS = Math.min(2, availableParallelism());
 const IDLE_THREAD_TIMEOUT_MS = 60_000;
+const IMPORT_TIMEOUT_MS = 60_000;
 
 async function runTask<Name extends TaskName>(
   piscina: Piscina,
@@ -76,9 +77,10 @@ export function createExtractionPool({
 
   function bindTask<Name extends TaskName>(
     name: Name,
+    taskTimeoutMs = timeoutMs,
   ): (...parameters: TaskParameters<Name>) => Promise<TaskValue<Name>> {
     return (...parameters) =>
-      limitConcurrency(() => runTask(piscina, { name, parameters }, timeoutMs));
+      limitConcurrency(() => runTask(piscina, { name, parameters }, taskTimeoutMs));
   }
 
   return {
@@ -86,9 +88,9 @@ export function createExtractionPool({
     extractFromImage: bindTask('extractFromImage'),
     extractFromPdf: bindTask('extractFromPdf'),
     parseMessage: bindTask('parseMimeMessage'),
-    parseImportFile: (bytes) => limitImports(bindTask('parseImportFile'), bytes),
+    parseImportFile: (bytes) => limitImports(bindTask('parseImportFile', IMPORT_TIMEOUT_MS), bytes),
     convertImportContent: (content, options) =>
-      limitImports(bindTask('convertImportContent'), content, options),
+      limitImports(bindTask('convertImportContent', IMPORT_TIMEOUT_MS), content, options),
     close: () => piscina.destroy(),
   };
 }
