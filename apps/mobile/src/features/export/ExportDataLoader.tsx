@@ -1,7 +1,13 @@
 import type { Asset, ProofSources } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
-import { combineQueries, useAssets, useAttachmentsByParentId, usePurchaseById } from '../../sync';
+import {
+  combineQueries,
+  useAssets,
+  useAttachmentsByParentId,
+  useIsFirstSyncPending,
+  usePurchaseById,
+} from '../../sync';
 
 export type ExportData = ProofSources & { assets: readonly Asset[] };
 
@@ -14,7 +20,8 @@ export function ExportDataLoader({ title, children }: ExportDataLoaderProps): Re
     purchaseById: usePurchaseById(),
     attachmentsByParentId: useAttachmentsByParentId(),
   });
-  if (query.status === 'success') {
+  const isFirstSyncPending = useIsFirstSyncPending();
+  if (query.status === 'success' && !isFirstSyncPending) {
     return children(query.data);
   }
   return (

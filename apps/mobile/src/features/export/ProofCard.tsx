@@ -2,10 +2,12 @@ import { calculateProofCoverage, type PricedAsset, type ProofSources } from '@in
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Card, CardHeader, IconTile, ProgressBar, TextLink } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useRootNavigation, type RootStackParamList } from '../../navigation';
 import { useCurrencyConversion } from '../../sync';
+import { createThemedStyles } from '../../theme';
 
 type ProofCardProps = ProofSources & RootStackParamList['MissingProof'] & { assets: PricedAsset[] };
 
@@ -17,6 +19,7 @@ export function ProofCard({
   date,
 }: ProofCardProps): ReactElement {
   const navigation = useRootNavigation();
+  const styles = useStyles();
   const conversion = useCurrencyConversion();
   const { formatCount, formatPercent } = useFormatters();
   const { percent, assetsWithoutProof } = useMemo(
@@ -34,12 +37,19 @@ export function ProofCard({
       />
       <ProgressBar fraction={fraction} accessibilityLabel="Value with proof" />
       {assetsWithoutProof.length > 0 && (
-        <TextLink
-          label={`Add proof for ${formatCount(assetsWithoutProof.length, 'item')}`}
-          icon={ChevronRight}
-          onPress={() => navigation.navigate('MissingProof', { scope, date })}
-        />
+        <View style={styles.link}>
+          <TextLink
+            label={`Add proof for ${formatCount(assetsWithoutProof.length, 'item')}`}
+            icon={ChevronRight}
+            onPress={() => navigation.navigate('MissingProof', { scope, date })}
+          />
+        </View>
       )}
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  // The link's touch target is taller than its text.
+  link: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+}));

@@ -23,7 +23,7 @@ export const DESCRIPTION_BY_FORMAT: Record<ExportFormat, FormatDescription> = {
   xlsx: {
     icon: ClipboardList,
     title: 'Claim worksheet (XLSX)',
-    subtitle: 'The columns adjusters ask for',
+    subtitle: 'In the adjusters’ layout',
     noun: 'worksheet',
   },
   csv: {
