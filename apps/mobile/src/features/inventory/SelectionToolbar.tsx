@@ -39,6 +39,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  button: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   disabled: { opacity: 0.45 },
 }));
