@@ -8,15 +8,19 @@ const require = createRequire(import.meta.url);
 // Without `langPath`, tesseract.js downloads its model.
 const { langPath } = require('@tesseract.js-data/eng') as { langPath: string };
 
+const PARAMETERS = {
+  tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+  user_defined_dpi: '300',
+  // Otherwise Tesseract prints its diagnostics to standard error.
+  debug_file: '/dev/null',
+};
+
 /** Replaces the phone's text recognizer with Tesseract. Rejects when `image` cannot be decoded. */
 export async function recognizeText(image: Buffer): Promise<OcrPage> {
   const { png, width, height, scale } = await prepareImage(image);
   const worker = await createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
   try {
-    await worker.setParameters({
-      tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
-      user_defined_dpi: '300',
-    });
+    await worker.setParameters(PARAMETERS);
     const { data } = await worker.recognize(png, {}, { blocks: true });
     const lines = (data.blocks ?? [])
       .flatMap((block) => block.paragraphs)

@@ -16,8 +16,8 @@ export const OBJECT_LABELS: LabelTable = {
     lampshade=lamp, chandelier, lantern, candle, candlestick, vase, flowerpot, clock, mirror,
     curtain, pillow, cushion, bedding, blanket, rug, painting, frame=picture frame, refrigerator,
     oven, stove, microwave, dishwasher, laundry machine=washing machine, toaster, toaster oven,
-    blender, juicer, kettle, teapot, rice cooker, pan, pot cooking=cooking pot, cutting board, knife,
-    cutlery, bowl, plate, cup, mug, drinking glass, vacuum=vacuum cleaner, electric fan=fan,
+    blender, juicer, kettle, teapot, rice cooker, pan, pot cooking=cooking pot, cutting board,
+    knife, cutlery, bowl, plate, cup, mug, drinking glass, vacuum=vacuum cleaner, electric fan=fan,
     iron clothing=iron, grill, mower=lawn mower, hammer, screwdriver, wrench, pliers, power saw,
     toolbox, ladder, wheelbarrow, sewing machine`,
   vehicle:

@@ -21,7 +21,7 @@ function indexLabels(table: LabelTable): Map<string, DepictedObject> {
 
 const LABEL_INDEXES = [OBJECT_LABELS, CLASS_LABELS].map(indexLabels);
 
-/** Returns the object with the most confident label, and a class only when no object is labelled. */
+/** Returns the most confidently labelled object, or a class when no object is labelled. */
 export function findDepictedObject(labels: ImageLabel[]): DepictedObject | undefined {
   const confidentLabels = labels.filter(({ confidence }) => confidence >= MIN_LABEL_CONFIDENCE);
   return LABEL_INDEXES.map((objectByLabel) => {

@@ -1,9 +1,7 @@
 /** The labels on which the structure of a receipt depends. */
-const STRUCTURAL_WORDS =
-  `total totale totaal subtotal subtotale subtotaal summe zwischensumme gesamt
-  charge balance discount savings coupon rabatt rounding mastercard ruckgeld regular return change`.split(
-    /\s+/,
-  );
+const STRUCTURAL_WORDS = `total totale totaal subtotal subtotale subtotaal summe zwischensumme
+  gesamt charge balance discount savings coupon rabatt rounding mastercard ruckgeld regular return
+  change`.split(/\s+/);
 const MIN_CORRECTED_WORD_LENGTH = 4;
 
 const LETTER_BY_LOOKALIKE: Record<string, string> = {

@@ -3,6 +3,9 @@ import { CURRENCY_CODES } from '../../amounts/currencyMarks';
 import { findMaximum } from '../../collections';
 import type { Line } from '../../normalize/line';
 
+const US_STATES = `AK AL AR AZ CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT
+  NC ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY`.split(/\s+/);
+
 /** Tax names, company forms, postcodes and domains. Of two equal matches, the first is selected. */
 const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
   MYR: [/bhd\b/i, /\bRM(?![a-z])/i, /\b(?:jalan|jln|selangor|johor|kuala lumpur|malaysia)\b/i],
@@ -24,7 +27,7 @@ const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
     /\bvat (?:no|number|reg)/i,
   ],
   USD: [
-    /[A-Za-z][,.]? (?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]),? \d{5}\b/,
+    new RegExp(String.raw`[A-Za-z][,.]? (?:${US_STATES.join('|')}),? \d{5}\b`),
     /\bsales tax\b/i,
   ],
   CHF: [/\bCHE-?\d{3}/, /\w\.ch\b/, /\bCHF\b/],

@@ -7,8 +7,9 @@ import { extendLabels } from '../vocabulary';
 const LABEL_TIERS = [
   createPhraseSet(
     `receipt, rcpt, rec, invoice, inv, bill, doc, document, slip, cash sale, cash sales`,
-    `belegnummer, bon, bonnr, bonnummer, kassenbon, rechnung, rechnungsnummer, rechnungsnr, quittung,
-    ticket, facture, factura, factura simplificada, documento, scontrino, factuur, factuurnummer`,
+    `belegnummer, bon, bonnr, bonnummer, kassenbon, rechnung, rechnungsnummer, rechnungsnr,
+    quittung, ticket, facture, factura, factura simplificada, documento, scontrino, factuur,
+    factuurnummer`,
   ),
   createPhraseSet('transaction, trans, tran, trn, trx, txn, transaktion, transactie'),
   extendLabels(['orderId', 'receiptId'], 'tc, rfn, check, chk'),

@@ -42,10 +42,12 @@ function listTaxedSubtotals(rows: ReceiptRow[]): number[] {
   const taxes = listAmounts(rows, 'tax').filter(
     (taxMinor) => taxMinor <= subtotalMinor * MAX_TAX_RATE,
   );
-  return [sumValues(taxes), ...taxes.slice(-1)].map((taxMinor) => subtotalMinor + taxMinor);
+  return [sumValues(taxes), ...taxes.slice(-1)]
+    .filter((taxMinor) => taxMinor > 0)
+    .map((taxMinor) => subtotalMinor + taxMinor);
 }
 
-/** A later total replaces an earlier one after a charge or rounding, but not when it ends a table. */
+/** A later total replaces an earlier one after a charge or rounding, unless it ends a table. */
 function findFinalTotal(rows: ReceiptRow[]): ReceiptRow | undefined {
   return rows.findLast(({ kind, amountMinor, columns }, index) => {
     const previousRow = rows[index - 1];
@@ -66,16 +68,23 @@ function selectTotal({ body, summary }: Sections): number | null {
     { amountsMinor: [findFinalTotal(rows)?.amountMinor ?? 0], weight: 2 },
     { amountsMinor: listAmounts(summary, 'total'), weight: 2 },
     { amountsMinor: listNetPayments(summary), weight: 3 },
-    { amountsMinor: listTaxedSubtotals(rows), weight: 2 },
-  ];
-  const evidence: Evidence[] = [
-    ...directEvidence,
-    { amountsMinor: [sumValues(listAmounts(body, 'text'))], weight: 1.5 },
-    { amountsMinor: listAmounts(summary, 'text'), weight: 1 },
+    {
+      amountsMinor: listAmounts(rows, 'discount').some(Boolean) ? [] : listTaxedSubtotals(rows),
+      weight: 1.25,
+    },
   ];
   const candidates = directEvidence
     .flatMap(({ amountsMinor }) => amountsMinor)
     .filter((amountMinor) => amountMinor > 0);
+  const itemSumMinor = sumValues(listAmounts(body, 'text'));
+  const isNearItemSum = (amountMinor: number): boolean =>
+    Math.abs(amountMinor - itemSumMinor) <= itemSumMinor * MAX_TAX_RATE;
+  const evidence: Evidence[] = [
+    ...directEvidence,
+    { amountsMinor: [itemSumMinor], weight: 1.25 },
+    { amountsMinor: candidates.filter(isNearItemSum), weight: 1.25 },
+    { amountsMinor: listAmounts(summary, 'text'), weight: 1 },
+  ];
   const sumWeights = (amountMinor: number): number =>
     sumValues(
       evidence.map(({ amountsMinor, weight }) => (amountsMinor.includes(amountMinor) ? weight : 0)),

@@ -30,8 +30,10 @@ export function proposeEntries(body: ReceiptRow[]): Entry[][] {
   const rightX = Math.max(...pricedRows.map(getAmountRightX));
   const minPriceX = rightX - (rightX - leftX) * PRICE_COLUMN_TOLERANCE;
   const alignedRows = pricedRows.filter((row) => getAmountRightX(row) >= minPriceX);
-  const hasIllegiblePrice = ({ kind, hasName, cells }: ReceiptRow): boolean =>
-    kind === 'text' && hasName && cells.slice(1).some((cell) => getRightX(cell) >= minPriceX);
+  const hasIllegiblePrice = ({ kind, hasName, line, cells }: ReceiptRow): boolean =>
+    kind === 'text' &&
+    (hasName || line.amounts.length > 0) &&
+    cells.slice(1).some((cell) => getRightX(cell) >= minPriceX);
   const selections = [
     alignedRows,
     alignedRows.filter(({ hasName }) => hasName),

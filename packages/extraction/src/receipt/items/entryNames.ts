@@ -76,7 +76,7 @@ function listContinuationRows({ row, below }: Entry, usedRows: Set<ReceiptRow>):
   return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }
 
-/** Where most names are beside their amounts, so are those that look like codes, such as "KS 68TC". */
+/** Where most names are beside their amounts, so are those that look like codes. */
 function acceptShortNames(entries: Entry[]): Entry[] {
   const areNamesInline = entries.filter(({ row }) => row.hasName).length > entries.length / 2;
   return entries.map((entry) =>
@@ -86,7 +86,7 @@ function acceptShortNames(entries: Entry[]): Entry[] {
   );
 }
 
-/** Returns each entry's name, which can be beside, above or below its amount, on up to three rows. */
+/** Returns each entry's name, which can be beside, above or below its amount. */
 export function listEntryNames(parsedEntries: Entry[]): string[] {
   const entries = acceptShortNames(parsedEntries);
   const nameSide = selectNameSide(entries);

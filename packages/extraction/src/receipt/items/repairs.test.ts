@@ -1,4 +1,5 @@
-import { repairRows, type PaidRow } from './repairs';
+import type { PaidRow } from './readings';
+import { repairRows } from './repairs';
 
 function repairAmounts(amountsMinor: (number | null)[], sumMinor: number) {
   const rows = amountsMinor.map((amountMinor): PaidRow => ({

@@ -1,13 +1,5 @@
 import { sumValues } from '../../collections';
-import type { FoodMark } from './foodMarks';
-
-/** An item with the amount paid for all its units, which is null when it is illegible. */
-export type PaidRow = {
-  name: string;
-  quantity: number;
-  amountMinor: number | null;
-  foodMark: FoodMark;
-};
+import type { PaidRow } from './readings';
 
 /** Returns `rows` with the row at `index` changed so that they add `differenceMinor`, or null. */
 type Repair = (rows: PaidRow[], index: number, differenceMinor: number) => PaidRow[] | null;

@@ -65,19 +65,20 @@ function normalizePriceCell(text: string, { currency, decimalMark }: NumberForma
   // Further digits after the cents are a misread tax flag.
   return text
     .replace(LOST_DECIMAL_MARK_PATTERN, `$1${decimalMark}$2`)
-    .replace(/^(\D?\d+([.,])\d\d)\d{1,2}$/, (cell, amount: string, mark) =>
+    .replace(/^(\D?\d+([.,])\d\d)\d{1,2}[A-Za-z]?$/, (cell, amount: string, mark) =>
       mark === decimalMark ? amount : cell,
     );
 }
 
 /** Returns the text of `row`, with its amounts in a form that `findAmounts` recognizes. */
 export function createRowText(row: PrintedRow, format: NumberFormat): string {
+  const priceIndex = row.findLastIndex(({ text }) => /\d\d/.test(text));
   const cellTexts = row.map(({ text }, index) => {
     const cellText =
       format.decimalMark === null
         ? text.replace(GROUPED_NUMBER_PATTERN, `${format.currency} $&`)
         : text;
-    return index > 0 && index === row.length - 1 ? normalizePriceCell(cellText, format) : cellText;
+    return index > 0 && index === priceIndex ? normalizePriceCell(cellText, format) : cellText;
   });
   return normalizeAmounts(cellTexts.join(' '));
 }

@@ -3,7 +3,7 @@ import { findLabelledQuantity } from '../../tokens/quantities';
 import { COLUMN_WORDS } from '../vocabulary';
 import { parseDecimal } from './rowAmounts';
 
-/** The parts of a row's label: "2 0041235 DESK LAMP 12.50" has a count, a code, a name, a column. */
+/** A label's parts: "2 0041235 DESK LAMP 12.50" has a count, a code, a name, a column. */
 export type Description = {
   name: string;
   /** False when `name` is empty or only a code, such as "WH1000/B". */
@@ -17,6 +17,7 @@ export type Description = {
   columns: number[];
 };
 
+const MAX_COLUMN_COUNT = 8;
 const MIN_CODE_DIGIT_COUNT = 5;
 const MIN_CODE_DIGIT_FRACTION = 0.7;
 const MULTIPLIED_NAME_PATTERN = /^(\d{1,3}) ?(?:[x×*]|pcs?|stk?\.?|ea|qty)(?: (?!\d+(?: |$))|$)/i;
@@ -25,6 +26,8 @@ const COUNTED_UNIT_PATTERN = /\d ?(?:units|stk|stück|unidades|uds)\.? \d/i;
 const LEADING_NUMBER_PATTERN = /^\d{1,2}(?:[.,]0{1,3}|[.)])?$/;
 const MEASURE_UNIT_PATTERN = /^(?:in|inch|ft|oz|lb|qt|gal|pk|pack|ct|[mc]?m|m?l|k?g|[vw]|gb)\.?$/i;
 const COLUMN_NUMBER_PATTERN = /^(?:[\p{Sc}@(*-]|RM|Rs\.?){0,2}(\d[\d.,]*)[\p{Sc})x*]?$/iu;
+/** A unit price, which may follow a quantity and its unit. */
+const PRICE_COLUMNS_PATTERN = /^(?:\d+ (?:\p{L}+ )?)?\S*\d[.,]\d\d/u;
 const NAME_WORD_PATTERN = /(?:^| )[^\d ]*\p{L}{3}[^\d ]*(?: |$)|\p{L}{5}|\p{Lo}{2}/u;
 
 function isProductCode(word: string): boolean {
@@ -34,11 +37,6 @@ function isProductCode(word: string): boolean {
     digitCount >= word.length * MIN_CODE_DIGIT_FRACTION &&
     !/\dx\d|^[^.]*\.\d\d$|,\d\d$/i.test(word)
   );
-}
-
-function isFiller(word: string): boolean {
-  const key = createKey(word);
-  return key === '' || word.endsWith('%') || isProductCode(word) || COLUMN_WORDS.matchesWhole(key);
 }
 
 function isLeadingCode(word: string): boolean {
@@ -52,18 +50,25 @@ function isPrefix(word: string, nextWord: string): boolean {
   return isFlag || isLeadingCode(word) || isCount || createKey(word) === '';
 }
 
-/** A whole number or a letter may end the name, as in "Surface Pro 6", unless it starts a cell. */
+/** A number or a unit may end the name, as in "Surface Pro 6", unless it starts a cell. */
 function findColumnsIndex(words: string[], cellStarts: Set<string>): number {
-  const mayBeColumn = (word: string): boolean =>
-    /^(?:.|[A-Z]{2})$/.test(word) || COLUMN_NUMBER_PATTERN.test(word) || isFiller(word);
-  const minIndex = words.findLastIndex((word) => !mayBeColumn(word)) + 1;
+  const isNeverName = (word: string): boolean =>
+    createKey(word) === '' || word.endsWith('%') || isProductCode(word);
+  const isTaxFlag = (word: string, index: number): boolean =>
+    word.length === 1 ||
+    (word.length === 2 && index > 0 && index === words.length - 1 && cellStarts.has(word));
+  const mayBeColumn = (word: string, index: number): boolean =>
+    isNeverName(word) ||
+    isTaxFlag(word, index) ||
+    COLUMN_NUMBER_PATTERN.test(word) ||
+    COLUMN_WORDS.matchesWhole(createKey(word));
+  const startsColumns = (word: string, index: number): boolean =>
+    cellStarts.has(word) ||
+    isNeverName(word) ||
+    PRICE_COLUMNS_PATTERN.test(words.slice(index).join(' '));
+  const minIndex = words.findLastIndex((word, index) => !mayBeColumn(word, index)) + 1;
   const columnsIndex = words.findIndex(
-    (word, index) =>
-      index >= minIndex &&
-      (index === 0 ||
-        cellStarts.has(word) ||
-        isFiller(word) ||
-        /^\S*\d[.,]\d\d|^\d+ (?:\p{L}+ )?\S*\d[.,]\d\d/u.test(words.slice(index).join(' '))),
+    (word, index) => index >= minIndex && (index === 0 || startsColumns(word, index)),
   );
   return columnsIndex === -1 ? words.length : columnsIndex;
 }
@@ -90,6 +95,7 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
       .slice(columnsIndex)
       .filter((word) => !isProductCode(word))
       .flatMap((word) => COLUMN_NUMBER_PATTERN.exec(word)?.[1] ?? [])
+      .slice(-MAX_COLUMN_COUNT)
       .map(parseDecimal),
   };
 }
