@@ -92,7 +92,10 @@ describe('price', () => {
     expect(item?.unitPriceMinor).toBe(2400);
   });
 
-  test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off'])('reads no price from "%s"', (row) => {
-    expect(extractItem({ rows: ['DESK LAMP', row] })?.unitPriceMinor).toBeNull();
-  });
+  test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off', 'US 10.5 UK 9 EUR 44'])(
+    'reads no price from "%s"',
+    (row) => {
+      expect(extractItem({ rows: ['DESK LAMP', row] })?.unitPriceMinor).toBeNull();
+    },
+  );
 });

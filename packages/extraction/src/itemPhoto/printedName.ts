@@ -14,11 +14,12 @@ export type PrintedName = {
 
 const SMALL_PRINT_WORDS = extendLabels(
   ['pronoun', 'priceLabel', 'formerPriceLabel', 'productCode'],
-  `made in, designed, compatible, works with, model, serial, input, output, warning, caution, www,
+  `made in, compatible, works with, model, serial, input, output, warning, caution, www,
   com, patent*, ingredients, recycl*, visit`,
 );
 const MAX_NAME_WORD_COUNT = 8;
 const NAME_PATTERN = /^[\p{L}\d][\p{L}\d &'’.,%"+-]*$/u;
+const SENTENCE_PATTERN = / \p{Ll}.* \p{Ll}/u;
 const CAPITALIZED_WORD_PATTERN = /\p{Lu}(?:\p{Lu}{3}|\p{Ll}{3})/u;
 
 function namesProduct(text: string): boolean {
@@ -33,7 +34,7 @@ export function readPrintedName(boxes: OcrLine[]): PrintedName {
     .filter((text) => !SMALL_PRINT_WORDS.matchesPart(createKey(text)));
   const names = texts
     .filter((text) => NAME_PATTERN.test(text) && CAPITALIZED_WORD_PATTERN.test(text))
-    .filter((text) => countWords(text) <= MAX_NAME_WORD_COUNT)
+    .filter((text) => countWords(text) <= MAX_NAME_WORD_COUNT && !SENTENCE_PATTERN.test(text))
     .map(capitalizeName);
   return {
     brand: texts

@@ -22,8 +22,9 @@ const OTHER_AMOUNT_LABELS = extendLabels(
 const OTHER_AMOUNT_SUFFIX_PATTERN = /^ ?(?:(?:\/|per |pro )(?! ?(?:ea|st|pc))|off\b|a month)/i;
 /** A barcode, a unit price or a currency shows that bare digits are on a price tag. */
 const PRICE_TAG_PATTERN = /\d{7}|\/ ?(?:kg|l|lb|oz|stk)|\p{Sc}/iu;
-/** "$2499" is $24.99 when its cents are printed small, and the text does not show which it is. */
-const AMBIGUOUS_AMOUNT_PATTERN = /^[$€£]\d{4,}$/;
+const SEPARATOR_PATTERN = /[.,]\d{2,3}$/;
+/** "EUR 42" is a shoe size, and "$2499" and "$7" can be prices whose small cents were misread. */
+const AMBIGUOUS_AMOUNT_PATTERN = /^[A-Z]{3}|^[$€£](?:\d|\d{4,})$/;
 const CODE_BY_COUNTRY: Record<string, string> = { US: 'USD', USA: 'USD', CAN: 'CAD', CDN: 'CAD' };
 const MIN_PROMINENT_HEIGHT_FRACTION = 0.7;
 
@@ -56,9 +57,7 @@ function isSellingPrice(
     return false;
   }
   if (mark !== null) {
-    return (
-      !AMBIGUOUS_AMOUNT_PATTERN.test(mark + digits) && (/[.,]/.test(digits) || digits.length > 1)
-    );
+    return SEPARATOR_PATTERN.test(digits) || !AMBIGUOUS_AMOUNT_PATTERN.test(mark + digits);
   }
   return PRICE_LABELS.matchesEnd(labelKey) || (isPriceTag && !hasLetter(before + after));
 }

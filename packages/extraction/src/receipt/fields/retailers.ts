@@ -39,7 +39,8 @@ export const DISTINCTIVE_RETAILERS = [
 export const AMBIGUOUS_RETAILERS = splitNames(
   `Target, Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona,
   Boots, Next, Saturn, Conrad, dm, Müller, Douglas, KiK, Action, Boulanger, Mango, Gamma,
-  Praxis, Myer`,
+  Praxis, Myer,
+  Amazon, Wayfair, Newegg, Zalando, Flipkart`,
 );
 
 /** Short names, and slogans that are printed as text below a logo. */
