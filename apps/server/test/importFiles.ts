@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { createImportOptions } from '@inventory/core';
 import { stringify } from 'csv-stringify/sync';
-import writeXlsxFile from 'write-excel-file/node';
+import writeXlsxFile, { type SheetData } from 'write-excel-file/node';
 import { ZipFile } from 'yazl';
-import { convertImportContent, parseImportFile } from '../src/import/importParser';
+import type { TestUser } from './testUser';
 
 const AMAZON_ROW = {
   Website: 'Amazon.com',
@@ -31,7 +31,7 @@ export function buildAmazonCsv(rowOverrides = [{}]) {
   return stringify(rows, { header: true, bom: true, quoted: true });
 }
 
-export function buildZip(contentByPath) {
+export function buildZip(contentByPath: Record<string, string>) {
   const zipFile = new ZipFile();
   for (const [path, content] of Object.entries(contentByPath)) {
     zipFile.addBuffer(Buffer.from(content), path);
@@ -40,7 +40,7 @@ export function buildZip(contentByPath) {
   return buffer(zipFile.outputStream);
 }
 
-export function buildXlsx(rowsBySheetName) {
+export function buildXlsx(rowsBySheetName: Record<string, SheetData>) {
   const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({
     sheet,
     data,
@@ -49,30 +49,14 @@ export function buildXlsx(rowsBySheetName) {
   return writeXlsxFile(sheets).toBuffer();
 }
 
-/** Converts a file without a server. Each of `items` has its order's fields and its details. */
-export async function convertFile(content, overrides = {}) {
-  const file = await parseImportFile(Buffer.from(content));
-  const table = convertImportContent(file.content, {
-    ...createImportOptions(file, overrides.tableIndex),
-    homeCurrency: 'USD',
-    timeZone: 'UTC',
-    today: '2027-01-08',
-    ...overrides,
-  });
-  const items = table.orders.flatMap(({ items: orderItems, ...order }) =>
-    orderItems.map((item) => ({ ...order, ...item.details, ...item })),
-  );
-  return { ...table, items };
-}
-
 /** Uploads a file, and returns the requests that the app then sends for its draft. */
-export async function uploadImportFile(user, content) {
+export async function uploadImportFile(user: TestUser, content: string | Buffer) {
   const { body: draft } = await user.sendRequest(
     'POST',
     '/imports?fileName=things.csv',
     Buffer.from(content),
   );
-  const sendOptions = (method, path, overrides) =>
+  const sendOptions = (method: 'POST' | 'PUT', path: string, overrides: object) =>
     user.sendRequest(method, path, { ...createImportOptions(draft), ...overrides });
   return {
     draft,
@@ -83,7 +67,7 @@ export async function uploadImportFile(user, content) {
 }
 
 /** Returns the FileImport. */
-export async function importFile(user, content, overrides = {}) {
+export async function importFile(user: TestUser, content: string, overrides = {}) {
   const upload = await uploadImportFile(user, content);
   return (await upload.requestCommit(overrides)).body;
 }

@@ -1,5 +1,6 @@
 import { gunzipSync } from 'node:zlib';
-import { buildAmazonCsv, buildXlsx, buildZip, convertFile } from '../../test/importFiles';
+import { convertFile } from '../../test/convertFile';
+import { buildAmazonCsv, buildXlsx, buildZip } from '../../test/importFiles';
 import { parseImportFile } from './importParser';
 
 const parseFile = (content) => parseImportFile(Buffer.from(content));
@@ -163,6 +164,15 @@ describe('refusals', () => {
     expect((await parseFile(`Name,Price\n${'Desk,5\n'.repeat(50_001)}`)).code).toBe(
       'too_many_rows',
     );
+  });
+
+  test('refuses a sheet whose last cell is too far from the first', async () => {
+    const xlsx = await buildZip({
+      'xl/workbook.xml': '<workbook/>',
+      'xl/worksheets/sheet1.xml': '<c r="XFD50000"><v>1</v></c>',
+    });
+
+    expect((await parseFile(xlsx)).code).toBe('archive_too_large');
   });
 
   test.each([

@@ -23,9 +23,10 @@ export type ImportParser = {
 };
 
 async function parseFile(bytes: Buffer): Promise<ParsedFile> {
-  const sheets = (await readSheets(bytes))
-    .filter(({ rows }) => rows.length > 0)
-    .map((sheet) => ({ ...sheet, format: detectSheetFormat(sheet.rows) }));
+  const sheets = (await readSheets(bytes)).map((sheet) => ({
+    ...sheet,
+    format: detectSheetFormat(sheet.rows),
+  }));
   const sheetTables = sheets.flatMap(({ name, rows, format }) => {
     const sheetName = sheets.length > 1 ? name : null;
     return format === 'refunds' ? [] : (createItemTable(rows, format, sheetName) ?? []);

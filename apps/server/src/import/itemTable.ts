@@ -9,8 +9,6 @@ import {
 import { classifyName, type NameClassification } from './classifyName';
 import { AMAZON_SYNONYMS, GENERIC_SYNONYMS, type ColumnField } from './headerSynonyms';
 
-/** A column after this one is retained only if its header is recognized. */
-const MAX_COLUMN_COUNT = 200;
 /** Longer than any stored text, so that ingestion still shortens a cell with an ellipsis. */
 const MAX_CELL_LENGTH = 2000;
 const MIN_RECOGNIZED_HEADER_COUNT = 2;
@@ -66,7 +64,6 @@ function listRetainedColumns(table: Table<ColumnField>, format: ImportFormat): n
   return table.headers.flatMap((header, index) => {
     const isAssignable =
       format !== 'amazon' &&
-      index < MAX_COLUMN_COUNT &&
       !PRIVATE_HEADER_PATTERN.test(normalizeText(header)) &&
       table.dataRows.some((row) => getCell(row, index) !== '');
     return recognizedIndexes.has(index) || isAssignable ? [index] : [];

@@ -9,9 +9,10 @@ import {
 } from '../tabular/archive';
 import { readDelimitedRows } from '../tabular/delimitedText';
 import { FileRefusalError } from '../tabular/fileRefusalError';
-import { MAX_HEADER_ROW_INDEX, type Sheet } from '../tabular/table';
+import { MAX_HEADER_ROW_INDEX, type Sheet, type TableRow } from '../tabular/table';
 import { isWorkbook, readWorkbookSheets } from '../tabular/workbook';
 
+const MAX_COLUMN_COUNT = 250;
 /** A name that starts with a dot is metadata that macOS adds to an archive. */
 const TEXT_PATH_PATTERN = /(?:^|\/)[^./][^/]*\.[ct]sv$/i;
 const ORDER_HISTORY_PATH_PATTERN = /(?:^|\/)(?:Retail\.OrderHistory|Order History)[^/]*$/i;
@@ -45,8 +46,7 @@ async function readArchivedSheets(entries: readonly ArchiveEntry[]): Promise<She
   return files.map(({ path, bytes }) => readTextSheet(posix.basename(path), bytes));
 }
 
-/** Reads a CSV, TSV, XLSX or ZIP file by its content. Throws a FileRefusalError. */
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+async function readAllSheets(bytes: Buffer): Promise<Sheet[]> {
   if (!isZipArchive(bytes)) {
     return [readTextSheet('', bytes)];
   }
@@ -54,4 +54,15 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   return isWorkbook(entries)
     ? readWorkbookSheets(entries, validateSheetRowCount)
     : readArchivedSheets(entries);
+}
+
+function truncateRow({ lineNumber, cells }: TableRow): TableRow {
+  return { lineNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) };
+}
+
+/** Returns the non-empty sheets of a CSV, TSV, XLSX or ZIP file. Throws a FileRefusalError. */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  return (await readAllSheets(bytes))
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ name, rows }) => ({ name, rows: rows.map(truncateRow) }));
 }

@@ -28,15 +28,18 @@ export async function listArchiveEntries(bytes: Buffer): Promise<ArchiveEntry[]>
   return entries;
 }
 
-/** The declared sizes bound the memory, because yauzl rejects an entry that exceeds its own. */
-export async function extractEntries(entries: readonly ArchiveEntry[]): Promise<ArchiveFile[]> {
-  const expandedBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+export function validateExpandedSize(expandedBytes: number): void {
   if (expandedBytes > MAX_EXPANDED_BYTES) {
     throw new FileRefusalError(
       'archive_too_large',
       `Expected at most ${MAX_EXPANDED_MEGABYTES} MB after decompression: expandedBytes=${expandedBytes}`,
     );
   }
+}
+
+/** The declared sizes bound the memory, because yauzl rejects an entry that exceeds its own. */
+export async function extractEntries(entries: readonly ArchiveEntry[]): Promise<ArchiveFile[]> {
+  validateExpandedSize(entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
   const files: ArchiveFile[] = [];
   for (const { path, readBytes } of entries) {
     files.push({ path, bytes: await readBytes() });

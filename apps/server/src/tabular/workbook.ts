@@ -2,11 +2,20 @@ import { buffer } from 'node:stream/consumers';
 import { getCalendarDate } from '@inventory/core';
 import readXlsxFile from 'read-excel-file/node';
 import { ZipFile } from 'yazl';
-import { extractEntries, type ArchiveEntry, type ArchiveFile } from './archive';
+import {
+  extractEntries,
+  validateExpandedSize,
+  type ArchiveEntry,
+  type ArchiveFile,
+} from './archive';
 import { hasContent, type RowCountValidator, type Sheet } from './table';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const XML_PATH_PATTERN = /\.(?:xml|rels)$/;
+/** The tag of an empty cell is self-closing. */
+const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
+const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const BYTES_PER_CELL = 8;
 /** Excel's precision. Further digits are floating-point error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
@@ -15,16 +24,26 @@ export function isWorkbook(entries: readonly ArchiveEntry[]): boolean {
   return entries.some(({ path }) => path === WORKBOOK_PATH);
 }
 
-/** Counts the rows that have a value, without parsing. An empty cell has no closing tag. */
-function countFilledRows(xml: Buffer): number {
-  let rowCount = 0;
-  let cellEndIndex = xml.indexOf('</c>');
-  while (cellEndIndex !== -1) {
-    rowCount += 1;
-    const rowEndIndex = xml.indexOf('</row>', cellEndIndex);
-    cellEndIndex = rowEndIndex === -1 ? -1 : xml.indexOf('</c>', rowEndIndex);
+/** Returns 1 for "A" and 27 for "AA". */
+function parseColumnNumber(letters: string): number {
+  return [...letters].reduce(
+    (number, letter) => number * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1,
+    0,
+  );
+}
+
+/** Scans only the cell addresses, so that an oversized sheet is refused before it is parsed. */
+function validateSheetSize(xml: Buffer, validateRowCount: RowCountValidator): void {
+  const filledRowNumbers = new Set<string>();
+  let columnCount = 0;
+  for (const [, letters = '', rowNumber = ''] of xml
+    .toString('latin1')
+    .matchAll(FILLED_CELL_PATTERN)) {
+    columnCount = Math.max(columnCount, parseColumnNumber(letters));
+    validateRowCount(filledRowNumbers.add(rowNumber).size);
+    // The library allocates every cell above and to the left of the last one, even an empty one.
+    validateExpandedSize(Number(rowNumber) * columnCount * BYTES_PER_CELL);
   }
-  return rowCount;
 }
 
 /** read-excel-file decompresses without a limit, so it receives only files of a verified size. */
@@ -64,7 +83,7 @@ export async function readWorkbookSheets(
 ): Promise<Sheet[]> {
   const files = await extractEntries(entries.filter(({ path }) => XML_PATH_PATTERN.test(path)));
   for (const { bytes } of files) {
-    validateRowCount(countFilledRows(bytes));
+    validateSheetSize(bytes, validateRowCount);
   }
   const sheets = await readXlsxFile(await createUncompressedArchive(files));
   return sheets.map(({ sheet, data }) => ({

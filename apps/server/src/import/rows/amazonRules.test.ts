@@ -1,4 +1,5 @@
-import { buildAmazonCsv, convertFile } from '../../../test/importFiles';
+import { convertFile } from '../../../test/convertFile';
+import { buildAmazonCsv } from '../../../test/importFiles';
 
 async function convertRow(cells, options) {
   return (await convertFile(buildAmazonCsv([cells]), options)).items[0];

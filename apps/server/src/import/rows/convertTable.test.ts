@@ -1,4 +1,4 @@
-import { convertFile } from '../../../test/importFiles';
+import { convertFile } from '../../../test/convertFile';
 
 const SOFA = { name: 'Sofa', unitPriceMinor: 124_950, quantity: 2, orderDate: '2022-02-14' };
 
@@ -78,6 +78,12 @@ test('applies a corrected mapping', async () => {
   });
 
   expect(items[0].unitPriceMinor).toBe(8000);
+});
+
+test('categorizes by the corrected name column', async () => {
+  const { items } = await convertFile('Name,Notes\nLaptop,Sofa', { mapping: { name: 1 } });
+
+  expect(items[0].category).toBe('home');
 });
 
 describe('Homebox', () => {

@@ -1,4 +1,4 @@
-import { convertFile } from '../../../test/importFiles';
+import { convertFile } from '../../../test/convertFile';
 
 describe('dates', () => {
   test.each(['Pacific/Kiritimati', 'Europe/Berlin', 'UTC', 'America/Los_Angeles', 'Etc/GMT+12'])(
