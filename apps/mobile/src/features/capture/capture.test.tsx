@@ -9,12 +9,27 @@ import {
   waitForUpload,
 } from '../../../test/captureInteractions';
 import { fillField, pressButton } from '../../../test/interactions';
-import { renderSignedInApp } from '../../../test/renderApp';
+import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 
 const HEADPHONES_PHOTO = {
   labels: [{ text: 'headphones', confidence: 0.9 }],
   textLines: ['SONY', 'WH-1000XM5', '$349.99'],
 };
+
+/** The shared test server has no price file, so the device adds the match to its response. */
+async function createDeviceWithPriceMatch(suggestedPrice) {
+  const device = await createTestDevice();
+  const { fetch } = device.services;
+  device.services.fetch = async (url, options) => {
+    const response = await fetch(url, options);
+    if (!url.endsWith('/extractions/image')) {
+      return response;
+    }
+    const body = { ...(await response.json()), suggestedPrice };
+    return { ok: true, text: async () => JSON.stringify(body) };
+  };
+  return device;
+}
 
 async function saveItem() {
   await pressButton('About 1 year ago');
@@ -31,6 +46,18 @@ describe('the camera', () => {
     await pressButton('Continue');
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+
+  test('uses the flash when it is turned on', async () => {
+    const { device } = await renderSignedInApp();
+    device.queuePhoto();
+    await pressButton(/^Add by photo/);
+    await pressButton('Turn flash on');
+
+    await pressButton('Take photo');
+
+    await screen.findByLabelText('Name');
+    expect(device.getLastCaptureOptions()).toEqual({ isFlashOn: true });
   });
 
   test('is replaced by the library when it is denied', async () => {
@@ -57,6 +84,17 @@ describe('Item mode', () => {
     expect(screen.getByLabelText(/^Model/)).toHaveDisplayValue('WH-1000XM5');
     expect(screen.getByRole('button', { name: 'Category, Electronics' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Price each')).toHaveDisplayValue('349.99');
+  });
+
+  test('fills in a market price only when the user accepts it', async () => {
+    const device = await createDeviceWithPriceMatch({ amountMinor: 22_900, currency: 'USD' });
+    await renderSignedInApp({ device });
+    await photographItem(device, { labels: HEADPHONES_PHOTO.labels });
+    expect(await screen.findByLabelText('Price each')).toHaveDisplayValue('');
+
+    await pressButton('Use it');
+
+    expect(await screen.findByLabelText('Price each')).toHaveDisplayValue('229.00');
   });
 
   test('retains the room for the next photo', async () => {
@@ -124,6 +162,20 @@ describe('Receipt mode', () => {
 
     const otherClient = await waitForUpload(account);
     expect(await otherClient.listRows('assets')).toMatchObject([{ unitPriceMinor: 11_950 }]);
+  });
+
+  test('lets the user skip reading and add a row', async () => {
+    const { device } = await renderSignedInApp();
+    device.services.textRecognizer.recognizeText = () => new Promise(() => undefined);
+    await photographReceipt(device, HARDWARE_RECEIPT_LINES);
+    await pressButton('Enter it myself');
+    await pressButton('Add item');
+    await fillField('Name', 'Tent');
+    await fillField('Price each', '250');
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: 'Tent, Sports, $250.00' })).toBeOnTheScreen();
   });
 
   test('reuses a category that the user corrected', async () => {

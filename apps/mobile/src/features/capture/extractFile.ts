@@ -9,7 +9,7 @@ import type { DeviceServices } from '../../device/deviceServices';
 import type { NewFile } from '../../uploads/localFiles';
 import type { PreparedFile } from '../camera/prepareFile';
 
-export type ExtractionFailure = 'offline' | 'timeout' | 'unreadable';
+type ExtractionFailure = 'offline' | 'timeout' | 'unreadable';
 
 /** `response` and `failure` are both null when the user skipped the extraction. */
 type Extraction = { response: ExtractionResponse | null; failure: ExtractionFailure | null };
