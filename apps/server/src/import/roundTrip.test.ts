@@ -69,6 +69,8 @@ const ASSETS = [
   }),
 ];
 
+const ACCOUNT_SPECIFIC_FIELDS = { id: undefined, purchaseId: undefined, createdAt: undefined };
+
 let server;
 let owner;
 
@@ -89,12 +91,10 @@ async function listEntries(user) {
     .map((asset) => ({ asset, purchase: purchases.find(({ id }) => id === asset.purchaseId) }));
 }
 
-/** Omits the fields that record how and when a row entered its account. */
 async function listFields(user) {
   return (await listEntries(user)).map(({ asset, purchase }) => {
-    const { id, purchaseId, createdAt, ...assetFields } = asset;
     const { merchant, transactionId, totalMinor } = purchase;
-    return { ...assetFields, merchant, transactionId, totalMinor };
+    return { ...asset, ...ACCOUNT_SPECIFIC_FIELDS, merchant, transactionId, totalMinor };
   });
 }
 

@@ -26,7 +26,7 @@ export function isWorkbook(entries: readonly ArchiveEntry[]): boolean {
 
 /** Returns 1 for "A" and 27 for "AA". */
 function parseColumnNumber(letters: string): number {
-  return [...letters].reduce(
+  return Array.from(letters).reduce(
     (number, letter) => number * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1,
     0,
   );

@@ -15,10 +15,10 @@ import { useDeviceServices } from '../../device/DeviceServicesContext';
 import type { RootScreenProps } from '../../navigation';
 import { describeUploadError } from './describeUploadError';
 import { ImportProgress } from './ImportProgress';
-import { useUploadDocument } from './importRequests';
 import { ImportSources } from './ImportSources';
 import { OnlineButton } from './OnlineButton';
 import { RecentImports } from './RecentImports';
+import { useDocumentUpload } from './useDocumentUpload';
 
 /** Android providers label a CSV or ZIP file with any of these. The server checks the content. */
 const IMPORT_MIME_TYPES = [
@@ -35,7 +35,7 @@ const IMPORT_MIME_TYPES = [
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
   const { documentPicker } = useDeviceServices();
-  const upload = useUploadDocument();
+  const { upload, cancelUpload } = useDocumentUpload();
   const header = <NavigationHeader title="Import a file" />;
 
   function uploadDocument(document: PickedDocument): void {
@@ -55,7 +55,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
     return (
       <Screen
         header={header}
-        footer={<Button label="Cancel" variant="neutral" onPress={upload.reset} />}
+        footer={<Button label="Cancel" variant="neutral" onPress={cancelUpload} />}
       >
         <ImportProgress title="Reading your file…" fileName={upload.variables.name} />
       </Screen>

@@ -1,10 +1,8 @@
-import {
-  MAX_IMPORT_BYTES,
-  type FileImport,
-  type FileImportsResponse,
-  type ImportDraft,
-  type ImportOptions,
-  type ImportPreview,
+import type {
+  FileImport,
+  FileImportsResponse,
+  ImportOptions,
+  ImportPreview,
 } from '@inventory/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -15,33 +13,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { ApiError } from '../../api';
-import type { PickedDocument } from '../../device/deviceServices';
 import { useApiClient } from '../../session';
 import { useIsOffline, useSyncNow } from '../../sync';
 
-/** Long enough for the largest file on a slow mobile connection. */
-const UPLOAD_TIMEOUT_MS = 300_000;
 const PROCESSING_TIMEOUT_MS = 90_000;
 const RECENT_IMPORTS_QUERY_KEY = ['recentImports'];
-
-export function useUploadDocument(): UseMutationResult<ImportDraft, Error, PickedDocument> {
-  const apiClient = useApiClient();
-  return useMutation({
-    async mutationFn({ name, sizeBytes, readBytes }) {
-      if (sizeBytes > MAX_IMPORT_BYTES) {
-        const message = `Expected sizeBytes <= ${MAX_IMPORT_BYTES}: sizeBytes=${sizeBytes}`;
-        throw new ApiError({ code: 'payload_too_large', message });
-      }
-      return apiClient.requestJson<ImportDraft>({
-        method: 'POST',
-        path: `/imports?fileName=${encodeURIComponent(name)}`,
-        file: { bytes: await readBytes(), contentType: 'application/octet-stream' },
-        timeoutMs: UPLOAD_TIMEOUT_MS,
-      });
-    },
-  });
-}
 
 /** Waits until its screen is focused, so that several edits on another screen cost one request. */
 export function useImportPreview(
