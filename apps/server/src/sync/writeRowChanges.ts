@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { discardPlansBeforeBulkWrite } from '../database/discardPlans';
 import { isAnyOf } from '../database/isAnyOf';
 import { createRecordSet } from '../database/recordSet';
+import { convertToSnakeCase } from '../database/snakeCase';
 import { SYNCED_COLUMNS } from './syncedColumns';
 import type { UserTransaction } from './userTransaction';
 
@@ -15,14 +16,16 @@ async function upsertRecords(
     return;
   }
   await discardPlansBeforeBulkWrite(database, records.length);
-  const columns = SYNCED_COLUMNS[table].map((column) => sql.ref(column));
-  const assignments = columns.map((column) => sql`${column} = excluded.${column}`);
+  // Raw SQL, because the query builder is slow to compile a hundred column references.
+  const columnNames = SYNCED_COLUMNS[table].map(convertToSnakeCase);
+  const columns = sql.raw(columnNames.join());
+  const assignments = sql.raw(columnNames.map((name) => `${name} = excluded.${name}`).join());
   await sql`
-    INSERT INTO ${sql.table(table)} (user_id, sync_version, ${sql.join(columns)})
-    SELECT ${userId}, ${syncVersion}, ${sql.join(columns)}
+    INSERT INTO ${sql.table(table)} (user_id, sync_version, ${columns})
+    SELECT ${userId}, ${syncVersion}, ${columns}
     FROM ${createRecordSet(table, SYNCED_COLUMNS[table], records)}
     ON CONFLICT (user_id, id)
-    DO UPDATE SET sync_version = excluded.sync_version, ${sql.join(assignments)}
+    DO UPDATE SET sync_version = excluded.sync_version, ${assignments}
   `.execute(database);
 }
 
