@@ -37,7 +37,7 @@ export function createAdapters(
     clock: systemClock,
     mailer: createSmtpMailer(config),
     rateTable: createBundledRateTable(),
-    priceLookup: createFilePriceLookup(config.priceFilePath, logger),
+    priceLookup: createFilePriceLookup(config.priceFilePath, extractionPool, logger),
     itemExtractor: extractionPool,
     messageParser: extractionPool,
     importParser: extractionPool,

@@ -2,9 +2,14 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getUserDate } from '../src/accounts/userDate';
 import { createFilePriceLookup } from '../src/valuation/filePriceLookup';
+import { parsePriceFile } from '../src/valuation/priceFile';
 import { revalueAssets } from '../src/valuation/revaluationService';
 
 const PRICE_FILE_HEADER = 'name,currency,median_price,date';
+
+export const IN_THREAD_PRICE_FILE_PARSER = {
+  parsePriceFile: async (bytes) => parsePriceFile(bytes),
+};
 
 export function writePriceFile(filePath, rows) {
   return writeFile(filePath, [PRICE_FILE_HEADER, ...rows].join('\n'));
@@ -16,7 +21,10 @@ export async function revalueWithPriceFile({ dependencies }, account, rows) {
   const filePath = join(config.mediaDirectory, `prices-${account.userId}.csv`);
   await writePriceFile(filePath, rows);
   await revalueAssets(
-    { ...dependencies, priceLookup: createFilePriceLookup(filePath, logger) },
+    {
+      ...dependencies,
+      priceLookup: createFilePriceLookup(filePath, IN_THREAD_PRICE_FILE_PARSER, logger),
+    },
     {
       userId: account.userId,
       today: getUserDate(account.settings, clock.getNow()),

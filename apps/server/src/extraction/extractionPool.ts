@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 import type { ImportParser } from '../import/importParser';
+import type { PriceFileParser } from '../valuation/priceFile';
 import { ExtractionError } from './extractionError';
 import type {
   TaskName,
@@ -29,11 +30,18 @@ export type ExtractionPoolOptions = {
 
 export type ExtractionPool = ItemExtractor &
   MessageParser &
-  ImportParser & { close: () => Promise<void> };
+  ImportParser &
+  PriceFileParser & { close: () => Promise<void> };
+
+type BoundTask<Name extends TaskName> = (
+  ...parameters: TaskParameters<Name>
+) => Promise<TaskValue<Name>>;
 
 const DEFAULT_MAX_THREADS = Math.min(2, availableParallelism());
 const IDLE_THREAD_TIMEOUT_MS = 60_000;
-const IMPORT_TIMEOUT_MS = 60_000;
+const LARGE_FILE_TIMEOUT_MS = 60_000;
+/** With V8's larger defaults, a thread's heap grows to several times its live data. */
+const THREAD_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
 
 async function runTask<Name extends TaskName>(
   piscina: Piscina,
@@ -69,18 +77,24 @@ export function createExtractionPool({
     minThreads,
     maxThreads,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
+    resourceLimits: THREAD_RESOURCE_LIMITS,
+    // A thread that waits in `Atomics.wait` cannot collect the garbage of its last task.
+    atomics: 'disabled',
+    recordTiming: false,
   });
   // Calls wait here and not in piscina's queue, where the wait would count towards the timeout.
   const limitConcurrency = pLimit(maxThreads);
   // Large files occupy at most one thread, so that emails and photos do not wait for them.
-  const limitImports = pLimit(1);
+  const limitLargeFiles = pLimit(1);
 
-  function bindTask<Name extends TaskName>(
-    name: Name,
-    taskTimeoutMs = timeoutMs,
-  ): (...parameters: TaskParameters<Name>) => Promise<TaskValue<Name>> {
+  function bindTask<Name extends TaskName>(name: Name, taskTimeoutMs = timeoutMs): BoundTask<Name> {
     return (...parameters) =>
       limitConcurrency(() => runTask(piscina, { name, parameters }, taskTimeoutMs));
+  }
+
+  function bindLargeFileTask<Name extends TaskName>(name: Name): BoundTask<Name> {
+    return (...parameters) =>
+      limitLargeFiles(() => bindTask(name, LARGE_FILE_TIMEOUT_MS)(...parameters));
   }
 
   return {
@@ -88,9 +102,9 @@ export function createExtractionPool({
     extractFromImage: bindTask('extractFromImage'),
     extractFromPdf: bindTask('extractFromPdf'),
     parseMessage: bindTask('parseMimeMessage'),
-    parseImportFile: (bytes) => limitImports(bindTask('parseImportFile', IMPORT_TIMEOUT_MS), bytes),
-    convertImportContent: (content, options) =>
-      limitImports(bindTask('convertImportContent', IMPORT_TIMEOUT_MS), content, options),
+    parseImportFile: bindLargeFileTask('parseImportFile'),
+    convertImportContent: bindLargeFileTask('convertImportContent'),
+    parsePriceFile: bindLargeFileTask('parsePriceFile'),
     close: () => piscina.destroy(),
   };
 }

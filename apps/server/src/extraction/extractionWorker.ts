@@ -1,6 +1,7 @@
 import { extractFromImage, extractFromText } from '@inventory/extraction';
 
 import { convertImportContent, parseImportFile } from '../import/importParser';
+import { parsePriceFile } from '../valuation/priceFile';
 import { extractFromPdf } from './extractFromPdf';
 import { parseMimeMessage } from './mimeMessage';
 
@@ -11,6 +12,7 @@ const TASKS = {
   parseMimeMessage,
   parseImportFile,
   convertImportContent,
+  parsePriceFile,
 };
 
 export type TaskName = keyof typeof TASKS;

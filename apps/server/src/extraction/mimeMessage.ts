@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 
 import type { OcrPage } from '@inventory/core';
 import type { Sender, TextDocument } from '@inventory/extraction';
@@ -15,6 +16,7 @@ type FileType = { contentType: string; extension: string };
 const MESSAGE_FILE_TYPE: FileType = { contentType: 'message/rfc822', extension: '.eml' };
 const PDF_FILE_TYPE: FileType = { contentType: 'application/pdf', extension: '.pdf' };
 
+const CHUNK_BYTES = 64 * 1024;
 const MAX_ATTACHMENT_DEPTH = 3;
 const MAX_PDF_COUNT = 5;
 const MESSAGE_ID_PATTERN = /^<([!-~]{1,250})>$/;
@@ -27,6 +29,18 @@ const PARSER_OPTIONS: SimpleParserOptions = {
   skipImageLinks: true,
   skipTextToHtml: true,
 };
+
+function* splitIntoChunks(bytes: Uint8Array): Generator<Uint8Array> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    yield bytes.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
+
+/** Streams the message, because mailparser makes several copies of each chunk that it is given. */
+function parseMail(rawMessage: Uint8Array): Promise<ParsedMail> {
+  const stream = Readable.from(splitIntoChunks(rawMessage), { objectMode: false });
+  return simpleParser(stream, PARSER_OPTIONS);
+}
 
 /** Some mail programs attach every file as application/octet-stream, so the name counts too. */
 function listAttachments(mail: ParsedMail, fileType: FileType): Buffer[] {
@@ -70,7 +84,7 @@ async function parseAttachedMails(mail: ParsedMail, depth: number): Promise<Pars
   }
   const attachedMails: ParsedMail[] = [];
   for (const content of listAttachments(mail, MESSAGE_FILE_TYPE)) {
-    const attachedMail = await simpleParser(content, PARSER_OPTIONS);
+    const attachedMail = await parseMail(content);
     attachedMails.push(attachedMail, ...(await parseAttachedMails(attachedMail, depth + 1)));
   }
   return attachedMails;
@@ -86,7 +100,7 @@ export async function parseMimeMessage(
   rawMessage: Uint8Array,
   { timeZone }: MessageParsingOptions,
 ): Promise<ParsedMessage> {
-  const mail = await simpleParser(Buffer.from(rawMessage), PARSER_OPTIONS);
+  const mail = await parseMail(rawMessage);
   if (mail.headers.size === 0) {
     throw new ExtractionError('unreadable', `Not a MIME message: byteLength=${rawMessage.length}`);
   }

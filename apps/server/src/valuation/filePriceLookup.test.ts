@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { writePriceFile } from '../../test/priceFile';
+import { IN_THREAD_PRICE_FILE_PARSER, writePriceFile } from '../../test/priceFile';
 import { createLogger } from '../logging/logger';
 import { createFilePriceLookup } from './filePriceLookup';
 import { listPriceQueries } from './priceQueries';
@@ -13,7 +13,7 @@ beforeEach(async () => {
   filePath = join(directory, 'prices.csv');
   logEntries = [];
   const logger = createLogger('warn', { write: (line) => logEntries.push(JSON.parse(line)) });
-  priceLookup = createFilePriceLookup(filePath, logger);
+  priceLookup = createFilePriceLookup(filePath, IN_THREAD_PRICE_FILE_PARSER, logger);
 });
 
 afterEach(() => rm(directory, { recursive: true }));
@@ -80,4 +80,12 @@ test('logs a bad row once, with its line number', async () => {
   expect(logEntries).toMatchObject([
     { lineNumber: 2, problem: 'Expected a price greater than 0: price=ask' },
   ]);
+});
+
+test('logs the columns that the header lacks', async () => {
+  await writeFile(filePath, 'name,price');
+
+  await priceLookup.findPrices(['Laptop']);
+
+  expect(logEntries[0].error.message).toContain('missingColumns=currency,date');
 });

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import type { Logger } from '../logging/logger';
-import { parsePriceFile } from './priceFile';
+import type { PriceFileParser } from './priceFile';
 import type { ObservedPrice, PriceLookup } from './priceLookup';
 import { createProductKey } from './productKey';
 
@@ -20,10 +20,30 @@ function getFileVersion(filePath: string): Promise<string> {
  * prices when that fails.
  * @param filePath - Undefined when the operator supplies no prices.
  */
-export function createFilePriceLookup(filePath: string | undefined, logger: Logger): PriceLookup {
+export function createFilePriceLookup(
+  filePath: string | undefined,
+  parser: PriceFileParser,
+  logger: Logger,
+): PriceLookup {
   const runExclusively = pLimit(1);
   let pricesByProductKey = new Map<string, ObservedPrice[]>();
   let loadedVersion: string | null = null;
+
+  async function loadPrices(path: string): Promise<void> {
+    const result = await parser.parsePriceFile(await readFile(path));
+    if ('missingColumns' in result) {
+      throw new Error(
+        `Expected a UTF-8 CSV file with a header row: missingColumns=${result.missingColumns.join()}`,
+      );
+    }
+    const { skippedRows } = result;
+    pricesByProductKey = result.pricesByProductKey;
+    for (const skippedRow of skippedRows.slice(0, MAX_LOGGED_ROW_COUNT)) {
+      logger.warn({ path, ...skippedRow }, 'Skipped a row of the price file');
+    }
+    const counts = { productCount: pricesByProductKey.size, skippedRowCount: skippedRows.length };
+    logger.info({ path, ...counts }, 'Loaded the price file');
+  }
 
   async function reloadIfChanged(path: string): Promise<void> {
     const version = await getFileVersion(path);
@@ -32,13 +52,7 @@ export function createFilePriceLookup(filePath: string | undefined, logger: Logg
     }
     loadedVersion = version;
     try {
-      const { skippedRows, ...priceFile } = parsePriceFile(await readFile(path));
-      pricesByProductKey = priceFile.pricesByProductKey;
-      for (const skippedRow of skippedRows.slice(0, MAX_LOGGED_ROW_COUNT)) {
-        logger.warn({ path, ...skippedRow }, 'Skipped a row of the price file');
-      }
-      const counts = { productCount: pricesByProductKey.size, skippedRowCount: skippedRows.length };
-      logger.info({ path, ...counts }, 'Loaded the price file');
+      await loadPrices(path);
     } catch (error) {
       logger.error({ error, path }, 'Failed to load the price file');
     }

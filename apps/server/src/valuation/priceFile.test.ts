@@ -46,5 +46,5 @@ test.each([
 });
 
 test('names the columns that the header lacks', () => {
-  expect(() => parseLines('name,price', 'Laptop,600')).toThrow('missingColumns=currency,date');
+  expect(parseLines('name,price', 'Laptop,600')).toEqual({ missingColumns: ['currency', 'date'] });
 });

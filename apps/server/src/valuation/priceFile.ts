@@ -37,17 +37,17 @@ type PriceFile = {
   skippedRows: SkippedRow[];
 };
 
+type InvalidHeader = { missingColumns: string[] };
+
+/** Parses in a worker thread, and rejects with an ExtractionError. */
+export type PriceFileParser = {
+  parsePriceFile: (bytes: Uint8Array) => Promise<PriceFile | InvalidHeader>;
+};
+
 type PriceRow = { productKey: string; price: ObservedPrice };
 
-function readPriceTable(bytes: Uint8Array): PriceTable {
-  const table = findTable(readDelimitedRows(bytes), HEADER_SYNONYMS);
+function detectColumnFormats(table: Table<PriceField>): PriceTable {
   const { columnIndexes, dataRows } = table;
-  const missingFields = Object.keys(HEADER_SYNONYMS).filter((field) => !(field in columnIndexes));
-  if (missingFields.length > 0) {
-    throw new Error(
-      `Expected a UTF-8 CSV file with a header row: missingColumns=${missingFields.join(',')}`,
-    );
-  }
   return {
     ...table,
     decimalMark: detectDecimalMark(dataRows.map((row) => getCell(row, columnIndexes.price))),
@@ -86,9 +86,8 @@ function parsePriceRow(row: TableRow, table: PriceTable): PriceRow | { problem: 
   return { productKey, price: { currency, medianPriceMinor: amount.value, checkedAt: date.value } };
 }
 
-/** Throws when the header lacks a column. A row that cannot be read is listed in `skippedRows`. */
-export function parsePriceFile(bytes: Uint8Array): PriceFile {
-  const table = readPriceTable(bytes);
+/** A row that cannot be read is listed in `skippedRows`. */
+function parsePriceRows(table: PriceTable): PriceFile {
   const pricesByProductKey = new Map<string, ObservedPrice[]>();
   const skippedRows: SkippedRow[] = [];
   for (const row of table.dataRows) {
@@ -101,4 +100,15 @@ export function parsePriceFile(bytes: Uint8Array): PriceFile {
     }
   }
   return { pricesByProductKey, skippedRows };
+}
+
+/** An invalid header is returned, because an error loses its message when it leaves the thread. */
+export function parsePriceFile(bytes: Uint8Array): PriceFile | InvalidHeader {
+  const table = findTable(readDelimitedRows(bytes), HEADER_SYNONYMS);
+  const missingColumns = Object.keys(HEADER_SYNONYMS).filter(
+    (field) => !(field in table.columnIndexes),
+  );
+  return missingColumns.length > 0
+    ? { missingColumns }
+    : parsePriceRows(detectColumnFormats(table));
 }
