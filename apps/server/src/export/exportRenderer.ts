@@ -12,8 +12,6 @@ const MAX_THREADS = 2;
 const MAX_QUEUED_TASKS = 8;
 const IDLE_THREAD_TIMEOUT_MS = 10_000;
 const RENDER_TIMEOUT_MS = 600_000;
-/** V8's default for a thread is several times larger, and rendering is no faster with it. */
-const YOUNG_GENERATION_MEGABYTES = 16;
 
 type WorkerName = 'claimWorker' | 'csvWorker';
 
@@ -50,7 +48,6 @@ export function createExportRenderer({
     minThreads: 0,
     maxThreads: MAX_THREADS,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
 
   async function renderFile(task: ExportTask, signal: AbortSignal): Promise<ExportFile> {

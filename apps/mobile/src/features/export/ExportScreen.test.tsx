@@ -3,6 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressTab } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 
+// The first export compiles the worker thread's TypeScript.
+const EXPORT_TIMEOUT_MS = 60_000;
+
 /** Returns a device on which `handleRequest` answers the requests for `path`. */
 async function createInterceptingDevice(path, handleRequest) {
   const device = await createTestDevice();
@@ -38,7 +41,7 @@ async function startBurglaryClaim(options = {}) {
 }
 
 async function waitForSharedFile(device) {
-  await screen.findByText(/is ready$/);
+  await screen.findByText(/is ready$/, {}, { timeout: EXPORT_TIMEOUT_MS });
   return device.getSharedFiles()[0];
 }
 

@@ -90,10 +90,9 @@ export function paginateBlocks(blocks: Block[], maxHeight: number): Block[][] {
   return pages;
 }
 
+/** Starts every block before it waits for any, so that a page's photos are resized in parallel. */
 export async function drawBlocks(blocks: Block[]): Promise<void> {
-  let top = PAGE_MARGIN;
-  for (const { height, draw } of blocks) {
-    await draw(top);
-    top += height;
-  }
+  await Promise.all(
+    blocks.map(async ({ draw }, index) => draw(PAGE_MARGIN + sumHeights(blocks.slice(0, index)))),
+  );
 }

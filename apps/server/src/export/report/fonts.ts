@@ -24,20 +24,13 @@ const FALLBACK_PATH_BY_WEIGHT: Record<FontWeight, string> = {
 const primaryFont = createFont(readFileSync(PRIMARY_PATH_BY_WEIGHT.regular)) as Font;
 const primaryCodePoints = new Set(primaryFont.characterSet);
 
-// Within one run, Inter draws "12x34" with a multiplication sign and "->" as an arrow, which would
-// alter a serial number. A new run starts at the last character of a match.
-const LIGATURE_PATTERN = /(\dx.|<.|>)$/;
-
 export function splitIntoFontRuns(text: string, weight: FontWeight): FontRun[] {
   const runs: FontRun[] = [];
   for (const character of text) {
     const isPrimary = primaryCodePoints.has(character.codePointAt(0) ?? 0);
     const fontPath = (isPrimary ? PRIMARY_PATH_BY_WEIGHT : FALLBACK_PATH_BY_WEIGHT)[weight];
     const lastRun = runs.at(-1);
-    if (
-      lastRun?.fontPath === fontPath &&
-      !LIGATURE_PATTERN.test(lastRun.text.slice(-2) + character)
-    ) {
+    if (lastRun?.fontPath === fontPath) {
       lastRun.text += character;
     } else {
       runs.push({ text: character, fontPath });

@@ -59,13 +59,13 @@ function createItemRow(context: ReportContext, layout: ItemLayout, item: ClaimIt
     verticalPadding: CELL_PADDING,
     minContentHeight: photoSize,
   });
+  if (photoSize === 0) {
+    return row;
+  }
   return {
     height: row.height,
     async draw(top) {
-      if (photoSize > 0) {
-        await drawPhoto(context, item, top + CELL_PADDING);
-      }
-      await row.draw(top);
+      await Promise.all([row.draw(top), drawPhoto(context, item, top + CELL_PADDING)]);
     },
   };
 }

@@ -20,6 +20,7 @@ export type TextBox = { height: number; draw: (left: number, top: number) => voi
 type Line = Paragraph & { width: number };
 
 const OFFSET_FRACTION_BY_ALIGNMENT: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
+const MIN_KERNED_SIZE = 10;
 const CAP_HEIGHT_FRACTION = 0.73;
 // In order of preference: after a separator, after a space, and anywhere, as Japanese text needs.
 const BREAK_PATTERNS = [/(?<= · )/, /(?<= )/, /(?<=.)/u];
@@ -35,8 +36,13 @@ function cleanText(text: string): string {
     .trim();
 }
 
-function getFontOptions({ isAmount }: Paragraph): PDFKit.Mixins.TextOptions {
-  return isAmount ? { features: ['tnum'] } : {};
+/**
+ * Inter's contextual alternates would draw the serial number "12x34" with a multiplication sign,
+ * and the other disabled features are slow. pdfkit's types lack fontkit's form for disabling one.
+ */
+function getFontOptions({ style, isAmount = false }: Paragraph): object {
+  const kern = style.size >= MIN_KERNED_SIZE;
+  return { features: { calt: false, ccmp: false, mark: false, mkmk: false, kern, tnum: isAmount } };
 }
 
 function measureText(document: PDFKit.PDFDocument, paragraph: Paragraph): number {
@@ -63,6 +69,9 @@ function wrapParagraph(
     segments = segments.flatMap((segment) =>
       segment.width > maxWidth ? segment.text.split(pattern).map(createLine) : segment,
     );
+  }
+  if (segments.length === 1) {
+    return segments;
   }
   const lines: Line[] = [];
   for (const segment of segments) {
