@@ -74,7 +74,7 @@ const demoScenarios: Scenario[] = [
 
 export const scenarios: Scenario[] = [
   ...demoScenarios.map((scenario) => ({ ...scenario, hasDemoInventory: true })),
-  { name: 'export-empty', taps: OPEN_TAPS, expectedText: 'No items to export' },
+  { name: 'export-empty', taps: OPEN_TAPS, expectedText: 'Nothing to export yet' },
   {
     name: 'export-loading',
     deviceState: { stalledQueryPattern: 'document from assets' },

@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import {
   Banner,
   Button,
+  EmptyState,
   Footnote,
   GroupLabel,
   ListGroup,
@@ -64,16 +65,23 @@ export function ExportForm({
     [assets, scope, date],
   );
   const isArchive = request.format === 'zip';
+  const header = <NavigationHeader title="Export inventory" />;
 
+  if (assets.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Share}
+          title="Nothing to export yet"
+          message="Once you’ve added items, you can create a claim report or a spreadsheet here."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<NavigationHeader title="Export inventory" />}
-      footer={
-        <FormFooter
-          isEmpty={(isArchive ? assets : exportAssets).length === 0}
-          onSubmit={onSubmit}
-        />
-      }
+      header={header}
+      footer={<FormFooter isEmpty={!isArchive && exportAssets.length === 0} onSubmit={onSubmit} />}
     >
       {exportAssets.length > 0 && (
         <ProofCard {...proofSources} assets={exportAssets} scope={scope} date={date} />

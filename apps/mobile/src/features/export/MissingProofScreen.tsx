@@ -6,14 +6,13 @@ import {
   type CurrencyConversion,
   type PricedAsset,
 } from '@inventory/core';
-import { FlashList } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, type ReactElement } from 'react';
-import { EmptyState, NavigationHeader, Screen, Text, useListContentStyle } from '../../components';
+import { EmptyState, NavigationHeader, Screen, Text } from '../../components';
 import type { RootScreenProps, RootStackParamList } from '../../navigation';
 import { useCurrencyConversion } from '../../sync';
 import { createThemedStyles } from '../../theme';
-import { AssetPriceRow } from '../assetRows/AssetPriceRow';
+import { AssetPriceList } from '../assetRows/AssetPriceList';
 import { ExportDataLoader, type ExportData } from './ExportDataLoader';
 
 const TITLE = 'Add proof';
@@ -40,7 +39,6 @@ function MissingProofList({
   date,
 }: ExportData & RootStackParamList['MissingProof']): ReactElement {
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const conversion = useCurrencyConversion();
   const unprovenAssets = useMemo(() => {
     const sources = { purchaseById, attachmentsByParentId };
@@ -65,23 +63,14 @@ function MissingProofList({
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
-        data={unprovenAssets}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: asset, index }) => (
-          <AssetPriceRow
-            asset={asset}
-            purchase={purchaseById.get(asset.purchaseId)}
-            isFirst={index === 0}
-            isLast={index === unprovenAssets.length - 1}
-          />
-        )}
-        ListHeaderComponent={
+      <AssetPriceList
+        assets={unprovenAssets}
+        purchaseById={purchaseById}
+        header={
           <Text color="textSecondary" style={styles.introduction}>
             Open an item to add its receipt or order number. The most expensive come first.
           </Text>
         }
-        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

@@ -5,15 +5,14 @@ import {
   type Asset,
   type Purchase,
 } from '@inventory/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { Card, NavigationHeader, Screen, useListContentStyle } from '../../components';
+import { Card, NavigationHeader, Screen } from '../../components';
 import { useFormatters } from '../../formatting';
 import type { RootScreenProps, RootStackParamList } from '../../navigation';
 import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
-import { AssetPriceRow } from '../assetRows/AssetPriceRow';
+import { AssetPriceList } from '../assetRows/AssetPriceList';
 import { formatFilterLabel } from './formatFilterLabel';
 import { SpendingFallback } from './SpendingFallback';
 import { describePeriod } from './spendingPeriods';
@@ -31,7 +30,6 @@ function SpendingItemList({
   filter,
 }: SpendingItemListProps): ReactElement {
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const { formatCount } = useFormatters();
   const today = useToday();
   const groupAssets = useMemo(() => {
@@ -46,23 +44,14 @@ function SpendingItemList({
   const label = filter.type === 'interval' ? countText : `${countText} ${describePeriod(period)}`;
 
   return (
-    <FlashList
-      data={groupAssets}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: asset, index }) => (
-        <AssetPriceRow
-          asset={asset}
-          purchase={purchaseById.get(asset.purchaseId)}
-          isFirst={index === 0}
-          isLast={index === groupAssets.length - 1}
-        />
-      )}
-      ListHeaderComponent={
+    <AssetPriceList
+      assets={groupAssets}
+      purchaseById={purchaseById}
+      header={
         <Card style={styles.total}>
           <SpendingTotal label={label} assets={groupAssets} />
         </Card>
       }
-      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -89,10 +89,10 @@ export function createSummaryBlocks(context: ReportContext): Block[] {
     ...createGroupTable(context),
     createSpacer(SECTION_GAP),
     createTextBlock(context, [
-      { text: 'About these figures', style: { ...TEXT_STYLES.bodyStrong, lineHeight: 18 } },
+      { text: 'About these figures', style: TEXT_STYLES.bodyStrong },
       ...listNotes(context).map((text) => ({
         text,
-        style: { ...TEXT_STYLES.caption, lineHeight: 13 },
+        style: TEXT_STYLES.caption,
       })),
     ]),
   ];
