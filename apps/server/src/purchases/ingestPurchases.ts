@@ -1,19 +1,41 @@
-import { addDays, createSnapshot, type CalendarDate } from '@inventory/core';
+import { setImmediate } from 'node:timers/promises';
+import { addDays, createSnapshot, splitIntoBatches, type CalendarDate } from '@inventory/core';
 import { getUserDate } from '../accounts/userDate';
 import { getUser } from '../accounts/userRepository';
 import type { Dependencies } from '../dependencies';
 import type { UserScope, UserTransaction } from '../sync/userTransaction';
 import { writeRowChanges } from '../sync/writeRowChanges';
-import { cleanOrder } from './cleanOrder';
-import { listAddedAssets, type OrderBatch, type OrderResult } from './incomingOrder';
+import { cleanOrder, type CleanOrder } from './cleanOrder';
+import {
+  listAddedAssets,
+  type IncomingOrder,
+  type OrderBatch,
+  type OrderResult,
+} from './incomingOrder';
 import { readIngestionState } from './ingestionState';
 import { insertKnownItems } from './knownItemRepository';
 import { upsertKnownOrders } from './knownOrderRepository';
 import { DATE_TOLERANCE_DAYS } from './orderKeys';
 import { planIngestion, type IngestionPlan } from './planIngestion';
+import type { OrderPlan } from './planOrder';
 import { addGmailLink } from './purchaseRepository';
 
+/** Other requests are served between two chunks of a large file's orders. */
+const ORDERS_PER_CHUNK = 2000;
+
 export type IngestionDependencies = Pick<Dependencies, 'clock' | 'rateTable'>;
+
+async function cleanAllOrders(
+  orders: readonly IncomingOrder[],
+  maxDate: CalendarDate,
+): Promise<CleanOrder[]> {
+  const cleanOrders: CleanOrder[] = [];
+  for (const chunk of splitIntoBatches(orders, ORDERS_PER_CHUNK)) {
+    cleanOrders.push(...chunk.map((order) => cleanOrder(order, maxDate)));
+    await setImmediate();
+  }
+  return cleanOrders;
+}
 
 async function createPlan(
   { clock, rateTable }: IngestionDependencies,
@@ -22,7 +44,7 @@ async function createPlan(
   today: CalendarDate,
 ): Promise<IngestionPlan> {
   const maxDate = addDays(today, DATE_TOLERANCE_DAYS);
-  const cleanOrders = orders.map((order) => cleanOrder(order, maxDate));
+  const cleanOrders = await cleanAllOrders(orders, maxDate);
   return planIngestion(cleanOrders, await readIngestionState(scope, cleanOrders), {
     ...options,
     exchangeRates: rateTable.getRates(),
@@ -30,10 +52,9 @@ async function createPlan(
   });
 }
 
-async function writePlan(
+async function writeOrders(
   transaction: UserTransaction,
-  { orderPlans, addedItemKeys }: IngestionPlan,
-  { gmailLink, importId }: OrderBatch,
+  orderPlans: readonly OrderPlan[],
   today: CalendarDate,
 ): Promise<void> {
   const purchases = orderPlans.flatMap(({ newPurchase }) => newPurchase ?? []);
@@ -47,6 +68,17 @@ async function writePlan(
 
   await writeRowChanges(transaction, { upserts: { purchases, assets, snapshots } });
   await upsertKnownOrders(transaction, knownOrders);
+}
+
+async function writePlan(
+  transaction: UserTransaction,
+  { orderPlans, addedItemKeys }: IngestionPlan,
+  { gmailLink, importId }: OrderBatch,
+  today: CalendarDate,
+): Promise<void> {
+  for (const chunk of splitIntoBatches(orderPlans, ORDERS_PER_CHUNK)) {
+    await writeOrders(transaction, chunk, today);
+  }
   await insertKnownItems(transaction, addedItemKeys, importId ?? null);
   if (gmailLink) {
     const purchaseIds = orderPlans.flatMap(({ purchaseId }) => purchaseId ?? []);
