@@ -1,8 +1,8 @@
 export type ExtractionErrorCode = 'timeout' | 'unreadable';
 
 /**
- * A failure caused by the input, so a retry fails again. The message never quotes the input, and
- * there is no `cause`, because a library's error can contain email content.
+ * A failure to read one input. The message never quotes the input, and there is no `cause`,
+ * because a library's error can contain email content.
  */
 export class ExtractionError extends Error {
   override readonly name = 'ExtractionError';

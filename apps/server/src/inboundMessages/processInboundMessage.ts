@@ -8,9 +8,18 @@ import { completeMessage, startAttempt } from './inboundMessageRepository';
 import { storeMessageResult, type StorageDependencies } from './storeMessageResult';
 
 export const MAX_ATTEMPT_COUNT = 14;
+const MAX_TIMEOUT_ATTEMPT_COUNT = 3;
 
 type ProcessingDependencies = StorageDependencies &
   Pick<Dependencies, 'logger' | 'messageParser' | 'itemExtractor'>;
+
+function isPermanentFailure(error: unknown, attemptCount: number): boolean {
+  if (error instanceof ExtractionError) {
+    // An overloaded server also times out on a message that it can otherwise read.
+    return error.code !== 'timeout' || attemptCount >= MAX_TIMEOUT_ATTEMPT_COUNT;
+  }
+  return isInvalidDataError(error);
+}
 
 /**
  * Takes a queued row of `inbound_messages` to its outcome, and does nothing for any other row.
@@ -39,7 +48,7 @@ export async function processInboundMessage(
     const extractedMessage = await extractMessage(dependencies, user, await readRawMessage());
     await storeMessageResult(dependencies, message, extractedMessage);
   } catch (error) {
-    if (error instanceof ExtractionError || isInvalidDataError(error)) {
+    if (isPermanentFailure(error, message.attemptCount)) {
       logger.warn({ error, messageId }, 'Message is unreadable');
       await completeMessage(database, messageId, { outcome: 'failed' });
     } else if (!(error instanceof AccountDeletedError)) {
