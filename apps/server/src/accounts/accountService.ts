@@ -1,9 +1,7 @@
 import type { Account } from '@inventory/core';
 import type { Dependencies } from '../dependencies';
 import { loadGmailStatus } from '../gmail/gmailStatus';
-import { runUserTransaction } from '../sync/userTransaction';
-import { generateForwardingAlias } from './forwardingAlias';
-import { getUser, updateUser } from './userRepository';
+import { getUser } from './userRepository';
 
 export type AccountDependencies = Pick<Dependencies, 'database' | 'config'>;
 
@@ -30,17 +28,4 @@ export async function loadAccount(
       minimumItemPrice,
     },
   };
-}
-
-/** Also clears the forwarding confirmation, which was for the previous address. */
-export function regenerateForwardingAddress(
-  { database }: AccountDependencies,
-  userId: string,
-): Promise<void> {
-  return runUserTransaction(database, userId, (transaction) =>
-    updateUser(transaction, {
-      forwardingAlias: generateForwardingAlias(),
-      forwardingConfirmation: null,
-    }),
-  );
 }

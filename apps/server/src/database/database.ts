@@ -5,6 +5,10 @@ import type { Logger } from '../logging/logger';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A host that fails closes no connection. With the operating system's default of two hours, a query
+// would wait that long for its reply, and PostgreSQL would retain a user's lock that long.
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** A connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>;
@@ -29,6 +33,8 @@ export function createDatabase(
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // An `error` event without a listener ends the process. The pool replaces the connection.

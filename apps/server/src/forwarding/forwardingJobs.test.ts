@@ -78,7 +78,7 @@ test('a message over 1 MB is processed', async () => {
 
 describe.each([
   ['successful', 'items_added', extractFromText],
-  ['failed', 'failed', () => Promise.reject(new ExtractionError('timeout', 'Timed out'))],
+  ['failed', 'failed', () => Promise.reject(new ExtractionError('unreadable', 'Malformed'))],
 ])('after a %s import', (_description, outcome, extractionFunction) => {
   const marker = 'confidentialmarker';
 
@@ -131,6 +131,29 @@ describe('an infrastructure error', () => {
   });
 });
 
+describe('a parser timeout', () => {
+  const timeoutError = new ExtractionError('timeout', 'Timed out');
+
+  test('is retried', async () => {
+    itemExtractor.extractFromText.mockRejectedValueOnce(timeoutError);
+    await sendAndAttemptOnce();
+
+    await runRecoveryAfter({ seconds: 5 });
+
+    expect(await getMessage()).toMatchObject({ outcome: 'items_added' });
+  });
+
+  test('fails the message on the third attempt', async () => {
+    itemExtractor.extractFromText.mockRejectedValue(timeoutError);
+    await sendAndAttemptOnce();
+
+    await runRecoveryAfter({ seconds: 5 });
+    await runRecoveryAfter({ seconds: 10 });
+
+    expect(await getMessage()).toMatchObject({ outcome: 'failed', attemptCount: 3 });
+  });
+});
+
 describe('outages', () => {
   test('a message is deferred with 451 while PostgreSQL is unreachable', async () => {
     await databaseProxy.disconnect();
@@ -140,6 +163,18 @@ describe('outages', () => {
       .finally(databaseProxy.reconnect);
 
     await expect(delivery).rejects.toMatchObject({ responseCode: 451 });
+  });
+
+  test('a message whose job exists but is in no queue is processed after a minute', async () => {
+    const queue = server.dependencies.jobQueue.getQueue(forwardJob);
+    await queue.pause();
+    await server.sendEmail(user.account.forwardingAddress, buildOrderEmail());
+    await server.dependencies.redis.del(queue.toKey('wait'), queue.toKey('paused'));
+    await queue.resume();
+
+    await runRecoveryAfter({ minutes: 1 });
+
+    expect(await getMessage()).toMatchObject({ outcome: 'items_added' });
   });
 
   test('a message accepted while Redis is unreachable is processed by the recovery job', async () => {

@@ -1,12 +1,12 @@
 import type { Dependencies } from '../dependencies';
 import { processInboundMessage } from '../inboundMessages/processInboundMessage';
 import type { JobDefinition } from '../jobs/jobDefinition';
-import type { JobQueue } from '../jobs/jobQueue';
 import { getEncryptedBody, listDueForwards, type QueuedForward } from './forwardingRepository';
 import { LARGE_MESSAGE_BYTES } from './messageReader';
 
 const RECOVERY_INTERVAL_MS = 5000;
 const RECOVERY_BATCH_SIZE = 1000;
+const JOB_ID_LIFETIME_MS = 60_000;
 
 type ForwardPayload = { messageId: string };
 
@@ -32,15 +32,24 @@ export const largeForwardJob: JobDefinition<ForwardPayload> = {
   concurrency: 1,
 };
 
-/** A message whose job is waiting or running is not enqueued again. */
+/**
+ * BullMQ drops a job whose ID exists, even if that one belongs to a killed worker or Redis has lost
+ * its queue entry. So the ID changes with the message's age, and such a job delays it only briefly.
+ */
+function createJobId({ id, receivedAt }: QueuedForward, now: Date): string {
+  const ageMs = now.getTime() - Date.parse(receivedAt);
+  return `${id}-${Math.trunc(ageMs / JOB_ID_LIFETIME_MS)}`;
+}
+
 export async function enqueueForwards(
-  jobQueue: JobQueue,
+  { clock, jobQueue }: Pick<Dependencies, 'clock' | 'jobQueue'>,
   forwards: readonly QueuedForward[],
 ): Promise<void> {
   await Promise.all(
-    forwards.map(({ id, sizeBytes }) => {
-      const job = sizeBytes > LARGE_MESSAGE_BYTES ? largeForwardJob : forwardJob;
-      return jobQueue.enqueueJob(job, { messageId: id }, { jobId: id });
+    forwards.map((forward) => {
+      const job = forward.sizeBytes > LARGE_MESSAGE_BYTES ? largeForwardJob : forwardJob;
+      const jobId = createJobId(forward, clock.getNow());
+      return jobQueue.enqueueJob(job, { messageId: forward.id }, { jobId });
     }),
   );
 }
@@ -51,8 +60,9 @@ export const forwardRecoveryJob: JobDefinition = {
   concurrency: 1,
   retryCount: 0,
   schedule: { every: RECOVERY_INTERVAL_MS },
-  async run({ database, clock, jobQueue }) {
-    const now = clock.getNow().toISOString();
-    await enqueueForwards(jobQueue, await listDueForwards(database, now, RECOVERY_BATCH_SIZE));
+  async run(dependencies) {
+    const now = dependencies.clock.getNow().toISOString();
+    const forwards = await listDueForwards(dependencies.database, now, RECOVERY_BATCH_SIZE);
+    await enqueueForwards(dependencies, forwards);
   },
 };

@@ -6,7 +6,7 @@ import { isAnyOf } from '../database/isAnyOf';
 /** It doubles with each attempt, so the 14 attempts of a message span about a day. */
 const FIRST_RETRY_DELAY_SECONDS = 5;
 
-export type QueuedForward = { id: string; sizeBytes: number };
+export type QueuedForward = { id: string; receivedAt: Timestamp; sizeBytes: number };
 
 const SIZE_BYTES_COLUMN = sql<number>`octet_length(encrypted_body)`.as('sizeBytes');
 
@@ -34,7 +34,7 @@ export function insertForwards(
         FROM users WHERE ${isAnyOf('forwardingAlias', aliases)}
       `,
     )
-    .returning(['id', SIZE_BYTES_COLUMN])
+    .returning(['id', 'receivedAt', SIZE_BYTES_COLUMN])
     .execute();
 }
 
@@ -60,7 +60,7 @@ export function listDueForwards(
   const retryDelay = sql`make_interval(secs => ${FIRST_RETRY_DELAY_SECONDS} * 2 ^ (attempt_count - 1))`;
   return database
     .selectFrom('inboundMessages')
-    .select(['id', SIZE_BYTES_COLUMN])
+    .select(['id', 'receivedAt', SIZE_BYTES_COLUMN])
     .where('source', '=', 'forward')
     .where('outcome', '=', 'queued')
     .where(sql<boolean>`(attempt_count = 0 OR last_attempt_at + ${retryDelay} <= ${now})`)

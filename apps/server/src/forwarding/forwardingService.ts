@@ -1,3 +1,4 @@
+import { generateForwardingAlias } from '../accounts/forwardingAlias';
 import { updateUser } from '../accounts/userRepository';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -49,7 +50,20 @@ export async function acceptMessage(
   if (forwards.length === 0) {
     throw new SmtpError('unknown_recipient');
   }
-  await enqueueForwards(jobQueue, forwards);
+  await enqueueForwards({ clock, jobQueue }, forwards);
+}
+
+/** Also clears the forwarding confirmation, which was for the previous address. */
+export function regenerateForwardingAddress(
+  { database }: ForwardingDependencies,
+  userId: string,
+): Promise<void> {
+  return runUserTransaction(database, userId, (transaction) =>
+    updateUser(transaction, {
+      forwardingAlias: generateForwardingAlias(),
+      forwardingConfirmation: null,
+    }),
+  );
 }
 
 export function dismissForwardingConfirmation(

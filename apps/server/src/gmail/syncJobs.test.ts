@@ -69,6 +69,16 @@ describe('an import at 1 message per minute', () => {
     expect(await user.pullAssetNames()).toEqual(['Camping Tent', 'Desk Lamp']);
     expect(listFetchedMessageIds(mailbox)).toHaveLength(2);
   });
+
+  test('resumes when Redis has lost only the queue entry of its job', async () => {
+    const { redis, jobQueue } = server.dependencies;
+    await redis.del(jobQueue.getQueue(gmailSyncJob).toKey('delayed'));
+
+    await dispatchSyncsAfter(worker, { seconds: 5 });
+    await waitUntil(async () => (await user.pullAssetNames()).length > 1);
+
+    expect(await user.pullAssetNames()).toEqual(['Camping Tent', 'Desk Lamp']);
+  });
 });
 
 describe('an unpaced import of 1,000 messages', () => {

@@ -25,6 +25,15 @@ export function enqueueSyncStep(jobQueue: JobQueue, userId: string, delayMs = 0)
   return jobQueue.enqueueJob(gmailSyncJob, { userId }, { delay: delayMs, deduplication });
 }
 
+/** A job whose queue entry Redis has lost never runs, and would suppress the user's later jobs. */
+async function removeOrphanedJob(jobQueue: JobQueue, userId: string): Promise<void> {
+  const queue = jobQueue.getQueue(gmailSyncJob);
+  const jobId = await queue.getDeduplicationJobId(userId);
+  if (jobId !== null && (await queue.getJobState(jobId)) === 'unknown') {
+    await queue.remove(jobId);
+  }
+}
+
 /** Starts the periodic syncs, and resumes those whose backoff has ended or whose job was lost. */
 export const gmailDispatchJob: JobDefinition = {
   name: 'gmail-dispatch',
@@ -35,6 +44,7 @@ export const gmailDispatchJob: JobDefinition = {
     if (config.gmail) {
       const now = clock.getNow().toISOString();
       const userIds = await listDueUserIds(database, now, DISPATCH_BATCH_SIZE);
+      await Promise.all(userIds.map((userId) => removeOrphanedJob(jobQueue, userId)));
       await Promise.all(userIds.map((userId) => enqueueSyncStep(jobQueue, userId)));
     }
   },

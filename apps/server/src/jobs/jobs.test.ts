@@ -103,3 +103,13 @@ test('restores a schedule that Redis has lost', async () => {
   const schedule = await waitUntil(() => jobQueue.getQueue(job).getJobScheduler(job.name));
   expect(schedule).toMatchObject({ pattern: '0 3 * * *', tz: 'UTC' });
 });
+
+test('restores a schedule of which Redis has lost only the next run', async () => {
+  const job = buildJob({ schedule: { pattern: '*/2 * * * * *' } });
+  const queue = jobQueue.getQueue(job);
+  openResources.push(await startScheduler(server.dependencies, [job]));
+
+  await server.dependencies.redis.del(queue.toKey('delayed'));
+
+  expect(await waitUntil(() => queue.getDelayedCount())).toBe(1);
+});

@@ -1,7 +1,13 @@
+import type { Queue } from 'bullmq';
 import type { Dependencies } from '../dependencies';
 import { getJobOptions, type JobDefinition } from './jobDefinition';
 
 const SCHEDULE_CHECK_INTERVAL_MS = 5000;
+
+/** Each run adds the next one, so a schedule without a pending job never runs again. */
+async function hasPendingJob(queue: Queue): Promise<boolean> {
+  return (await queue.getJobCountByTypes('delayed', 'waiting', 'active')) > 0;
+}
 
 /** Stores the schedule of each job in Redis, and stores it again whenever Redis has lost it. */
 export async function startScheduler(
@@ -16,7 +22,7 @@ export async function startScheduler(
       return;
     }
     const queue = jobQueue.getQueue(job);
-    if (!storedJobNames.has(job.name) || (await queue.getJobSchedulersCount()) === 0) {
+    if (!storedJobNames.has(job.name) || !(await hasPendingJob(queue))) {
       await queue.upsertJobScheduler(
         job.name,
         { ...job.schedule, tz: 'UTC' },
