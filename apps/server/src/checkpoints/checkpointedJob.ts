@@ -1,5 +1,3 @@
-import type { CalendarDate, Timestamp } from '@inventory/core';
-import { DateTime } from 'luxon';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies';
 import type { JobDefinition } from '../jobs/jobDefinition';
@@ -51,9 +49,4 @@ export function createCheckpointedJob(job: CheckpointedJob): JobDefinition {
     retryCount: 0,
     run: (dependencies) => processDueUsers(dependencies, job),
   };
-}
-
-/** Returns the instant at which `date` starts in `timeZone`, or in UTC if that zone is unknown. */
-export function getStartOfDay(date: CalendarDate, timeZone: string): Timestamp {
-  return DateTime.fromISO(date, { zone: timeZone }).toUTC().toISO() ?? new Date(date).toISOString();
 }

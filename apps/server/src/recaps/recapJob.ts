@@ -1,6 +1,6 @@
 import { getNextRecapDate } from '@inventory/core';
-import { getUserDate } from '../accounts/userDate';
-import { createCheckpointedJob, getStartOfDay } from '../checkpoints/checkpointedJob';
+import { getUserDate, getUserDayStart } from '../accounts/userDate';
+import { createCheckpointedJob } from '../checkpoints/checkpointedJob';
 import { updateRecaps } from './recapService';
 
 /** Runs for a user when their recap day starts in their time zone, and after their data changes. */
@@ -13,7 +13,7 @@ export const recapJob = createCheckpointedJob({
     const nextRecapDate = getNextRecapDate(today, user.recapWeekday);
     return {
       syncVersion: user.syncVersion,
-      nextRunAt: getStartOfDay(nextRecapDate, user.timeZone),
+      nextRunAt: getUserDayStart(user, nextRecapDate),
     };
   },
 });

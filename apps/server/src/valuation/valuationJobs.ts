@@ -1,6 +1,6 @@
 import { addDays } from '@inventory/core';
-import { getUserDate } from '../accounts/userDate';
-import { createCheckpointedJob, getStartOfDay } from '../checkpoints/checkpointedJob';
+import { getUserDate, getUserDayStart } from '../accounts/userDate';
+import { createCheckpointedJob } from '../checkpoints/checkpointedJob';
 import { revalueAssets } from './revaluationService';
 
 const PRICE_CHECK_INTERVAL_MS = 5000;
@@ -24,6 +24,6 @@ export const revaluationJob = createCheckpointedJob({
   async processUser(dependencies, user) {
     const today = getUserDate(user, dependencies.clock.getNow());
     await revalueAssets(dependencies, { userId: user.id, today, afterSyncVersion: 0 });
-    return { syncVersion: null, nextRunAt: getStartOfDay(addDays(today, 1), user.timeZone) };
+    return { syncVersion: null, nextRunAt: getUserDayStart(user, addDays(today, 1)) };
   },
 });
