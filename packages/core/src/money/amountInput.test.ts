@@ -16,6 +16,14 @@ test.each([
   expect(parseAmountInput(input, 'EUR', locale)).toBe(expectedMinor);
 });
 
+test.each([
+  ['ar-EG', '١٦٫٥٥'],
+  ['fa-IR', '۱۶٫۵۵'],
+  ['bn-BD', '১৬.৫৫'],
+])('reads the digits and decimal mark of the %s keypad', (locale, input) => {
+  expect(parseAmountInput(input, 'USD', locale)).toBe(1_655);
+});
+
 test('accepts the other decimal mark where it cannot be a grouping separator', () => {
   expect(parseAmountInput('16.55', 'EUR', 'de-DE')).toBe(1_655);
 });

@@ -9,6 +9,17 @@ export const AMOUNT_PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{2,3})*[.'’\s]\d{3})(?:,(\d*))?$/,
 };
 
+// The zero of each script that a locale's keypad types: Arabic, Persian, Devanagari, Bengali,
+// Myanmar and full-width.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040, 0xff10];
+const ARABIC_DECIMAL_MARK = '\u066b';
+const ARABIC_GROUPING_SEPARATOR = '\u066c';
+
+function convertDigitToAscii(digit: string): string {
+  const values = ZERO_CODE_POINTS.map((zeroCodePoint) => digit.charCodeAt(0) - zeroCodePoint);
+  return String(values.find((value) => value >= 0 && value <= 9) ?? digit);
+}
+
 export function getDecimalMark(locale: string): DecimalMark {
   return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
 }
@@ -27,8 +38,12 @@ function parseWithDecimalMark(text: string, currency: string, mark: DecimalMark)
  * Returns null for unparseable input and for more decimals than `currency` has.
  */
 export function parseAmountInput(input: string, currency: string, locale: string): number | null {
-  const text = input.replace(/^[\p{Sc}\s]+|[\p{Sc}\s]+$/gu, '');
   const localeMark = getDecimalMark(locale);
+  const text = input
+    .replace(/^[\p{Sc}\s]+|[\p{Sc}\s]+$/gu, '')
+    .replace(/\p{Nd}/gu, convertDigitToAscii)
+    .replaceAll(ARABIC_DECIMAL_MARK, localeMark)
+    .replaceAll(ARABIC_GROUPING_SEPARATOR, ' ');
   const otherMark = localeMark === '.' ? ',' : '.';
   const amountMinor = parseWithDecimalMark(text, currency, localeMark);
   if (amountMinor === null && text.includes(otherMark)) {
