@@ -54,6 +54,15 @@ describe('conflicts', () => {
     expect(await tablet.listRows('assets')).toMatchObject(expectedAssets);
   });
 
+  test('an edit with invisible pasted characters is saved without them', async () => {
+    const { phone } = await signInTwoClients();
+
+    await phone.commitMutations(buildEdit({ serialNumber: 'A1\u0000-\ud83d🎧' }));
+    await phone.runSync();
+
+    expect(await phone.listRows('assets')).toMatchObject([{ serialNumber: 'A1-🎧' }]);
+  });
+
   test('a deletion wins over a later edit', async () => {
     const { phone, tablet } = await signInTwoClients();
     await tablet.commitMutations({ type: 'deleteAssets', assetIds: [laptop.id] });

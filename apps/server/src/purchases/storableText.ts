@@ -1,11 +1,13 @@
-import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@inventory/core';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
+  UNSTORABLE_CHARACTER_PATTERN,
+} from '@inventory/core';
 
-// PostgreSQL refuses NUL and lone surrogates. The other control characters cannot be displayed.
-const UNSTORABLE_PATTERN = /(?!\s)[\p{Control}\p{Surrogate}]/gu;
 const ELLIPSIS = '…';
 
 function removeUnstorableCharacters(text: string): string {
-  return text.replace(UNSTORABLE_PATTERN, '');
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, '');
 }
 
 /** Cuts at the last word boundary, unless that would drop more than half of `maxLength`. */

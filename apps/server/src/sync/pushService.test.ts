@@ -5,6 +5,7 @@ import {
   buildMutation,
   buildPurchase,
 } from '@inventory/core/test';
+import { sql } from 'kysely';
 import { startTestServer } from '../../test';
 
 let server;
@@ -101,7 +102,7 @@ test('names the field of an invalid mutation', async () => {
 
 test.each([
   ['an unknown type', buildMutation({ type: 'unknownType' })],
-  ['text that PostgreSQL refuses', buildCreatePurchase({ assets: [{ name: 'a\0b' }] })],
+  ['a time that PostgreSQL refuses', { ...buildCreatePurchase(), createdAt: '0000-01-01' }],
   ['a NUL character that its rejection quotes', buildCreatePurchase({ purchase: { id: '\0' } })],
 ])('continues after a mutation with %s', async (_description, invalidMutation) => {
   const results = await user.pushMutations(invalidMutation, buildCreatePurchase());
@@ -110,7 +111,9 @@ test.each([
 });
 
 test('rolls back the earlier writes of a mutation that PostgreSQL refuses', async () => {
-  await createAsset({ name: 'a\0b' });
+  await sql`ALTER TABLE assets ADD CHECK (name <> 'Refused')`.execute(server.database);
+
+  await createAsset({ name: 'Refused' });
 
   expect((await user.pullRows()).purchases).toEqual([]);
 });

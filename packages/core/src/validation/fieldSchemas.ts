@@ -38,11 +38,17 @@ export const moneySchema = Joi.object<Money>({
 
 export const quantitySchema = Joi.number().integer().min(1).max(MAX_QUANTITY);
 
-export const nameSchema = Joi.string().trim().max(MAX_NAME_LENGTH);
+/** PostgreSQL refuses NUL and lone surrogates. The other control characters cannot be displayed. */
+export const UNSTORABLE_CHARACTER_PATTERN = /(?!\s)[\p{Control}\p{Surrogate}]/gu;
 
-export const notesSchema = Joi.string().trim().max(MAX_NOTES_LENGTH).allow(null);
+// Text that is pasted from a PDF can contain such characters, and the user cannot see them.
+const textSchema = Joi.string().trim().replace(UNSTORABLE_CHARACTER_PATTERN, '');
 
-export const shortTextSchema = Joi.string().trim().max(MAX_SHORT_TEXT_LENGTH).allow(null);
+export const nameSchema = textSchema.max(MAX_NAME_LENGTH);
+
+export const notesSchema = textSchema.max(MAX_NOTES_LENGTH).allow(null);
+
+export const shortTextSchema = textSchema.max(MAX_SHORT_TEXT_LENGTH).allow(null);
 
 export const emailSchema = Joi.string()
   .trim()
