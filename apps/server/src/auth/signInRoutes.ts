@@ -5,6 +5,7 @@ import {
 } from '@inventory/core';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
+import { getClientNetwork } from '../http/clientNetwork';
 import { parseInput } from '../http/parseInput';
 import { sendCode } from './challengeService';
 import { signInWithCode } from './codeSignInService';
@@ -13,7 +14,7 @@ import { signInWithPassword } from './passwordService';
 export function createSignInRouter(dependencies: Dependencies): Router {
   const router = Router();
   router.use('/auth', async (request, _response, next) => {
-    await dependencies.rateLimiter.consumePoint('authRequestsPerIp', request.ip ?? '');
+    await dependencies.rateLimiter.consumePoint('authRequestsPerIp', getClientNetwork(request));
     next();
   });
   router.post('/auth/codes', async (request, response) => {

@@ -55,3 +55,13 @@ test('uses the address that the trusted proxy appended', async () => {
 
   expect((await requestCode(proxiedServer, '198.51.100.7, 203.0.113.1')).status).toBe(429);
 });
+
+test.each([
+  ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 200],
+  ['::ffff:203.0.113.1', '::ffff:203.0.113.2', 200],
+])('after a request from %s, answers %s with %d', async (firstIp, secondIp, expectedStatus) => {
+  await requestCode(proxiedServer, firstIp);
+
+  expect((await requestCode(proxiedServer, secondIp)).status).toBe(expectedStatus);
+});
