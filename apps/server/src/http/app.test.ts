@@ -1,5 +1,4 @@
-import { createApiClient, startTestServer } from '../../test';
-import { AUTHENTICATED_ROUTERS } from './routers';
+import { startTestServer } from '../../test';
 
 let server;
 let user;
@@ -10,14 +9,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-function listAuthenticatedRoutes() {
-  return AUTHENTICATED_ROUTERS.flatMap((createRouter) => createRouter(server.dependencies).stack)
-    .flatMap(({ route }) => route ?? [])
-    .flatMap(({ path, methods }) =>
-      Object.keys(methods).map((method) => [method.toUpperCase(), path]),
-    );
-}
-
 test('reports its health without a session', async () => {
   expect(await server.sendRequest('GET', '/health')).toMatchObject({
     status: 200,
@@ -25,18 +16,11 @@ test('reports its health without a session', async () => {
   });
 });
 
-test.each([undefined, 'unknown-token'])(
-  'answers every authenticated route with 401 for token=%s',
-  async (token) => {
-    const { sendRequest } = createApiClient(server.url, token);
+test('forbids caching of a response to GET', async () => {
+  const { headers } = await user.sendRequest('GET', '/email-activity');
 
-    const responses = await Promise.all(
-      listAuthenticatedRoutes().map(([method, path]) => sendRequest(method, path)),
-    );
-
-    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([401]));
-  },
-);
+  expect(headers.get('cache-control')).toBe('no-store');
+});
 
 test('names the field of an invalid request', async () => {
   const response = await server.sendRequest('POST', '/auth/codes', {

@@ -1,9 +1,18 @@
+import type { RequestHandler } from 'express';
 import {
   contentSecurityPolicy,
   referrerPolicy,
   strictTransportSecurity,
   xContentTypeOptions,
 } from 'helmet';
+
+/** The phone's HTTP cache would retain a user's responses after sign-out. It stores only GET. */
+const forbidCaching: RequestHandler = (request, response, next) => {
+  if (request.method === 'GET') {
+    response.set('Cache-Control', 'no-store');
+  }
+  next();
+};
 
 /**
  * helmet's other defaults protect pages with scripts and cookies, which the API does not have, and
@@ -14,4 +23,5 @@ export const SECURITY_HEADERS = [
   strictTransportSecurity({ includeSubDomains: false }),
   referrerPolicy(),
   xContentTypeOptions(),
+  forbidCaching,
 ];
