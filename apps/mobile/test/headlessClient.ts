@@ -19,6 +19,7 @@ export function createHeadlessClient(device) {
       new Promise((resolve) => sessionManager.stateStore.subscribe(resolve)),
     signIn: async ({ email }) =>
       sessionManager.signIn(await callTestServer('signInUser', { email })),
+    startSession: (signInResponse) => sessionManager.signIn(signInResponse),
     signOut: () => sessionManager.signOut(),
     deleteAccount: () => sessionManager.deleteAccount(),
     close: () => sessionManager.close(),

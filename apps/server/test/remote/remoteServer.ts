@@ -4,6 +4,7 @@ import { deliverEmail } from '../emailDelivery';
 import { startGmailTestServer } from '../gmail';
 import { revalueWithPriceFile } from '../priceFile';
 import { startTestServer } from '../testServer';
+import { createBackupCommands } from './backupCommands';
 import { createGmailCommands } from './gmailCommands';
 
 /**
@@ -19,6 +20,7 @@ export async function startRemoteServer() {
   const { database } = server;
 
   const commands = {
+    ...createBackupCommands(),
     ...createGmailCommands(server),
 
     getApiUrl: () => server.url,
