@@ -18,7 +18,7 @@ type ArchiveEntry = { archivePath: string; filePath: string };
 /** Returns a name that is valid on every file system. `id` is the item or purchase ID in the CSV. */
 function createDirectoryName(label: string | null, id: string): string {
   const words = label?.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  const shortLabel = [...words.join(' ')].slice(0, MAX_LABEL_LENGTH).join('');
+  const shortLabel = Array.from(words.join(' ')).slice(0, MAX_LABEL_LENGTH).join('');
   return `${shortLabel} ${id}`.trim();
 }
 
