@@ -74,10 +74,12 @@ export { runAfterSheetCloses } from './sheets/sheetScheduler';
 export { useDiscardConfirmation } from './sheets/useDiscardConfirmation';
 export { useSheet } from './sheets/useSheet';
 
+export { AmountHeading } from './text/AmountHeading';
 export { Footnote } from './text/Footnote';
 export { GroupLabel } from './text/GroupLabel';
 export { HeadlineAmount } from './text/HeadlineAmount';
 export { MoneyTotalNote } from './text/MoneyTotalNote';
+export { ScreenHeading } from './text/ScreenHeading';
 export { SectionHeader } from './text/SectionHeader';
 export { Text } from './text/Text';
 

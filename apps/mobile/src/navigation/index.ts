@@ -1,2 +1,3 @@
 export * from './rootNavigation';
 export type * from './routes';
+export { useHardwareBack } from './useHardwareBack';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup, ListRow } from '../../components';
 import { useRootNavigation } from '../../navigation';
 import { useAccount } from '../../sync';
-import { OnlineRow } from '../settings/OnlineRow';
+import { OnlineRow } from '../online/OnlineRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { SignOutOtherDevicesRow } from './SignOutOtherDevicesRow';
 import { SignOutRow } from './SignOutRow';

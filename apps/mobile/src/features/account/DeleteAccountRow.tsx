@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useSheet } from '../../components';
-import { OnlineRow } from '../settings/OnlineRow';
+import { OnlineRow } from '../online/OnlineRow';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function DeleteAccountRow(): ReactElement {

@@ -5,7 +5,7 @@ import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useSessionManager } from '../../session';
 import { useAccount, useAssets } from '../../sync';
-import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -3,13 +3,12 @@ import Joi from 'joi';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { getApiErrorMessage, hasApiErrorCode } from '../../api';
-import { CodeField, TextField } from '../../components';
+import { CodeField, ScreenHeading, TextField } from '../../components';
 import { ControlledField, newPasswordSchema, useSchemaForm } from '../../forms';
 import { useAccount } from '../../sync';
-import { AuthHeading } from '../auth/AuthHeading';
 import { useCodeSignIn } from '../auth/authRequests';
 import { ResendCodeButton } from '../auth/ResendCodeButton';
-import { RequestErrorBanner } from '../settings/RequestErrorBanner';
+import { RequestErrorBanner } from '../online/RequestErrorBanner';
 import {
   NEW_PASSWORD_FIELD_PROPS,
   showPasswordSavedToast,
@@ -60,9 +59,9 @@ export function ResetPasswordForm({
 
   return (
     <PasswordFormLayout isSaving={codeSignIn.isPending} onSave={handleSave}>
-      <AuthHeading icon={MailCheck} title="Check your email">
+      <ScreenHeading icon={MailCheck} title="Check your email">
         Enter the code we sent to {email}, then choose a new password.
-      </AuthHeading>
+      </ScreenHeading>
       <ControlledField
         form={form}
         name="code"

@@ -4,13 +4,12 @@ import Joi from 'joi';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { hasApiErrorCode } from '../../api';
-import { Button, TextField } from '../../components';
+import { Button, ScreenHeading, TextField } from '../../components';
 import { ControlledField, newPasswordSchema, useSchemaForm } from '../../forms';
 import { useRootNavigation } from '../../navigation';
 import { useApiClient } from '../../session';
 import { useAccount, useSyncNow } from '../../sync';
-import { AuthHeading } from '../auth/AuthHeading';
-import { RequestErrorBanner } from '../settings/RequestErrorBanner';
+import { RequestErrorBanner } from '../online/RequestErrorBanner';
 import {
   NEW_PASSWORD_FIELD_PROPS,
   showPasswordSavedToast,
@@ -60,9 +59,9 @@ export function SetPasswordForm({ isSendingCode, onSendCode }: PasswordFormProps
 
   return (
     <PasswordFormLayout isSaving={setPassword.isPending} onSave={handleSave}>
-      <AuthHeading icon={KeyRound} title={hasPassword ? 'Change password' : 'Set a password'}>
+      <ScreenHeading icon={KeyRound} title={hasPassword ? 'Change password' : 'Set a password'}>
         Your other devices will be signed out. You can always sign in with an emailed code too.
-      </AuthHeading>
+      </ScreenHeading>
       {hasPassword && (
         <ControlledField
           form={form}

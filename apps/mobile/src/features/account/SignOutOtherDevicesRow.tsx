@@ -2,8 +2,8 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useSheet } from '../../components';
 import { useApiClient } from '../../session';
-import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
-import { OnlineRow } from '../settings/OnlineRow';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
+import { OnlineRow } from '../online/OnlineRow';
 
 export function SignOutOtherDevicesRow(): ReactElement {
   const apiClient = useApiClient();

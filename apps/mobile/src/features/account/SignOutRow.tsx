@@ -4,7 +4,7 @@ import { ListRow, useSheet } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useSessionManager } from '../../session';
 import { useSyncStatus } from '../../sync';
-import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 
 export function SignOutRow(): ReactElement {
   const { signOut } = useSessionManager();

@@ -3,7 +3,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Camera from 'lucide-react-native/icons/camera';
 import FileUp from 'lucide-react-native/icons/file-up';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { useRootNavigation } from '../../navigation';
 import { useAccount } from '../../sync';
 import { useGmailAddOption } from '../gmail/useGmailAddOption';

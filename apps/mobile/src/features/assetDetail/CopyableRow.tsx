@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { DetailRow } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 
 export function CopyableRow({ label, value }: { label: string; value: string }): ReactElement {
   const copyText = useCopyText();

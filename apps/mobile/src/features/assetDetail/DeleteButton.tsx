@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { IconButton, useSheet } from '../../components';
 import { useRootNavigation } from '../../navigation';
-import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
+import { DeleteAssetsSheet } from '../disposal/DeleteAssetsSheet';
 
 export function DeleteButton({ asset }: { asset: Asset }): ReactElement {
   const navigation = useRootNavigation();

@@ -2,10 +2,10 @@ import { PURCHASE_SOURCE_LABELS, type CalendarDate } from '@inventory/core';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { DetailRow, Divider, ListGroup, ListRow, SectionHeader } from '../../components';
+import { useOpenUrl } from '../../device/useOpenUrl';
 import { useFormatters } from '../../formatting';
 import type { LoadedAsset } from '../asset/AssetLoader';
 import { PurchaseDateRow } from '../asset/PurchaseDateRow';
-import { useOpenUrl } from '../asset/useOpenUrl';
 import { CopyableRow } from './CopyableRow';
 
 /** The nested ListGroup clips the row's inset divider, which would not align with those above. */

@@ -7,9 +7,8 @@ import {
   type Snapshot,
 } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { Badge, Card, Divider, StatRow } from '../../components';
+import { AmountHeading, Badge, Card, Divider, StatRow } from '../../components';
 import { useFormatters } from '../../formatting';
-import { AmountHeading } from '../asset/AmountHeading';
 import { ICON_BY_REMOVAL_REASON } from '../disposal/removalIcons';
 
 type RemovalCardProps = { asset: RemovedAsset; snapshots: readonly Snapshot[] };

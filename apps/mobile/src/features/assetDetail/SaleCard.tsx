@@ -1,9 +1,8 @@
 import { calculateAmountPaid, calculateGain, type SoldAsset } from '@inventory/core';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { Badge, Card, DetailRow, Divider, ListGroup } from '../../components';
+import { AmountHeading, Badge, Card, DetailRow, Divider, ListGroup } from '../../components';
 import { useFormatters } from '../../formatting';
-import { AmountHeading } from '../asset/AmountHeading';
 import { GainStats } from '../disposal/GainStats';
 
 export function SaleCard({ asset }: { asset: SoldAsset }): ReactElement {

@@ -6,11 +6,10 @@ import {
 } from '@inventory/core';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { Badge, Card, Divider, LineChart, PressableOpacity } from '../../components';
+import { AmountHeading, Badge, Card, Divider, LineChart, PressableOpacity } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useAppTheme } from '../../theme';
-import { AmountHeading } from '../asset/AmountHeading';
 import {
   describeDifferenceFromPaid,
   describeUnitValue,

@@ -1,9 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { Button, NavigationHeader, Screen } from '../../components';
+import { Button, NavigationHeader, Screen, ScreenHeading } from '../../components';
 import { useSchemaForm } from '../../forms';
 import { AuthErrorBanner } from './AuthErrorBanner';
-import { AuthHeading } from './AuthHeading';
 import { useSendCode } from './authRequests';
 import type { AuthScreenProps } from './authRoutes';
 import { CredentialFields, newCredentialsSchema, type CredentialValues } from './CredentialFields';
@@ -33,10 +32,10 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
         </>
       }
     >
-      <AuthHeading icon={KeyRound} title="Reset password">
+      <ScreenHeading icon={KeyRound} title="Reset password">
         Choose a new one, and we’ll email you a code to confirm it. Your other devices will be
         signed out.
-      </AuthHeading>
+      </ScreenHeading>
       <CredentialFields
         form={form}
         passwordLabel="New password"

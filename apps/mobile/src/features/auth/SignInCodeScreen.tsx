@@ -2,10 +2,9 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@inventory/c
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
 import { ApiError, getApiErrorMessage, hasApiErrorCode } from '../../api';
-import { CodeField, NavigationHeader, Screen, Text } from '../../components';
+import { CodeField, NavigationHeader, Screen, ScreenHeading, Text } from '../../components';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { AuthErrorBanner } from './AuthErrorBanner';
-import { AuthHeading } from './AuthHeading';
 import { useCodeSignIn, useSendCode } from './authRequests';
 import type { AuthScreenProps, AuthStackParamList } from './authRoutes';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -72,11 +71,11 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
   const { email, challengeId } = route.params;
   return (
     <Screen header={<NavigationHeader />}>
-      <AuthHeading icon={MailCheck} title="Check your email">
+      <ScreenHeading icon={MailCheck} title="Check your email">
         Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{' '}
         <Text variant="bodyStrong">{email}</Text>. It works for {SIGN_IN_CODE_LIFETIME_MINUTES}{' '}
         minutes.
-      </AuthHeading>
+      </ScreenHeading>
       {/* A new challenge resets the field, its error and the countdown. */}
       <CodeForm key={challengeId} {...route.params} />
     </Screen>

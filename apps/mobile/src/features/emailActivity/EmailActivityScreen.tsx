@@ -11,7 +11,7 @@ import {
   NavigationHeader,
   Screen,
 } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { useAccount, useIsOffline } from '../../sync';
 import { EmailActivityList } from './EmailActivityList';
 import { useEmailActivity } from './useEmailActivity';

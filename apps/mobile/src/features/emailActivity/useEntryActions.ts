@@ -4,9 +4,9 @@ import Forward from 'lucide-react-native/icons/forward';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { Action } from '../../components';
+import { useOpenUrl } from '../../device/useOpenUrl';
 import { useRootNavigation } from '../../navigation';
 import { useReviewCount } from '../../sync';
-import { useOpenUrl } from '../asset/useOpenUrl';
 
 /** The outcomes after which the user can own something that is not in the inventory. */
 const MANUAL_ENTRY_OUTCOMES: EmailOutcome[] = [

@@ -16,9 +16,8 @@ import {
   type Tone,
 } from '../../components';
 import { useFormatters } from '../../formatting';
-import { useRootNavigation } from '../../navigation';
+import { useHardwareBack, useRootNavigation } from '../../navigation';
 import { createThemedStyles, useAppTheme } from '../../theme';
-import { useHardwareBack } from '../inventory/useHardwareBack';
 import { describeExportState } from './describeExportState';
 import { DESCRIPTION_BY_FORMAT } from './exportFormats';
 import type { ExportState } from './useExport';

@@ -13,10 +13,10 @@ import {
   showErrorToast,
   Text,
 } from '../../components';
+import { useOpenUrl } from '../../device/useOpenUrl';
 import { useFormatters } from '../../formatting';
 import { useApiClient } from '../../session';
 import { useSyncNow } from '../../sync';
-import { useOpenUrl } from '../asset/useOpenUrl';
 import { CopyableText } from './CopyableText';
 
 export function ConfirmationCard({

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, PressableSurface, Text } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 
 type CopyableTextProps = {

@@ -13,7 +13,7 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { useAccount, useSyncNow } from '../../sync';
 import { SyncBanners } from '../sync/SyncBanners';
 import { ConfirmationCard } from './ConfirmationCard';

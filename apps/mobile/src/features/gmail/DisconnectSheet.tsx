@@ -2,7 +2,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { useApiClient } from '../../session';
 import { useSyncNow } from '../../sync';
-import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 
 type DisconnectSheetProps = { isOpen: boolean; onClose: () => void };
 

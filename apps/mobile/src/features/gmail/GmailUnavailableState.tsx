@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { Button, EmptyState } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { useRootNavigation } from '../../navigation';
 import { useAccount } from '../../sync';
 

@@ -1,9 +1,8 @@
 import type { SalesTotals } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Divider, MoneyTotalNote } from '../../components';
+import { AmountHeading, Card, Divider, MoneyTotalNote } from '../../components';
 import { useFormatters } from '../../formatting';
-import { AmountHeading } from '../asset/AmountHeading';
 import { GainStats } from '../disposal/GainStats';
 
 export function SalesSummaryCard({ received, paid, gain, saleCount }: SalesTotals): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Screen } from '../../components';
 import { useSyncNow } from '../../sync';
-import { StatusBanners } from './StatusBanners';
+import { StatusBanners } from '../sync/StatusBanners';
 
 type HomeLayoutProps = { hero: ReactElement; children: ReactNode };
 

@@ -13,10 +13,10 @@ import {
 import type { PickedDocument } from '../../device/deviceServices';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import type { RootScreenProps } from '../../navigation';
+import { OnlineButton } from '../online/OnlineButton';
 import { describeUploadError } from './describeUploadError';
 import { ImportProgress } from './ImportProgress';
 import { ImportSources } from './ImportSources';
-import { OnlineButton } from './OnlineButton';
 import { RecentImports } from './RecentImports';
 import { useDocumentUpload } from './useDocumentUpload';
 

@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import type { SheetVisibilityProps } from '../../components';
 import { useFormatters } from '../../formatting';
-import { ConfirmRequestSheet } from '../settings/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 import { useUndoImport } from './importRequests';
 
 type UndoImportSheetProps = SheetVisibilityProps & {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useListContentStyle, useRefreshControl } from '../../components';
 import { useCurrencyConversion, useSyncNow } from '../../sync';
-import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
+import { DeleteAssetsSheet } from '../disposal/DeleteAssetsSheet';
 import type { InventoryEntry } from './inventoryEntries';
 import { InventoryListFooter } from './InventoryListFooter';
 import { InventoryListHeader } from './InventoryListHeader';

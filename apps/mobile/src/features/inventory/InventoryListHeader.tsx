@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { GroupLabel, MoneyTotalNote } from '../../components';
 import { useFormatters } from '../../formatting';
 import { createThemedStyles } from '../../theme';
-import { StatusBanners } from '../home/StatusBanners';
 import { ReviewBanner } from '../review/ReviewBanner';
+import { StatusBanners } from '../sync/StatusBanners';
 
 type InventoryListHeaderProps = { assetCount: number; totalValue: MoneyTotal };
 

@@ -9,8 +9,8 @@ import {
   useSyncNow,
 } from '../../sync';
 import { NoItemsState } from '../add/NoItemsState';
-import { StatusBanners } from '../home/StatusBanners';
 import { ReviewBanner } from '../review/ReviewBanner';
+import { StatusBanners } from '../sync/StatusBanners';
 import { InventoryContent } from './InventoryContent';
 
 function LayoutWithoutList({ children }: { children: ReactNode }): ReactElement {

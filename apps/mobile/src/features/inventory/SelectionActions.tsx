@@ -7,13 +7,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { CategorySheet, useSheet } from '../../components';
 import { useFormatters } from '../../formatting';
-import { useRootNavigation } from '../../navigation';
+import { useHardwareBack, useRootNavigation } from '../../navigation';
 import { useCommitWithToast } from '../asset/useCommitWithToast';
-import { DeleteAssetsSheet } from '../deletion/DeleteAssetsSheet';
-import { RemoveAssetsSheet } from '../disposal/RemoveAssetsSheet';
+import { BulkRemovalSheet } from '../disposal/BulkRemovalSheet';
+import { DeleteAssetsSheet } from '../disposal/DeleteAssetsSheet';
 import { RoomSheet } from './RoomSheet';
 import { SelectionToolbar, type ToolbarAction } from './SelectionToolbar';
-import { useHardwareBack } from './useHardwareBack';
 
 type SelectionActionsProps = {
   assets: Asset[];
@@ -70,7 +69,7 @@ export function SelectionActions({ assets, onEnd }: SelectionActionsProps): Reac
 
         onChange={changeRoom}
       />
-      <RemoveAssetsSheet {...removeSheet.props} assets={assets} onRemoved={onEnd} />
+      <BulkRemovalSheet {...removeSheet.props} assets={assets} onRemoved={onEnd} />
       <DeleteAssetsSheet {...deleteSheet.props} assets={assets} onDeleted={onEnd} />
     </>
   );

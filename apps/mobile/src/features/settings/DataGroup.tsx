@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { GroupLabel, ListGroup, ListRow } from '../../components';
 import { useRootNavigation } from '../../navigation';
-import { OnlineRow } from './OnlineRow';
+import { OnlineRow } from '../online/OnlineRow';
 
 export function DataGroup(): ReactElement {
   const navigation = useRootNavigation();

@@ -5,8 +5,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { Card, CardHeader, IconTile, NavigationHeader, Screen, Text } from '../../components';
-import { AuthHeading } from '../auth/AuthHeading';
+import {
+  Card,
+  CardHeader,
+  IconTile,
+  NavigationHeader,
+  Screen,
+  ScreenHeading,
+  Text,
+} from '../../components';
 
 const PRIVACY_TOPICS = [
   {
@@ -39,9 +46,9 @@ const PRIVACY_TOPICS = [
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<NavigationHeader title="What we store" />}>
-      <AuthHeading icon={ShieldCheck} title="Your things are your business">
+      <ScreenHeading icon={ShieldCheck} title="Your things are your business">
         Your data is never sold or used for advertising, and this app has no trackers or analytics.
-      </AuthHeading>
+      </ScreenHeading>
       {PRIVACY_TOPICS.map(({ icon, title, text }) => (
         <Card key={title}>
           <CardHeader leading={<IconTile icon={icon} size="small" />} title={title} />

@@ -1,8 +1,7 @@
 import { calculateAssetValue, type CalendarDate, type PricedAsset } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { Badge, Card, Divider } from '../../components';
+import { AmountHeading, Badge, Card, Divider } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
-import { AmountHeading } from '../asset/AmountHeading';
 import { describeUnitValue, explainValue, VALUE_BASIS_LABELS } from './describeValue';
 import { ValueStats } from './ValueStats';
 

@@ -6,9 +6,8 @@ import {
   type ImportRowGroup,
 } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { Badge, Card, GroupLabel, ListGroup, ListRow } from '../../../components';
+import { AmountHeading, Badge, Card, GroupLabel, ListGroup, ListRow } from '../../../components';
 import { useFormatters } from '../../../formatting';
-import { AmountHeading } from '../../asset/AmountHeading';
 import { useDraftState } from './draftContext';
 import { DESCRIPTION_BY_OUTCOME } from './outcomeDescriptions';
 import { countImportedItems, getListedGroup, IMPORTED_OUTCOMES } from './previewGroups';

@@ -1,5 +1,5 @@
-import { showErrorToast, showToast } from '../components/feedback/showToast';
-import { useDeviceServices } from '../device/DeviceServicesContext';
+import { showErrorToast, showToast } from '../components';
+import { useDeviceServices } from './DeviceServicesContext';
 
 /** Returns a function that copies text, and confirms it with a haptic and a toast. */
 export function useCopyText(): (text: string) => void {

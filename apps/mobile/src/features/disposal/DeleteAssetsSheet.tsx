@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, useSheet, type SheetVisibilityProps } from '../../components';
 import { useFormatters } from '../../formatting';
 import { useCommitWithToast } from '../asset/useCommitWithToast';
-import { RemoveAssetRow } from '../disposal/RemoveAssetRow';
-import { RemoveAssetSheet } from '../disposal/RemoveAssetSheet';
+import { RemoveAssetRow } from './RemoveAssetRow';
+import { RemoveAssetSheet } from './RemoveAssetSheet';
 
 type DeleteAssetsSheetProps = SheetVisibilityProps & {
   assets: readonly Asset[];

@@ -1,5 +1,5 @@
-import { showErrorToast } from '../../components';
-import { useDeviceServices } from '../../device/DeviceServicesContext';
+import { showErrorToast } from '../components';
+import { useDeviceServices } from './DeviceServicesContext';
 
 /** Returns a function that opens a URL outside the app, and shows a toast if that fails. */
 export function useOpenUrl(): (url: string) => void {

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { HeadlineAmount, Text } from '../../components';
 import { createThemedStyles, useHasLargeText } from '../../theme';
+import { HeadlineAmount } from './HeadlineAmount';
+import { Text } from './Text';
 
 type AmountHeadingProps = { label: string; badge?: ReactNode; amount: string; caption?: string };
 

@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconTile, Text } from '../../components';
 import { createThemedStyles } from '../../theme';
+import { IconTile } from '../icons/IconTile';
+import { Text } from './Text';
 
-type AuthHeadingProps = { icon: LucideIcon; title: string; children: ReactNode };
+type ScreenHeadingProps = { icon: LucideIcon; title: string; children: ReactNode };
 
-export function AuthHeading({ icon, title, children }: AuthHeadingProps): ReactElement {
+export function ScreenHeading({ icon, title, children }: ScreenHeadingProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.heading}>

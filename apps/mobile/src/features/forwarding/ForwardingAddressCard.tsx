@@ -11,10 +11,10 @@ import {
   IconTile,
   useSheet,
 } from '../../components';
-import { useCopyText } from '../../formatting';
+import { useCopyText } from '../../device/useCopyText';
 import { useApiClient } from '../../session';
 import { useAccount, useIsOffline, useSyncNow } from '../../sync';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 
 export function ForwardingAddressCard(): ReactElement {
   const { forwardingAddress } = useAccount();

@@ -13,14 +13,14 @@ import { RemovalReasonField, removalReasonSchema } from './RemovalReasonField';
 type RemovalValues = Pick<Asset, 'removalReason' | 'removalDate'>;
 type RemovalOutput = Pick<RemoveAsset, keyof RemovalValues>;
 
-type RemoveAssetsSheetProps = SheetVisibilityProps & { assets: Asset[]; onRemoved: () => void };
+type BulkRemovalSheetProps = SheetVisibilityProps & { assets: Asset[]; onRemoved: () => void };
 
 /** Removes the whole quantity of several assets. After a loss, it continues to their claim. */
-export function RemoveAssetsSheet({
+export function BulkRemovalSheet({
   assets,
   onRemoved,
   ...sheetProps
-}: RemoveAssetsSheetProps): ReactElement {
+}: BulkRemovalSheetProps): ReactElement {
   const navigation = useRootNavigation();
   const { createUuid } = useDeviceServices();
   const { formatCount, getToday } = useFormatters();
