@@ -10,7 +10,6 @@ const LETTER_BY_LOOKALIKE: Record<string, string> = {
   2: 'z',
   5: 's',
   6: 'g',
-  7: 'i',
   8: 'b',
   l: 'i',
   t: 'i',

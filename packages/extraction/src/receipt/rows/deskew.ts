@@ -1,4 +1,4 @@
-import type { OcrLine } from '@inventory/core';
+import { groupBy, type OcrLine } from '@inventory/core';
 
 import { findMaximum } from '../../collections';
 import {
@@ -23,11 +23,10 @@ const SLOPE_CHANGES = listSymmetricSteps(0.1, 4);
 const NEIGHBOR_COUNT = 14;
 /** As a fraction of the text's height. */
 const MAX_ALIGNMENT_OFFSET = 0.4;
-/** In aligned pairs, for each unit of slope by which a skew differs from the margins' rotation. */
-const SKEW_PENALTY = 14;
 const MAX_CANDIDATE_COUNT = 3;
-/** In aligned pairs, below the best skew's score. */
-const MAX_CANDIDATE_SCORE_DEFICIT = 4;
+/** A score is the fraction of aligned boxes, less this times the deviation from the margin. */
+const SKEW_PENALTY = 0.45;
+const MAX_CANDIDATE_SCORE_DEFICIT = 0.15;
 const MIN_ELONGATED_TEXT_LENGTH = 5;
 
 function listSymmetricSteps(maximum: number, stepCount: number): number[] {
@@ -35,45 +34,59 @@ function listSymmetricSteps(maximum: number, stepCount: number): number[] {
 }
 
 /** Returns the slope of rows that are perpendicular to the left margin. */
-function estimateRotation(neighbors: [OcrLine, OcrLine][]): number {
-  const slopes = neighbors.map(
+function estimateRotation(boxes: OcrLine[]): number {
+  const slopes = listNeighbors(boxes, NEIGHBOR_COUNT).map(
     ([upper, lower]) => (upper.x - lower.x) / (getCenterY(lower) - getCenterY(upper)),
   );
   return calculateMedian(slopes.filter((slope) => Math.abs(slope) <= MAX_SLOPE));
 }
 
-function listRowPairs(neighbors: [OcrLine, OcrLine][], getPosition: GetPosition): BoxPair[] {
-  return neighbors
+/** Returns, for each box, its pairs with the boxes to its left. */
+function listRowPairs(boxes: OcrLine[], getPosition: GetPosition): BoxPair[][] {
+  const pairs = listNeighbors(boxes, NEIGHBOR_COUNT)
     .filter(([upper, lower]) => !overlapHorizontally(upper, lower))
     .map(([upper, lower]) => ({
+      rightBox: upper.x > lower.x ? upper : lower,
       deltaX: getCenterX(lower) - getCenterX(upper),
       deltaY: getCenterY(lower) - getCenterY(upper),
       position: getPosition(upper),
     }))
     .filter(({ deltaX, deltaY }) => deltaY <= Math.abs(deltaX) * MAX_SLOPE);
+  return [...groupBy(pairs, ({ rightBox }) => rightBox).values()];
 }
 
-function countAlignedPairs(
-  { slope, slopeChange }: Skew,
-  pairs: BoxPair[],
-  maxOffset: number,
-): number {
-  let score = 0;
-  for (const { deltaX, deltaY, position } of pairs) {
-    const offset = Math.abs(deltaY - (slope + slopeChange * position) * deltaX);
-    score += offset < maxOffset ? 1 - offset / maxOffset : 0;
+/** A box counts once, because a steep skew can align it with boxes of several rows. */
+function countAlignedBoxes(skew: Skew, pairsByBox: BoxPair[][], maxOffset: number): number {
+  let count = 0;
+  for (const pairs of pairsByBox) {
+    let minOffset = maxOffset;
+    for (const { deltaX, deltaY, position } of pairs) {
+      const offset = Math.abs(deltaY - (skew.slope + skew.slopeChange * position) * deltaX);
+      minOffset = Math.min(minOffset, offset);
+    }
+    count += minOffset < maxOffset ? 1 - minOffset / maxOffset : 0;
   }
-  return score;
+  return count;
+}
+
+/** Text cannot be steeper than the diagonal of its box, which is flattest for the long lines. */
+function listPossibleSlopes(boxes: OcrLine[]): number[] {
+  const medianWidth = calculateMedian(boxes.map(({ width }) => width));
+  const longBoxes = boxes.filter(({ width }) => width >= medianWidth && width > 0);
+  const maxSlope = calculateMedian(longBoxes.map(({ width, height }) => height / width));
+  return SLOPES.filter((slope) => Math.abs(slope) <= maxSlope);
 }
 
 /** Evenly spaced rows also align when each price moves by one row, so there are several maxima. */
-function listLikelySkews(pairs: BoxPair[], maxOffset: number, rotation: number): Skew[] {
-  const skews = SLOPES.flatMap((slope) => {
+function listLikelySkews(boxes: OcrLine[], getPosition: GetPosition, rotation: number): Skew[] {
+  const maxOffset = calculateMedian(boxes.map(({ height }) => height)) * MAX_ALIGNMENT_OFFSET;
+  const pairs = listRowPairs(boxes, getPosition);
+  const skews = listPossibleSlopes(boxes).flatMap((slope) => {
     const variants = SLOPE_CHANGES.map((slopeChange) => ({
       slope,
       slopeChange,
       score:
-        countAlignedPairs({ slope, slopeChange }, pairs, maxOffset) -
+        countAlignedBoxes({ slope, slopeChange }, pairs, maxOffset) / boxes.length -
         SKEW_PENALTY * (Math.abs(slope - rotation) + Math.abs(slopeChange)),
     }));
     return findMaximum(variants, ({ score }) => score) ?? [];
@@ -93,20 +106,14 @@ function deskewBoxes(boxes: OcrLine[]): OcrLine[][] {
   const pageHeight = Math.max(...boxes.map(getCenterY)) - top || 1;
   const getPosition: GetPosition = (box) => (getCenterY(box) - top) / pageHeight - 0.5;
   const centerX = calculateMedian(boxes.map(getCenterX));
-  const maxOffset = calculateMedian(boxes.map(({ height }) => height)) * MAX_ALIGNMENT_OFFSET;
-  const neighbors = listNeighbors(boxes, NEIGHBOR_COUNT);
-  const skews = listLikelySkews(
-    listRowPairs(neighbors, getPosition),
-    maxOffset,
-    estimateRotation(neighbors),
-  );
-  return skews.map(({ slope, slopeChange }) =>
+  const rotation = estimateRotation(boxes);
+  return listLikelySkews(boxes, getPosition, rotation).map(({ slope, slopeChange }) =>
     boxes.map((box) => {
       const rowSlope = slope + slopeChange * getPosition(box);
       // The upright box around slanted text is higher than the text.
       const height = Math.max(box.height - Math.abs(rowSlope) * box.width, box.height / 3);
       const centerY = getCenterY(box) - rowSlope * (getCenterX(box) - centerX);
-      return { ...box, x: box.x + slope * getCenterY(box), y: centerY - height / 2, height };
+      return { ...box, x: box.x + rotation * getCenterY(box), y: centerY - height / 2, height };
     }),
   );
 }

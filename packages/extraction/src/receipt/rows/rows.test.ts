@@ -36,3 +36,18 @@ test.each(['1O.5O', '10. 50', 'S10.50', '$10 50', '10.501'])('reads "%s" as 10.5
 
   expect(lamp).toEqual(['Desk Lamp', 1, 1050]);
 });
+
+test('pairs names and prices on a long receipt whose rows slant between upright margins', () => {
+  const page = buildReceiptPage(
+    Array(25).fill(['0412346 COTTON BATH TOWEL | 9.00', '2 @ 4.50']).flat(),
+  );
+  const lines = page.lines.map((line) => ({
+    ...line,
+    y: line.y + line.x * 0.04,
+    height: line.height + line.width * 0.04,
+  }));
+
+  expect(extractPage({ ...page, lines }).items).toMatchObject([
+    { quantity: 50, unitPriceMinor: 450 },
+  ]);
+});
