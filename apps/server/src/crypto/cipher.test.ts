@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { createCipher } from './cipher';
 
 const cipher = createCipher('first secret');
@@ -5,6 +7,14 @@ const plaintext = Buffer.from('Order 1042');
 
 test('decrypts what it encrypted', () => {
   expect(cipher.decrypt(cipher.encrypt(plaintext)).toString()).toBe('Order 1042');
+});
+
+test('decrypts what it encrypted in chunks', async () => {
+  const chunks = Readable.from([Buffer.from('Order '), Buffer.from('1042')]);
+
+  const encrypted = await buffer(cipher.encryptChunks(chunks));
+
+  expect(cipher.decrypt(encrypted).toString()).toBe('Order 1042');
 });
 
 test('encrypts equal plaintexts differently', () => {

@@ -5,6 +5,8 @@ import { isAnyOf } from '../database/isAnyOf';
 
 /** It doubles with each attempt, so the 14 attempts of a message span about a day. */
 const FIRST_RETRY_DELAY_SECONDS = 5;
+/** PostgreSQL sends a value as hexadecimal text, which the driver needs several copies to decode. */
+const BODY_SLICE_BYTES = 256 * 1024;
 
 export type QueuedForward = { id: string; receivedAt: Timestamp; sizeBytes: number };
 
@@ -38,17 +40,30 @@ export function insertForwards(
     .execute();
 }
 
-/** Throws when the message has been processed or deleted. */
-export async function getEncryptedBody(database: Database, messageId: string): Promise<Buffer> {
+async function getBodySlice(
+  database: Database,
+  messageId: string,
+  offset: number,
+): Promise<Buffer> {
+  const slice = sql<Buffer | null>`substr(encrypted_body, ${offset + 1}, ${BODY_SLICE_BYTES})`;
   const message = await database
     .selectFrom('inboundMessages')
-    .select('encryptedBody')
+    .select(slice.as('slice'))
     .where('id', '=', messageId)
     .executeTakeFirst();
-  if (!message?.encryptedBody) {
+  if (!message?.slice) {
     throw new Error(`Message has no body: messageId=${messageId}`);
   }
-  return message.encryptedBody;
+  return message.slice;
+}
+
+/** Throws when the message has been processed or deleted. */
+export async function getEncryptedBody(database: Database, messageId: string): Promise<Buffer> {
+  const slices: Buffer[] = [];
+  do {
+    slices.push(await getBodySlice(database, messageId, slices.length * BODY_SLICE_BYTES));
+  } while (slices.at(-1)?.length === BODY_SLICE_BYTES);
+  return Buffer.concat(slices);
 }
 
 /** Returns the oldest queued forwards that were never attempted or whose retry delay has passed. */

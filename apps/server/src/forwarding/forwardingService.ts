@@ -35,15 +35,15 @@ export async function acceptRecipient(
   });
 }
 
-/** Commits an encrypted copy of `rawMessage` for each accepted recipient, and enqueues it. */
+/** Commits a copy of `encryptedBody` for each accepted recipient, and enqueues it. */
 export async function acceptMessage(
-  { database, cipher, clock, jobQueue }: ForwardingDependencies,
+  { database, clock, jobQueue }: ForwardingDependencies,
   recipientAddresses: readonly string[],
-  rawMessage: Buffer,
+  encryptedBody: Buffer,
 ): Promise<void> {
   const aliases = recipientAddresses.map((address) => parseAddress(address).alias);
   const forwards = await insertForwards(database, aliases, {
-    encryptedBody: cipher.encrypt(rawMessage),
+    encryptedBody,
     receivedAt: clock.getNow().toISOString(),
   });
   // An alias can be regenerated, or its account deleted, while the message is being transferred.

@@ -1,48 +1,65 @@
 import pLimit from 'p-limit';
 import type { SMTPServerDataStream } from 'smtp-server';
+import type { Cipher } from '../crypto/cipher';
 import { SmtpError } from './smtpError';
+import { openSpoolFile } from './spoolFile';
 
 export const MAX_MESSAGE_BYTES = 25 * 1024 * 1024;
 export const LARGE_MESSAGE_BYTES = 1024 * 1024;
-const MAX_BUFFERED_LARGE_MESSAGES = 2;
 
-/** Buffers the message in `stream`, and passes it to `storeMessage`. */
+/** Encrypts the message in `stream`, and passes it to `storeMessage` once it is complete. */
 type MessageReader = (
   stream: SMTPServerDataStream,
-  storeMessage: (rawMessage: Buffer) => Promise<void>,
+  storeMessage: (encryptedBody: Buffer) => Promise<void>,
 ) => Promise<void>;
 
-/** Reads until the stream ends or has received more than `maxBytes` in total. */
-async function readChunks(stream: SMTPServerDataStream, maxBytes: number): Promise<Buffer[]> {
+/** Leaves the stream open, because smtp-server replies only once it has consumed all of it. */
+function iterateChunks(stream: SMTPServerDataStream): AsyncIterable<Buffer> {
+  return stream.iterator({ destroyOnReturn: false });
+}
+
+/** Reads until the stream ends or has received more than LARGE_MESSAGE_BYTES. */
+async function readFirstChunks(stream: SMTPServerDataStream): Promise<Buffer[]> {
   const chunks: Buffer[] = [];
-  for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-    chunks.push(chunk as Buffer);
-    if (stream.byteLength > maxBytes) {
+  for await (const chunk of iterateChunks(stream)) {
+    chunks.push(chunk);
+    if (stream.byteLength > LARGE_MESSAGE_BYTES) {
       break;
     }
   }
   return chunks;
 }
 
-/**
- * Bounds memory: only a few large messages are buffered at a time, and TCP flow control holds the
- * senders of the others. A message of ordinary size never waits for them.
- */
-export function createMessageReader(): MessageReader {
-  const limitLargeMessages = pLimit(MAX_BUFFERED_LARGE_MESSAGES);
-  return async (stream, storeMessage) => {
-    const firstChunks = await readChunks(stream, LARGE_MESSAGE_BYTES);
-    if (stream.byteLength <= LARGE_MESSAGE_BYTES) {
-      return storeMessage(Buffer.concat(firstChunks));
+async function* readLargeMessage(
+  firstChunks: Buffer[],
+  stream: SMTPServerDataStream,
+): AsyncGenerator<Buffer> {
+  yield* firstChunks;
+  for await (const chunk of iterateChunks(stream)) {
+    if (stream.byteLength > MAX_MESSAGE_BYTES) {
+      throw new SmtpError('message_too_large');
     }
-    return limitLargeMessages(async () => {
-      const remainingChunks = await readChunks(stream, MAX_MESSAGE_BYTES);
-      if (stream.byteLength > MAX_MESSAGE_BYTES) {
-        // The reply is sent only once the rest of the message has been consumed.
-        stream.resume();
-        throw new SmtpError('message_too_large');
-      }
-      await storeMessage(Buffer.concat([...firstChunks, ...remainingChunks]));
-    });
+    yield chunk;
+  }
+}
+
+/**
+ * A large message is received into a file, so that a slow sender holds no memory and delays no
+ * other sender. Only one at a time is then loaded to be stored.
+ */
+export function createMessageReader(cipher: Cipher): MessageReader {
+  const runExclusively = pLimit(1);
+  return async (stream, storeMessage) => {
+    const firstChunks = await readFirstChunks(stream);
+    if (stream.byteLength <= LARGE_MESSAGE_BYTES) {
+      return storeMessage(cipher.encrypt(Buffer.concat(firstChunks)));
+    }
+    const spoolFile = await openSpoolFile();
+    try {
+      await spoolFile.writeChunks(cipher.encryptChunks(readLargeMessage(firstChunks, stream)));
+      await runExclusively(async () => storeMessage(await spoolFile.readContent()));
+    } finally {
+      await spoolFile.close();
+    }
   };
 }

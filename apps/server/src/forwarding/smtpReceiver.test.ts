@@ -40,6 +40,21 @@ async function connectToReceiver() {
   return socket;
 }
 
+async function startMessageTransfer() {
+  const socket = await connectToReceiver();
+  for (const command of ['HELO client', 'MAIL FROM:<>', `RCPT TO:<${address}>`, 'DATA']) {
+    socket.write(`${command}\r\n`);
+    await once(socket, 'data');
+  }
+  return socket;
+}
+
+async function stallLargeMessageTransfer() {
+  const socket = await startMessageTransfer();
+  await new Promise((resolve) => socket.write(buildEmailLargerThan(10_000_000), resolve));
+  return socket;
+}
+
 describe('recipients', () => {
   test('routes by the envelope, whatever the To header says', async () => {
     const otherUser = await server.signInUser();
@@ -118,6 +133,15 @@ describe('messages', () => {
     expect(storedMessages.map((message) => message === rawMessage)).toEqual([true, true, true]);
   });
 
+  test('accepts a large message while other senders stall within theirs', async () => {
+    const sockets = await Promise.all([1, 2].map(stallLargeMessageTransfer));
+
+    await server.sendEmail(address, buildEmailLargerThan(1_500_000));
+    sockets.forEach((socket) => socket.destroy());
+
+    expect(await listStoredMessages(user)).toHaveLength(1);
+  });
+
   test('refuses a message over 25 MB with 552', async () => {
     const delivery = server.sendEmail(address, buildEmailLargerThan(MAX_MESSAGE_BYTES + 500_000));
 
@@ -126,11 +150,7 @@ describe('messages', () => {
   });
 
   test('stores nothing when the sender disconnects within the message', async () => {
-    const socket = await connectToReceiver();
-    for (const command of ['HELO client', 'MAIL FROM:<>', `RCPT TO:<${address}>`, 'DATA']) {
-      socket.write(`${command}\r\n`);
-      await once(socket, 'data');
-    }
+    const socket = await startMessageTransfer();
 
     await once(socket.end('Subject: Order confirm'), 'close');
 

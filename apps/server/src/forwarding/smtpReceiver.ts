@@ -34,7 +34,7 @@ async function loadTlsOptions({
 }
 
 function createCommandHandlers(dependencies: ForwardingDependencies): SMTPServerOptions {
-  const readMessage = createMessageReader();
+  const readMessage = createMessageReader(dependencies.cipher);
 
   /** smtp-server would send any other error's text to the client, at times with a permanent code. */
   function convertToSmtpError(error: unknown): SmtpError {
@@ -60,7 +60,9 @@ function createCommandHandlers(dependencies: ForwardingDependencies): SMTPServer
       // The To header of an automatic forward is the user's own mailbox, so the envelope decides.
       const addresses = envelope.rcptTo.map(({ address }) => address);
       sendReply(
-        readMessage(stream, (rawMessage) => acceptMessage(dependencies, addresses, rawMessage)),
+        readMessage(stream, (encryptedBody) =>
+          acceptMessage(dependencies, addresses, encryptedBody),
+        ),
         callback,
       );
     },
