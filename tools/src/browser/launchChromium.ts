@@ -1,12 +1,12 @@
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 import which from 'which';
 
-export async function launchChromium(): Promise<Browser> {
+export async function getLaunchOptions(): Promise<LaunchOptions> {
   const executablePath = process.env.CHROMIUM_PATH ?? (await which('chromium', { nothrow: true }));
   if (!executablePath) {
     throw new Error('Chromium was not found: add `chromium` to PATH or set CHROMIUM_PATH');
   }
-  return chromium.launch({
+  return {
     executablePath,
     args: [
       '--disable-background-networking',
@@ -17,5 +17,9 @@ export async function launchChromium(): Promise<Browser> {
     ],
     // Playwright's handler would exit the process before the caller removes its database.
     handleSIGINT: false,
-  });
+  };
+}
+
+export async function launchChromium(): Promise<Browser> {
+  return chromium.launch(await getLaunchOptions());
 }

@@ -1,5 +1,5 @@
 import type { DeviceState } from '@inventory/preview/src/deviceState';
-import type { Page } from 'playwright-core';
+import type { BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
 import type { PreviewEnvironment } from './previewEnvironment';
 
 /** In points. */
@@ -13,6 +13,15 @@ export const STANDARD_PHONE: PhoneSize = {
 export const SMALL_PHONE: PhoneSize = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 
 const PIXELS_PER_POINT = 2;
+
+export const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  deviceScaleFactor: PIXELS_PER_POINT,
+  hasTouch: true,
+  reducedMotion: 'reduce',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
 
 /** A simulated phone with its own storage. */
 export type PhonePage = {
@@ -30,18 +39,10 @@ function mergeDeviceState(changes: Partial<DeviceState>): void {
   globalThis.previewDeviceState = { ...globalThis.previewDeviceState, ...changes };
 }
 
-export async function openPhonePage(
-  { browser, server, previewUrl }: PreviewEnvironment,
-  locale = 'en-US',
+export async function createPhonePage(
+  { server, previewUrl }: PreviewEnvironment,
+  context: BrowserContext,
 ): Promise<PhonePage> {
-  const context = await browser.newContext({
-    locale,
-    timezoneId: 'UTC',
-    deviceScaleFactor: PIXELS_PER_POINT,
-    hasTouch: true,
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
   const page = await context.newPage();
   const devToolsSession = await context.newCDPSession(page);
 
@@ -63,4 +64,12 @@ export async function openPhonePage(
   await phonePage.setSize(STANDARD_PHONE);
   await phonePage.setDeviceState({ apiUrl: server.apiUrl });
   return phonePage;
+}
+
+export async function openPhonePage(
+  environment: PreviewEnvironment,
+  locale = PHONE_CONTEXT_OPTIONS.locale,
+): Promise<PhonePage> {
+  const context = await environment.browser.newContext({ ...PHONE_CONTEXT_OPTIONS, locale });
+  return createPhonePage(environment, context);
 }
