@@ -77,6 +77,10 @@ describe('price', () => {
     expect(extractItem({ rows })?.unitPriceMinor).toBe(2499);
   });
 
+  test('reads a whole price on a tag with a barcode', () => {
+    expect(extractItem({ rows: ['$349', '012345678905'] })?.unitPriceMinor).toBe(34_900);
+  });
+
   test('joins superscript cents that OCR returns as a separate box', () => {
     const boxes = [
       { text: '$24', x: 0, y: 0, width: 150, height: 80 },
@@ -92,7 +96,7 @@ describe('price', () => {
     expect(item?.unitPriceMinor).toBe(2400);
   });
 
-  test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off', 'US 10.5 UK 9 EUR 44'])(
+  test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off', '£82', '41 27', 'US 10.5 UK 9 EUR 44'])(
     'reads no price from "%s"',
     (row) => {
       expect(extractItem({ rows: ['DESK LAMP', row] })?.unitPriceMinor).toBeNull();

@@ -20,8 +20,8 @@ const OTHER_AMOUNT_LABELS = extendLabels(
   'unit price, per, kg, pr, deposit, pfand, au kilo, le litre',
 );
 const OTHER_AMOUNT_SUFFIX_PATTERN = /^ ?(?:(?:\/|per |pro )(?! ?(?:ea|st|pc))|off\b|a month)/i;
-/** A barcode, a unit price or a currency shows that bare digits are on a price tag. */
-const PRICE_TAG_PATTERN = /\d{7}|\/ ?(?:kg|l|lb|oz|stk)|\p{Sc}/iu;
+/** A barcode's digits or a unit price show that the photo is of a price tag. */
+const PRICE_TAG_PATTERN = /\d{7}|\/ ?(?:kg|lb|oz|stk)\b/i;
 const SEPARATOR_PATTERN = /[.,]\d{2,3}$/;
 /** "EUR 42" is a shoe size, and "$2499" and "$7" can be prices whose small cents were misread. */
 const AMBIGUOUS_AMOUNT_PATTERN = /^[A-Z]{3}|^[$€£](?:\d|\d{4,})$/;
@@ -56,10 +56,14 @@ function isSellingPrice(
   if (OTHER_AMOUNT_LABELS.matchesPart(labelKey) || OTHER_AMOUNT_SUFFIX_PATTERN.test(after)) {
     return false;
   }
-  if (mark !== null) {
-    return SEPARATOR_PATTERN.test(digits) || !AMBIGUOUS_AMOUNT_PATTERN.test(mark + digits);
+  const hasSeparator = SEPARATOR_PATTERN.test(digits);
+  if (mark !== null && hasSeparator) {
+    return true;
   }
-  return PRICE_LABELS.matchesEnd(labelKey) || (isPriceTag && !hasLetter(before + after));
+  // OCR reads textures as digits and symbols, so an amount without a mark or cents needs context.
+  const hasContext =
+    PRICE_LABELS.matchesEnd(labelKey) || (isPriceTag && !hasLetter(before + after));
+  return hasContext && !AMBIGUOUS_AMOUNT_PATTERN.test(`${mark ?? ''}${digits}`);
 }
 
 function listPrices(line: Line, homeCurrency: string, isPriceTag: boolean): Money[] {
