@@ -131,3 +131,15 @@ test('a kill during a save loses no earlier edit and leaves no partial one', asy
     { mutation: { type: 'createPurchase' } },
   ]);
 });
+
+test('a full disk fails a save and loses no earlier edit', async () => {
+  const client = await openReplicaWithLaptop();
+  // SQLite raises this limit to the current size of the database.
+  await client.replica.runQuery((connection) => connection.execAsync('pragma max_page_count = 1'));
+
+  const save = client.commitMutations(buildCreatePurchase({ assets: Array(50).fill({}) }));
+
+  await expect(save).rejects.toThrow('disk is full');
+  expect(await client.listRows('assets')).toMatchObject([{ name: 'Laptop' }]);
+  expect(await client.listOutbox()).toHaveLength(1);
+});

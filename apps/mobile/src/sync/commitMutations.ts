@@ -16,8 +16,8 @@ import { insertDirtyRows } from '../database/dirtyRowRepository';
 import { insertPendingMutation } from '../database/outboxRepository';
 import { findScopedRows, writeRowChanges } from '../database/rowRepository';
 import { getSyncState, saveSyncState } from '../database/syncStateRepository';
+import { insertUpload } from '../database/uploadRepository';
 import type { DeviceServices, SqlDatabase } from '../device/deviceServices';
-import { insertUpload } from '../uploads/uploadRepository';
 import type { Replica } from './replica';
 import { listChangedRowKeys } from './rowKeys';
 

@@ -5,7 +5,7 @@ import { deleteDirtyRows, listDirtyRows, type RowKey } from '../database/dirtyRo
 import { countPendingMutations } from '../database/outboxRepository';
 import { deleteAllRows, writeRowChanges } from '../database/rowRepository';
 import { getSyncState, saveSyncState, type SyncState } from '../database/syncStateRepository';
-import { enqueueStoredFiles } from '../uploads/uploadRepository';
+import { enqueueStoredFiles } from '../database/uploadRepository';
 import type { Replica } from './replica';
 import { limitToRequestSize } from './requestSize';
 import { groupRowIdsByTable, listChangedRowKeys } from './rowKeys';

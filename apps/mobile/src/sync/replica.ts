@@ -4,8 +4,8 @@ import type { DatabaseOperation, LocalDatabase } from '../database/localDatabase
 import { countPendingMutations } from '../database/outboxRepository';
 import { listRejectedMutations, type RejectedMutation } from '../database/rejectionRepository';
 import { getSyncState, type SyncState } from '../database/syncStateRepository';
+import { countUploads, listRefusedUploads, type RefusedUpload } from '../database/uploadRepository';
 import type { SqlDatabase } from '../device/deviceServices';
-import { countUploads, listRefusedUploads, type RefusedUpload } from '../uploads/uploadRepository';
 import { createQueryClient, updateRowCache, type CommittedChanges } from './rowCache';
 
 export type ReplicaState = SyncState & {

@@ -7,9 +7,13 @@ import {
 } from '@inventory/core';
 import { Mutex } from 'async-mutex';
 import type { ApiClient } from '../api';
+import {
+  deleteStoredFile,
+  insertStoredFile,
+  listUnlinkedFileIds,
+} from '../database/storedFileRepository';
 import type { Bytes, DeviceServices, FileStore } from '../device/deviceServices';
 import type { Replica } from '../sync/replica';
-import { deleteStoredFile, insertStoredFile, listUnlinkedFileIds } from './storedFileRepository';
 
 /** Enough for the largest file on a slow mobile connection. */
 export const FILE_TRANSFER_TIMEOUT_MS = 300_000;

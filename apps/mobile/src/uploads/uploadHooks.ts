@@ -1,10 +1,10 @@
 import type { Attachment, FileVariant, MutationInput } from '@inventory/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import type { RefusedUpload } from '../database/uploadRepository';
 import { useUserSession } from '../session';
 import { useCommitMutations } from '../sync';
 import { isNewFile, type NewFile, type StoredFile } from './localFiles';
-import type { RefusedUpload } from './uploadRepository';
 
 const LOAD_RETRY_INTERVAL_MS = 5_000;
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildAsset } from '@inventory/core/test';
 import { signInHeadlessClient } from '../../test/headlessClient';
 import { syncAndUpload, takePhoto } from '../../test/photos';
@@ -5,6 +6,8 @@ import { callTestServer } from '../../test/server/callTestServer';
 import {
   createInterceptedDevice,
   FILES_PATH,
+  loseRequest,
+  PULL_PATH,
   runBeforeResponse,
 } from '../../test/sync/faultInjection';
 import { createTestUser, writeServerRows } from '../../test/testUser';
@@ -15,7 +18,7 @@ let phone;
 let tablet;
 
 beforeEach(async () => {
-  asset = buildAsset();
+  asset = buildAsset({ quantity: 2 });
   user = await createTestUser({ assets: [asset] });
   phone = await signInHeadlessClient(user, await createInterceptedDevice());
   tablet = await signInHeadlessClient(user);
@@ -23,14 +26,12 @@ beforeEach(async () => {
 
 async function attachPhoto(photoOptions?) {
   const photo = await takePhoto(phone.device, photoOptions);
-  await phone
-    .getSession()
-    .localFiles.addFiles([photo], ([file]) =>
-      phone.commitMutations({
-        type: 'addAttachment',
-        attachment: { ...file, kind: 'photo', parentId: asset.id },
-      }),
-    );
+  await phone.getSession().localFiles.addFiles([photo], ([file]) =>
+    phone.commitMutations({
+      type: 'addAttachment',
+      attachment: { ...file, kind: 'photo', parentId: asset.id },
+    }),
+  );
 }
 
 async function pullAttachment(client) {
@@ -81,6 +82,16 @@ describe('an upload', () => {
     expect(await pullAttachment(tablet)).toMatchObject({ isUploaded: true });
   });
 
+  test('is retried after the server has failed to write it', async () => {
+    const body = { error: { code: 'internal_error', message: 'Unexpected server error' } };
+    phone.device.interceptRequest(FILES_PATH, () => ({ ok: false, json: async () => body }));
+    await syncAndUpload(phone);
+
+    await phone.runUploads();
+
+    expect(await pullAttachment(tablet)).toMatchObject({ isUploaded: true });
+  });
+
   test('survives a revoked session', async () => {
     await phone.runSync();
     await tablet.getSession().apiClient.sendRequest({ method: 'DELETE', path: '/sessions/others' });
@@ -115,6 +126,28 @@ describe('an upload', () => {
     const outcomes = await syncAndUpload(phone);
 
     expect([outcomes, listFiles(phone), phone.getState().unsentChangeCount]).toEqual([[], [], 0]);
+  });
+
+  test('is retained while a later page can still link a split asset to its file', async () => {
+    await phone.runSync();
+    // These rows fill the first page of the phone's next pull.
+    await writeServerRows(user, { assets: [buildAsset(), buildAsset()] });
+    await tablet.commitMutations({
+      type: 'removeAsset',
+      assetId: asset.id,
+      quantity: 1,
+      splitAssetId: randomUUID(),
+      removalReason: 'stolen',
+      removalDate: '2026-05-01',
+    });
+    await tablet.runSync();
+    await deleteAsset();
+    phone.device.interceptRequest(PULL_PATH, loseRequest, 1);
+
+    await syncAndUpload(phone);
+    await syncAndUpload(phone);
+
+    expect(await pullAttachment(tablet)).toMatchObject({ isUploaded: true });
   });
 
   test('is repeated when a restored server no longer has the file', async () => {

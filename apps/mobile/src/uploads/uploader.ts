@@ -4,16 +4,16 @@ import { ApiError, type ApiClient, type ApiFailureCode } from '../api';
 import { listDirtyRows } from '../database/dirtyRowRepository';
 import type { DatabaseOperation } from '../database/localDatabase';
 import { getSyncState } from '../database/syncStateRepository';
-import type { SqlDatabase } from '../device/deviceServices';
-import type { Replica } from '../sync/replica';
-import { FILE_TRANSFER_TIMEOUT_MS, type LocalFiles } from './localFiles';
 import {
   clearRefusals,
   deleteObsoleteUploads,
   deleteUpload,
   listReadyUploads,
   saveRefusal,
-} from './uploadRepository';
+} from '../database/uploadRepository';
+import type { SqlDatabase } from '../device/deviceServices';
+import type { Replica } from '../sync/replica';
+import { FILE_TRANSFER_TIMEOUT_MS, type LocalFiles } from './localFiles';
 
 const REFUSAL_CODES: readonly ApiFailureCode[] = [
   'invalid_request',
@@ -38,8 +38,9 @@ export type Uploader = {
 
 /** While this is false, an attachment that the device lacks can still exist on the server. */
 async function hasConfirmedRows(connection: SqlDatabase): Promise<boolean> {
-  const { isFirstSyncPending } = await getSyncState(connection);
-  return !isFirstSyncPending && (await listDirtyRows(connection, 1)).length === 0;
+  const { cursor } = await getSyncState(connection);
+  const hasLastPage = cursor?.rowId === null;
+  return hasLastPage && (await listDirtyRows(connection, 1)).length === 0;
 }
 
 export function createUploader(

@@ -35,7 +35,7 @@ export type MutationResult = { mutationId: string; rejection: MutationRejection 
 /** One result per mutation, in request order. */
 export type PushResponse = { results: MutationResult[] };
 
-/** The app stores the cursor and returns it unchanged. `rowId` is null between versions. */
+/** The app stores the cursor and returns it unchanged. `rowId` is null after the last page. */
 export type SyncCursor = { syncEpoch: string; syncVersion: number; rowId: string | null };
 
 /** POST /sync/pull */

@@ -1,7 +1,7 @@
 import type { Attachment } from '@inventory/core';
 import type { ApiFailureCode } from '../api';
-import { selectDocuments } from '../database/selectDocuments';
 import type { SqlDatabase } from '../device/deviceServices';
+import { selectDocuments } from './selectDocuments';
 
 /** The server will refuse the same request again, so only the user retries it. */
 export type RefusedUpload = { attachment: Attachment; refusalCode: ApiFailureCode };
