@@ -17,6 +17,8 @@ describe('columns', () => {
     ['an Amazon file', buildAmazonCsv()],
     ['a plain sheet', 'Name,Price,Delivery address,Card number\nDesk,5,7 Harbor Lane,4242'],
     ['a German sheet', 'Name;Preis;Lieferadresse;Kreditkarte\nDesk;5;7 Harbor Lane;4242'],
+    ['a sheet with unknown headers', 'Name,Price,Where,How\nDesk,5,7 Harbor Lane,Visa 4242'],
+    ['a sheet without a header', 'Desk,5,Harborstraße 7,****4242'],
     ['a row with shifted cells', 'Address,Name,Price\nFlat 2, 7 Harbor Lane,Desk,5'],
   ])('retains no address or card from %s', async (_kind, csv) => {
     const { content } = await parseFile(csv);
@@ -32,6 +34,12 @@ describe('columns', () => {
     expect(tables).toMatchObject([
       { guessedMapping: { name: 0, unitPrice: 1 }, isMappingComplete: false },
     ]);
+  });
+
+  test('marks a mapping as incomplete when "Amount" can be the quantity', async () => {
+    const { tables } = await parseFile('Name,Amount,Price,Date\nChair,4,50,2022-02-14');
+
+    expect(tables[0].isMappingComplete).toBe(false);
   });
 
   test('reads the first row of a file without a header as data', async () => {
@@ -122,6 +130,22 @@ describe('an XLSX file', () => {
     expect(listNames(await convertFile(await buildXlsx(ROOM_SHEETS)))).toEqual(['Kettle', 'Desk']);
   });
 
+  test('joins sheets whose other columns differ', async () => {
+    const xlsx = await buildXlsx({
+      ...ROOM_SHEETS,
+      Garage: [
+        ['Qty', 'Price', 'Name'],
+        [2, 15, 'Clamp'],
+      ],
+    });
+
+    expect((await convertFile(xlsx)).items).toMatchObject([
+      { name: 'Kettle', quantity: 1, unitPriceMinor: 3000 },
+      { name: 'Desk', quantity: 1, unitPriceMinor: 12_000 },
+      { name: 'Clamp', quantity: 2, unitPriceMinor: 1500 },
+    ]);
+  });
+
   test('reads only the selected sheet', async () => {
     const table = await convertFile(await buildXlsx(ROOM_SHEETS), { tableIndex: 2 });
 
@@ -149,6 +173,9 @@ describe('refusals', () => {
       'only_refunds_in_file',
     ],
     ['Windows-1252 text', Buffer.from('Name\nCafé table', 'latin1'), 'unsupported_encoding'],
+    ['UTF-16 text', Buffer.from('\uFEFFName\nDesk', 'utf16le'), 'unsupported_encoding'],
+    ['only line breaks', '\n'.repeat(25_000_000), 'no_items_in_file'],
+    ['60,000 empty rows before an item', `Name\n${'\n'.repeat(60_000)}Desk`, 'too_many_rows'],
     ['a binary file', [0xd0, 0xcf, 0x11, 0xe0, 0], 'unsupported_file_type'],
   ])('refuses %s', async (_kind, content, code) => {
     expect(await parseFile(content)).toMatchObject({ status: 'refused', code });
@@ -158,6 +185,12 @@ describe('refusals', () => {
     const { tables } = await parseFile(`Name,Price\n${'Desk,5\n'.repeat(50_000)}`);
 
     expect(tables[0].rowCount).toBe(50_000);
+  });
+
+  test('accepts a million empty rows after the last item', async () => {
+    const { tables } = await parseFile(`Name,Price\r\nDesk,5\r\n${',\r\n'.repeat(1_000_000)}`);
+
+    expect(tables[0].rowCount).toBe(1);
   });
 
   test('refuses 50,001 rows', async () => {

@@ -8,18 +8,13 @@ import {
 } from '../tabular/table';
 import { classifyName, type NameClassification } from './classifyName';
 import { AMAZON_SYNONYMS, GENERIC_SYNONYMS, type ColumnField } from './headerSynonyms';
+import { applyPriceQualifiers } from './priceQualifiers';
+import { isPrivateColumn } from './privateColumns';
 
 /** Longer than any stored text, so that ingestion still shortens a cell with an ellipsis. */
 const MAX_CELL_LENGTH = 2000;
 const MIN_RECOGNIZED_HEADER_COUNT = 2;
 const NUMERIC_CELL_PATTERN = /^\P{L}*\d\P{L}*$/u;
-const PRIVATE_HEADER_PATTERN = new RegExp(
-  `add?res anschrift direccion indirizzo street strasse straat city zip post(al|code|leit) plz
-  ship.?to bill.?to billing recipient e.?mail phone telefo card karte carte tarjeta carta kaart iban
-  payment.?(method|type|instrument) paid.?with last.?(4|four)`
-    .split(/\s+/)
-    .join('|'),
-);
 
 export type ItemRow = TableRow & {
   sheetName: string | null;
@@ -58,16 +53,18 @@ function findItemHeader(rows: readonly TableRow[], format: ImportFormat): Table<
   return isRecognized ? table : findUnrecognizedTable(rows);
 }
 
-/** Returns the indexes of the recognized columns and of those that the user may want to assign. */
+function isAssignableColumn({ headers, dataRows }: Table<ColumnField>, index: number): boolean {
+  const cells = dataRows.map((row) => getCell(row, index)).filter(Boolean);
+  return cells.length > 0 && !isPrivateColumn(headers[index] ?? '', cells);
+}
+
+/** Returns the indexes of the recognized columns and of those that the user can assign. */
 function listRetainedColumns(table: Table<ColumnField>, format: ImportFormat): number[] {
   const recognizedIndexes = new Set(Object.values(table.columnIndexes));
-  return table.headers.flatMap((header, index) => {
-    const isAssignable =
-      format !== 'amazon' &&
-      !PRIVATE_HEADER_PATTERN.test(normalizeText(header)) &&
-      table.dataRows.some((row) => getCell(row, index) !== '');
-    return recognizedIndexes.has(index) || isAssignable ? [index] : [];
-  });
+  return [...table.headers.keys()].filter(
+    (index) =>
+      recognizedIndexes.has(index) || (format !== 'amazon' && isAssignableColumn(table, index)),
+  );
 }
 
 /** Returns null when `sheetRows` has no row that could be an item. */
@@ -76,7 +73,7 @@ export function createItemTable(
   format: ImportFormat,
   sheetName: string | null,
 ): ItemTable | null {
-  const table = findItemHeader(sheetRows, format);
+  const table = applyPriceQualifiers(findItemHeader(sheetRows, format));
   const retainedIndexes = listRetainedColumns(table, format);
 
   function createItemRow(row: TableRow): ItemRow {

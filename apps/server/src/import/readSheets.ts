@@ -13,6 +13,7 @@ import { MAX_HEADER_ROW_INDEX, type Sheet, type TableRow } from '../tabular/tabl
 import { isWorkbook, readWorkbookSheets } from '../tabular/workbook';
 
 const MAX_COLUMN_COUNT = 250;
+const UTF16_BYTE_ORDER_MARK = Buffer.from('\uFEFF', 'utf16le');
 /** A name that starts with a dot is metadata that macOS adds to an archive. */
 const TEXT_PATH_PATTERN = /(?:^|\/)[^./][^/]*\.[ct]sv$/i;
 const ORDER_HISTORY_PATH_PATTERN = /(?:^|\/)(?:Retail\.OrderHistory|Order History)[^/]*$/i;
@@ -30,7 +31,7 @@ function validateSheetRowCount(rowCount: number): void {
 
 function readTextSheet(name: string, bytes: Buffer): Sheet {
   if (!isUtf8(bytes)) {
-    const isBinary = bytes.includes(0);
+    const isBinary = bytes.includes(0) && bytes.indexOf(UTF16_BYTE_ORDER_MARK) !== 0;
     throw isBinary
       ? new FileRefusalError('unsupported_file_type', 'Expected UTF-8 text, XLSX or ZIP')
       : new FileRefusalError('unsupported_encoding', 'Expected text encoded as UTF-8');

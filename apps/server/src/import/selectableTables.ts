@@ -3,18 +3,26 @@ import { cleanLine, shortenText } from '../purchases/storableText';
 import { getCell } from '../tabular/table';
 import { unescapeTextCell } from '../tabular/textCell';
 import type { ItemTable } from './itemTable';
+import { joinTables } from './joinTables';
 
 function countRecognizedColumns({ columnIndexes }: ItemTable): number {
   return 'name' in columnIndexes ? Object.keys(columnIndexes).length : 0;
 }
 
-/** Returns each sheet and each union of sheets with equal headers, the best recognized first. */
+/** The price headers are part of the key, because they can state a currency. */
+function createLayoutKey({ format, headers, columnIndexes }: ItemTable): string {
+  const { name, unitPrice, totalPrice } = columnIndexes;
+  const keyHeaders =
+    name === undefined
+      ? headers
+      : [name, unitPrice, totalPrice].map((index) => headers[index ?? -1]);
+  return JSON.stringify([format, keyHeaders]).toLowerCase();
+}
+
+/** Returns each sheet and each union of sheets with one layout, the best recognized first. */
 export function listSelectableTables(sheetTables: readonly ItemTable[]): ItemTable[] {
-  const tableGroups = groupBy(sheetTables, ({ headers }) => JSON.stringify(headers));
-  const unions = [...tableGroups.values()].flatMap((tables) =>
-    tables[0] && tables.length > 1
-      ? { ...tables[0], rows: tables.flatMap(({ rows }) => rows) }
-      : [],
+  const unions = [...groupBy(sheetTables, createLayoutKey).values()].flatMap((tables) =>
+    tables[0] && tables.length > 1 ? joinTables(tables[0].format, tables) : [],
   );
   return [...unions, ...sheetTables].sort(
     (first, second) => countRecognizedColumns(second) - countRecognizedColumns(first),
@@ -26,10 +34,18 @@ export function summarizeCell(cell: string): string {
   return shortenText(cleanLine(cell), MAX_NAME_LENGTH);
 }
 
-export function describeTable({ format, headers, columnIndexes, rows }: ItemTable): ImportTable {
+function isMappingComplete({ format, columnIndexes }: ItemTable): boolean {
+  const priceFields = ['unitPrice', 'totalPrice'].filter((field) => field in columnIndexes);
+  // Without a quantity column, a second price column such as "Amount" can be the quantity.
+  const hasDefinitePrice =
+    priceFields.length === 1 || (priceFields.length === 2 && 'quantity' in columnIndexes);
+  const hasPriceAndDate = hasDefinitePrice && 'purchaseDate' in columnIndexes;
+  return 'name' in columnIndexes && (format !== 'generic' || hasPriceAndDate);
+}
+
+export function describeTable(table: ItemTable): ImportTable {
+  const { format, headers, columnIndexes, rows } = table;
   const guessedFields = IMPORT_FIELDS.filter((field) => field in columnIndexes);
-  const hasPrice = 'unitPrice' in columnIndexes || 'totalPrice' in columnIndexes;
-  const hasPriceAndDate = hasPrice && 'purchaseDate' in columnIndexes;
   return {
     sheetNames: [...new Set(rows.flatMap(({ sheetName }) => sheetName ?? []))],
     format,
@@ -42,6 +58,6 @@ export function describeTable({ format, headers, columnIndexes, rows }: ItemTabl
       };
     }),
     guessedMapping: Object.fromEntries(guessedFields.map((field) => [field, columnIndexes[field]])),
-    isMappingComplete: 'name' in columnIndexes && (format !== 'generic' || hasPriceAndDate),
+    isMappingComplete: isMappingComplete(table),
   };
 }

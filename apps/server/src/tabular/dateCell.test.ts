@@ -21,8 +21,15 @@ test.each(['', 'soon', '2027-02-30', '31/31/2027'])('refuses "%s"', (cell) => {
   expect(parseDateCell(cell, null, 'UTC')).toEqual({ status: 'invalid' });
 });
 
-test('converts an instant to the date in timeZone', () => {
-  expect(parseDateCell('2027-01-09T03:00:00Z', null, 'America/New_York').value).toBe('2027-01-08');
+test.each(['2027-01-09T03:00:00Z', '01/09/2027 03:00:00 UTC'])(
+  'converts the instant %s to the date in timeZone',
+  (cell) => {
+    expect(parseDateCell(cell, 'month_first', 'America/New_York').value).toBe('2027-01-08');
+  },
+);
+
+test('reads the year 85 as 1985', () => {
+  expect(parseDateCell('3/14/85', null, 'UTC').value).toBe('1985-03-14');
 });
 
 test('reports 01/02/2027 as ambiguous when the column has no order', () => {

@@ -9,10 +9,13 @@ import { findDate } from '@inventory/extraction';
 import { detectColumnFormat, resolveReadings, type CellResult } from './cellResult';
 
 const MONTHS_PER_YEAR = 12;
+/** A two-digit year from 50, as in "3/14/85", is in the 1900s. */
+const TWO_DIGIT_YEAR_PIVOT = '2050';
 const YEAR_LAST_PATTERN = /^\D*(\d{1,2})[-/](\d{1,2})[-/]\d/;
 const INSTANT_PATTERN = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)/;
 /** Programs that have no date type write a calendar date as midnight UTC. */
-const UTC_MIDNIGHT_PATTERN = /T00:00:00(?:\.0+)?(?:Z|\+00:?00)$/;
+const UTC_MIDNIGHT_PATTERN = /[T ]00:00:00(?:\.0+)?(?:Z|\+00:?00| UTC)$/;
+const UTC_TIME_PATTERN = / (\d\d:\d\d:\d\d) UTC/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 /** A spreadsheet's day count, which a date cell becomes when it loses its format. */
 const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
@@ -43,6 +46,16 @@ function formatInstant(instantMs: number, timeZone: string): CalendarDate {
   return dateFormat.format(instantMs);
 }
 
+function readWrittenDate(cell: string, dateOrder: DateOrder): CalendarDate | null {
+  const hints = { referenceDate: null, isMonthFirst: dateOrder === 'month_first' };
+  const date = findDate(cell.replace(COMPACT_DATE_PATTERN, '$1-$2-$3'), hints)?.date;
+  if (date === undefined) {
+    return null;
+  }
+  const year = date.slice(0, 4);
+  return year >= TWO_DIGIT_YEAR_PIVOT && !cell.includes(year) ? date.replace('20', '19') : date;
+}
+
 function readDate(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
   if (isCalendarDate(cell)) {
     return cell;
@@ -54,8 +67,9 @@ function readDate(cell: string, dateOrder: DateOrder, timeZone: string): Calenda
   if (!Number.isNaN(instantMs)) {
     return formatInstant(instantMs, timeZone);
   }
-  const hints = { referenceDate: null, isMonthFirst: dateOrder === 'month_first' };
-  return findDate(cell.replace(COMPACT_DATE_PATTERN, '$1-$2-$3'), hints)?.date ?? null;
+  const date = readWrittenDate(cell, dateOrder);
+  const utcTime = UTC_TIME_PATTERN.exec(cell)?.[1];
+  return date && utcTime ? readDate(`${date}T${utcTime}Z`, dateOrder, timeZone) : date;
 }
 
 /**

@@ -4,6 +4,8 @@ import { hasContent, type RowCountValidator, type TableRow } from './table';
 // On a tie the earlier one is selected, because commas also occur in amounts and names.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
+/** Ends with the last non-empty row. A spreadsheet can save a million empty rows after it. */
+const USED_ROWS_PATTERN = /^.*[^\s,;|][^\r\n]*/s;
 
 /** A record whose quote is never closed is omitted, together with all of the text after it. */
 const PARSER_OPTIONS = {
@@ -40,23 +42,28 @@ function countLineBreaks(cells: readonly string[]): number {
 /**
  * Returns the non-empty rows of a UTF-8 file delimited by commas, semicolons, tabs or pipes.
  * @param validateRowCount - Called after each row, so that it can stop the parser by throwing.
+ *   Empty and non-empty rows are counted separately.
  */
 export function readDelimitedRows(
   bytes: Uint8Array,
   validateRowCount?: RowCountValidator,
 ): TableRow[] {
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const [usedText = ''] = USED_ROWS_PATTERN.exec(new TextDecoder().decode(bytes)) ?? [];
+  const text = usedText.replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(text);
   const rows: TableRow[] = [];
   let lineNumber = 1;
+  let emptyRowCount = 0;
 
   function addRecord(record: string[]): undefined {
     const row = { lineNumber, cells: record.map((cell) => cell.trim()) };
     lineNumber += countLineBreaks(record) + 1;
     if (hasContent(row)) {
       rows.push(row);
-      validateRowCount?.(rows.length);
+    } else {
+      emptyRowCount += 1;
     }
+    validateRowCount?.(Math.max(rows.length, emptyRowCount));
   }
 
   parse(text, { ...PARSER_OPTIONS, delimiter, on_record: addRecord });

@@ -38,7 +38,27 @@ test.each([
   });
 });
 
-test.each(['Total,5', 'Name,Price', '---,---'])('skips the row %s as not an item', async (line) => {
+test.each([
+  ['Price (total)', 200],
+  ['Paid (each)', 50],
+])('reads the unit price from "%s"', async (header, amount) => {
+  const { items } = await convertFile(`Name,Qty,${header}\nChair,4,${amount}`);
+
+  expect(items[0].unitPriceMinor).toBe(5000);
+});
+
+test('reads a name that starts with "Total" as an item', async () => {
+  expect((await convertFile('Name,Price\nTotal Gym,800')).items).toHaveLength(1);
+});
+
+test.each([
+  'Total,5',
+  'Kitchen total,5',
+  'Total value,5',
+  'TOTAL (1 item),5',
+  'Name,Price',
+  '---,---',
+])('skips the row %s as not an item', async (line) => {
   const { skippedRows } = await convertFile(`Name,Price\nDesk,5\n${line}`);
 
   expect(skippedRows).toMatchObject([{ outcome: 'not_item' }]);

@@ -5,7 +5,6 @@ import {
   type ImportRow,
   type RowProblem,
 } from '@inventory/core';
-import { getCell } from '../../tabular/table';
 import { classifyName } from '../classifyName';
 import type { ItemRow, ItemTable } from '../itemTable';
 import { AMAZON_MERCHANT, isAmazonDigitalOrder } from './amazonRules';
@@ -13,11 +12,9 @@ import { readDetails } from './detailFields';
 import { findItemId, type ItemIdentity } from './itemKeys';
 import { readPurchaseDate, readQuantity, readUnitPrice } from './purchaseFields';
 import { createRowReader, type RowReader } from './rowReader';
+import { findStructuralLabel } from './structuralRows';
 import type { ValueParser } from './valueParser';
 
-const TOTAL_LABEL_PATTERN =
-  /^(?:(?:grand |sub-?)?total[es]?|totaal|sum|summe|gesamt(?:summe)?) ?:?$/i;
-const SEPARATOR_ROW_PATTERN = /^[-–—=_*#~`]+$/;
 const CANCELLED_STATUS_PATTERN = /^(?:cancel|storniert|annul|geannuleerd)/i;
 
 export type ParsedItem = ItemIdentity & {
@@ -76,17 +73,6 @@ function parseItem(
     productId: readText('productId'),
     purchaseId: readText('purchaseId'),
   };
-}
-
-/** Returns the label of a total, separator, repeated header or Sortly folder; otherwise null. */
-function findStructuralLabel({ headers, columnIndexes }: ItemTable, row: ItemRow): string | null {
-  const label = getCell(row, columnIndexes.name) || (row.cells.find(Boolean) ?? '');
-  const isStructural =
-    TOTAL_LABEL_PATTERN.test(label) ||
-    SEPARATOR_ROW_PATTERN.test(row.cells.join('')) ||
-    row.cells.every((cell, index) => cell === headers[index]) ||
-    getCell(row, columnIndexes.entryType) === 'Folder';
-  return isStructural ? label : null;
 }
 
 export function parseRow(

@@ -71,6 +71,10 @@ describe('currencies', () => {
     expect((await convertFile(csv)).items[0].currency).toBe('EUR');
   });
 
+  test('reads "$" as the currency that the header names', async () => {
+    expect((await convertFile('Name,Price (CAD)\nDesk,$12')).items[0].currency).toBe('CAD');
+  });
+
   test('reports the home currency as assumed when the file has none', async () => {
     const { ambiguities } = await convertFile('Name,Price\nDesk,12', { homeCurrency: 'GBP' });
 

@@ -54,6 +54,15 @@ function findTableCurrencies(table: ItemTable): string[] | undefined {
   return findCurrencyCandidates(header) ?? findColumnCurrencies(listCells(table, [priceField]));
 }
 
+/** Under the header "Price (CAD)", a row's "$" stands only for CAD. */
+function narrowCandidates(rowCandidates?: string[], tableCandidates: string[] = []): string[] {
+  if (!rowCandidates) {
+    return tableCandidates;
+  }
+  const sharedCandidates = rowCandidates.filter((currency) => tableCandidates.includes(currency));
+  return sharedCandidates.length > 0 ? sharedCandidates : rowCandidates;
+}
+
 function getValue<Value>(result: CellResult<Value>): Value | null {
   return result.status === 'parsed' ? result.value : null;
 }
@@ -97,7 +106,7 @@ export function createValueParser(table: ItemTable, options: ConversionOptions):
   }
 
   function selectCurrency(rowCandidates: string[] | undefined, hasPrice: boolean): string {
-    const candidates = rowCandidates ?? tableCurrencies ?? [];
+    const candidates = narrowCandidates(rowCandidates, tableCurrencies);
     const [commonestCurrency = options.homeCurrency] = candidates;
     if (candidates.length === 1) {
       return commonestCurrency;
