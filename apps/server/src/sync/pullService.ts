@@ -3,7 +3,7 @@ import { loadAccount, type AccountDependencies } from '../accounts/accountServic
 import { getUser } from '../accounts/userRepository';
 import type { Session } from '../auth/sessionService';
 import type { Dependencies } from '../dependencies';
-import { countChanges, listChanges, type Change } from './changeRepository';
+import { countChanges, listChanges, preferIndexOrder, type Change } from './changeRepository';
 import { decodeCursor, encodeCursor, type PullPosition } from './pullPosition';
 import { readRowChanges } from './readRowChanges';
 import type { UserScope } from './userTransaction';
@@ -40,6 +40,7 @@ async function readChangePage(
   const startPosition: PullPosition = cursor
     ? decodeCursor(cursor)
     : { syncVersion: 0, lastKey: null, skippedTombstoneVersion: syncVersion };
+  await preferIndexOrder(userScope.database);
   const changes = await listChanges(userScope, startPosition, pageSize);
   const lastChangeOfFullPage = changes[pageSize - 1];
   if (lastChangeOfFullPage) {
