@@ -11,6 +11,8 @@ import { detectColumnFormat, resolveReadings, type CellResult } from './cellResu
 const DECIMAL_MARKS: readonly DecimalMark[] = ['.', ','];
 const MAX_AMOUNT_LENGTH = 40;
 
+/** Most cells have this form, which needs none of the slower patterns. */
+const PLAIN_AMOUNT_PATTERN_BY_DECIMAL_MARK = { '.': /^\d+(?:\.\d+)?$/, ',': /^\d+(?:,\d+)?$/ };
 const CURRENCY_SYMBOL_PATTERN = /[A-Z]{0,2}\p{Sc}|kr\.?|Fr\.|[Ee]uros?|zł|Kč|円/gu;
 const CURRENCY_CODE_PATTERN = /[A-Z]{3}/g;
 /** Spreadsheets use apostrophes to store a number as text. */
@@ -25,6 +27,9 @@ const THREE_DECIMALS_PATTERN = /\.\d{3}$/;
 function convertToDecimal(cell: string, decimalMark: DecimalMark): string | null {
   if (cell.length > MAX_AMOUNT_LENGTH) {
     return null;
+  }
+  if (PLAIN_AMOUNT_PATTERN_BY_DECIMAL_MARK[decimalMark].test(cell)) {
+    return cell.replace(',', '.');
   }
   const numberLiteral = cell.replace(',', '.');
   if (SCIENTIFIC_PATTERN.test(numberLiteral)) {

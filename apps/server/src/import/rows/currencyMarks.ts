@@ -5,6 +5,9 @@ const MARK_PATTERN = /\p{L}+\.|[\p{L}\p{Sc}]+/gu;
 
 /** Returns the currencies that the most specific symbol or code in `text` can stand for. */
 export function findCurrencyCandidates(text: string): string[] | undefined {
+  if (isCurrencyCode(text)) {
+    return [text];
+  }
   const marks = text.normalize('NFKC').match(MARK_PATTERN) ?? [];
   // The period is part of "Fr.", but not of "EUR.".
   return marks
