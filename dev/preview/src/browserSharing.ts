@@ -18,5 +18,4 @@ export const browserSharing: Sharing = {
       share: () => downloadBlob(name, new Blob(chunks, { type: mimeType })),
     });
   },
-  deleteFile: () => Promise.resolve(),
 };

@@ -26,6 +26,7 @@ export function createPreviewServices(): DeviceServices {
     databaseFiles: browserDatabaseFiles,
     secureStore: fakeSecureStore,
     openFileStore: openBrowserFileStore,
+    deleteTemporaryFiles: () => Promise.resolve(),
 
     network: browserNetworkMonitor,
     foreground: browserForegroundMonitor,

@@ -17,6 +17,7 @@ import { getRegionalSettings } from './adapters/regionalSettings';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
 import { systemAppearance } from './adapters/systemAppearance';
+import { deleteTemporaryFiles } from './adapters/temporaryFiles';
 import { textRecognizer } from './adapters/textRecognizer';
 import { parseApiUrl } from './apiUrl';
 import type { DeviceServices } from './deviceServices';
@@ -36,6 +37,7 @@ export function createDeviceServices(): DeviceServices {
     databaseFiles: { openDatabase: openDatabaseAsync, deleteDatabase: deleteDatabaseAsync },
     secureStore,
     openFileStore,
+    deleteTemporaryFiles,
 
     network: networkMonitor,
     foreground: foregroundMonitor,

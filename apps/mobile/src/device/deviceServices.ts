@@ -41,6 +41,8 @@ export type DeviceServices = {
   databaseFiles: DatabaseFiles;
   secureStore: SecureStore;
   openFileStore: (userId: string) => FileStore;
+  /** Deletes the files that the camera, the pickers, the encoder and sharing have left. */
+  deleteTemporaryFiles: () => Promise<void>;
 
   network: NetworkMonitor;
   foreground: ForegroundMonitor;

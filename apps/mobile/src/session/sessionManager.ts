@@ -77,7 +77,7 @@ export function createSessionManager(services: DeviceServices): SessionManager {
       if (!notice?.unsentChangeCount) {
         await deleteUserData(services, session.userId);
       }
-      await services.sharing.deleteFile();
+      await services.deleteTemporaryFiles();
       // Deleted after the data, so that the next launch completes an interrupted sign-out.
       await deleteCredentials(services.secureStore);
       await services.notifications.cancelWeekly();

@@ -1,22 +1,18 @@
 export function createFakeDocuments(fileSystem) {
   const queuedDocuments = [];
   const sharedFiles = [];
-  let hasSharedFile = false;
   return {
     services: {
       documentPicker: { pickDocument: async () => queuedDocuments.shift() ?? null },
       sharing: {
         async createFile({ name, mimeType }) {
           const chunks = [];
-          hasSharedFile = true;
+          fileSystem.createTemporaryFile([]);
           return {
             appendBytes: (bytes) => chunks.push(bytes),
             share: async () =>
               sharedFiles.push({ name, mimeType, bytes: new Uint8Array(Buffer.concat(chunks)) }),
           };
-        },
-        async deleteFile() {
-          hasSharedFile = false;
         },
       },
     },
@@ -28,7 +24,6 @@ export function createFakeDocuments(fileSystem) {
         queuedDocuments.push({ name, mimeType, sizeBytes, uri, readBytes });
       },
       getSharedFiles: () => sharedFiles,
-      hasSharedFileOnDisk: () => hasSharedFile,
     },
   };
 }

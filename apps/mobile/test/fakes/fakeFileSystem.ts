@@ -1,5 +1,7 @@
 import type { FileStore } from '../../src/device/deviceServices';
 
+const CACHE_DIRECTORY_URI = 'file:///cache/';
+
 function getDirectoryUri(userId) {
   return `file:///documents/${userId}/`;
 }
@@ -31,6 +33,10 @@ export function createFakeFileSystem() {
       .map((uri) => uri.slice(directoryUri.length));
   }
 
+  function listTemporaryUris() {
+    return [...bytesByUri.keys()].filter((uri) => uri.startsWith(CACHE_DIRECTORY_URI));
+  }
+
   function openFileStore(userId): FileStore {
     const getUri = (fileName) => getDirectoryUri(userId) + fileName;
     const hasFile = (fileName) => bytesByUri.has(getUri(fileName));
@@ -56,9 +62,13 @@ export function createFakeFileSystem() {
     /** Returns the new file's URI. */
     createTemporaryFile(bytes) {
       temporaryFileCount += 1;
-      const uri = `file:///cache/${temporaryFileCount}`;
+      const uri = `${CACHE_DIRECTORY_URI}${temporaryFileCount}`;
       bytesByUri.set(uri, Uint8Array.from(bytes));
       return uri;
+    },
+    listTemporaryUris,
+    async deleteTemporaryFiles() {
+      listTemporaryUris().forEach((uri) => bytesByUri.delete(uri));
     },
     setIsDiskFull(value) {
       isDiskFull = value;

@@ -25,10 +25,12 @@ export function createFakeStorage(fileSystem) {
       databaseFiles,
       secureStore: createFakeSecureStore(),
       openFileStore: fileSystem.openFileStore,
+      deleteTemporaryFiles: fileSystem.deleteTemporaryFiles,
     },
     controls: {
       listDatabaseFileNames: databaseFiles.listFileNames,
       listStoredFileNames: fileSystem.listFileNames,
+      listTemporaryUris: fileSystem.listTemporaryUris,
       /** While true, each write to a file store rejects. */
       setIsDiskFull: fileSystem.setIsDiskFull,
     },

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { useEffect, useImperativeHandle, useMemo, useState, type ReactElement } from 'react';
 import {
   Camera as VisionCameraView,
@@ -6,6 +7,7 @@ import {
   type CameraDevice,
 } from 'react-native-vision-camera';
 import type { Camera, CameraState, CameraViewProps, PermissionStatus } from '../deviceServices';
+import { openTemporaryDirectory } from './temporaryFiles';
 
 const PERMISSION_STATUS_BY_NATIVE_STATUS = {
   'not-determined': 'undetermined',
@@ -47,7 +49,10 @@ function CameraView({ ref, isActive, onStateChange, style }: CameraViewProps): R
     async capturePhoto({ isFlashOn }) {
       const flashMode = isFlashOn && device?.hasFlash ? 'on' : 'off';
       const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
-      return `file://${filePath}`;
+      const file = new File(`file://${filePath}`);
+      // The library writes to the system's temporary directory, which signing out does not clear.
+      await file.move(openTemporaryDirectory('Camera'));
+      return file.uri;
     },
   }));
 

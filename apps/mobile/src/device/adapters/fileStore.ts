@@ -1,15 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../deviceServices';
-
-export function deleteIfPresent(entry: File | Directory): Promise<void> {
-  return new Promise((resolve) => {
-    if (entry.exists) {
-      entry.delete();
-    }
-    resolve();
-  });
-}
+import { deleteIfPresent, openTemporaryDirectory } from './temporaryFiles';
 
 export function openFileStore(userId: string): FileStore {
   const directory = new Directory(Paths.document, 'users', userId);
@@ -23,7 +15,7 @@ export function openFileStore(userId: string): FileStore {
     fileName: string,
     writeContent: (temporaryFile: File) => Promise<void> | void,
   ): Promise<void> {
-    const temporaryFile = new File(Paths.cache, randomUUID());
+    const temporaryFile = new File(openTemporaryDirectory('FileStore'), randomUUID());
     await writeContent(temporaryFile);
     directory.create({ intermediates: true, idempotent: true });
     await temporaryFile.move(getFile(fileName), { overwrite: true });

@@ -27,6 +27,4 @@ export type SharedFile = {
 export type Sharing = {
   /** Replaces the previous file with an empty one. `name` has an extension and no slash. */
   createFile: (description: { name: string; mimeType: string }) => Promise<SharedFile>;
-  /** Does nothing when there is no file. */
-  deleteFile: () => Promise<void>;
 };

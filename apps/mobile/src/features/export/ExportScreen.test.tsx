@@ -136,5 +136,5 @@ test('signing out deletes the exported file', async () => {
   await pressButton('Sign out now');
   await screen.findByLabelText('Email');
 
-  expect(device.hasSharedFileOnDisk()).toBe(false);
+  expect(device.listTemporaryUris()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressTab } from '../../../test/interactions';
 import { renderSignedInApp } from '../../../test/renderApp';
 
 const THINGS_CSV = `Name,Price,Date
@@ -105,4 +105,17 @@ test('says that importing needs a connection', async () => {
   device.goOffline();
 
   expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+});
+
+test('signing out deletes the copy of a picked file', async () => {
+  await chooseFile(THINGS_CSV);
+  await pressButton('Import 1 item');
+  await pressButton('See your inventory');
+  await pressTab('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
+
+  await screen.findByLabelText('Email');
+  expect(device.listTemporaryUris()).toEqual([]);
 });
