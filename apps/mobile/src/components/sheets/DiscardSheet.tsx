@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { SheetVisibilityProps } from './BottomSheet';
 import { ConfirmSheet } from './ConfirmSheet';
-import { runAfterSheetCloses } from './sheetScheduler';
+import { useCloseAndRun } from './sheetScheduler';
 
 type DiscardSheetProps = SheetVisibilityProps & {
   /** Called after this sheet is gone, because it dismisses the screen or sheet underneath. */
@@ -9,6 +9,7 @@ type DiscardSheetProps = SheetVisibilityProps & {
 };
 
 export function DiscardSheet({ isOpen, onClose, onDiscard }: DiscardSheetProps): ReactElement {
+  const closeAndRun = useCloseAndRun(onClose);
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -18,10 +19,7 @@ export function DiscardSheet({ isOpen, onClose, onDiscard }: DiscardSheetProps):
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       isDestructive
-      onConfirm={() => {
-        onClose();
-        runAfterSheetCloses(onDiscard);
-      }}
+      onConfirm={() => closeAndRun(onDiscard)}
     />
   );
 }

@@ -1,32 +1,46 @@
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
+export const SHEET_OPEN_DURATION_MS = 280;
 export const SHEET_CLOSE_DURATION_MS = 180;
-
 // iOS dismisses the view controller of a Modal asynchronously, after the Modal has unmounted.
-const NATIVE_DISMISSAL_MARGIN_MS = 80;
-const DISMISSAL_DURATION_MS = SHEET_CLOSE_DURATION_MS + NATIVE_DISMISSAL_MARGIN_MS;
+const NATIVE_DISMISSAL_DURATION_MS = 80;
 
 type SheetScheduler = {
-  recordDismissalStart: () => void;
+  /** Returns the function to call when the closing sheet's Modal has unmounted. */
+  startDismissal: () => () => void;
+  /** Calls `callback` when the current or the next dismissal has ended. */
+  runAfterDismissal: (callback: () => void) => void;
   /** Calls `present` as soon as no sheet is being dismissed. Returns a function that cancels it. */
   schedulePresentation: (present: () => void) => () => void;
 };
 
-/** iOS ignores a Modal that is presented while another one is being dismissed. */
+/** iOS ignores a view controller that is presented while another one is being dismissed. */
 export function createSheetScheduler(): SheetScheduler {
-  let dismissalEndTimeMs = 0;
+  const pendingCallbacks = new Set<() => void>();
+  let dismissalCount = 0;
+
+  function endDismissal(): void {
+    dismissalCount -= 1;
+    if (dismissalCount === 0) {
+      const callbacks = [...pendingCallbacks];
+      pendingCallbacks.clear();
+      callbacks.forEach((callback) => callback());
+    }
+  }
+
   return {
-    recordDismissalStart() {
-      dismissalEndTimeMs = performance.now() + DISMISSAL_DURATION_MS;
+    startDismissal() {
+      dismissalCount += 1;
+      return () => void setTimeout(endDismissal, NATIVE_DISMISSAL_DURATION_MS);
     },
+    runAfterDismissal: (callback) => void pendingCallbacks.add(callback),
     schedulePresentation(present) {
-      const delayMs = dismissalEndTimeMs - performance.now();
-      if (delayMs <= 0) {
+      if (dismissalCount === 0) {
         present();
-        return () => undefined;
+      } else {
+        pendingCallbacks.add(present);
       }
-      const timer = setTimeout(present, delayMs);
-      return () => clearTimeout(timer);
+      return () => void pendingCallbacks.delete(present);
     },
   };
 }
@@ -34,9 +48,13 @@ export function createSheetScheduler(): SheetScheduler {
 export const SheetSchedulerContext = createContext(createSheetScheduler());
 
 /**
- * Calls `callback` once a sheet that was just closed is gone. Use it for anything else that iOS
- * presents: a modal screen, a picker, the share sheet or the browser.
+ * Returns a function that closes a sheet and calls `callback` once it is gone. Use it for anything
+ * else that iOS presents: a modal screen, a picker, the share sheet or the browser.
  */
-export function runAfterSheetCloses(callback: () => void): void {
-  setTimeout(callback, DISMISSAL_DURATION_MS);
+export function useCloseAndRun(onClose: () => void): (callback: () => void) => void {
+  const scheduler = use(SheetSchedulerContext);
+  return (callback) => {
+    onClose();
+    scheduler.runAfterDismissal(callback);
+  };
 }

@@ -1,4 +1,4 @@
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SHEET_CLOSE_DURATION_MS, SheetSchedulerContext } from './sheetScheduler';
 
@@ -7,26 +7,26 @@ export function useIsSheetPresented(isOpen: boolean): boolean {
   const scheduler = use(SheetSchedulerContext);
   const [isPresented, setIsPresented] = useState(false);
 
-  // React runs every cleanup of a commit before its effects, so the order of siblings is irrelevant.
   useEffect(() => {
     if (!isOpen) {
       return;
     }
     Keyboard.dismiss();
-    const cancelPresentation = scheduler.schedulePresentation(() => setIsPresented(true));
-    return () => {
-      cancelPresentation();
-      scheduler.recordDismissalStart();
-    };
+    return scheduler.schedulePresentation(() => setIsPresented(true));
   }, [isOpen, scheduler]);
 
-  useEffect(() => {
+  // A layout effect runs before the effect of another sheet that opens in the same commit.
+  useLayoutEffect(() => {
     if (isOpen || !isPresented) {
       return;
     }
+    const reportUnmount = scheduler.startDismissal();
     const timer = setTimeout(() => setIsPresented(false), SHEET_CLOSE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, isPresented]);
+    return () => {
+      clearTimeout(timer);
+      reportUnmount();
+    };
+  }, [isOpen, isPresented, scheduler]);
 
   return isPresented;
 }

@@ -9,9 +9,9 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { SHEET_CLOSE_DURATION_MS } from './sheetScheduler';
+import { SHEET_CLOSE_DURATION_MS, SHEET_OPEN_DURATION_MS } from './sheetScheduler';
 
-const OPEN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const OPEN_TIMING = { duration: SHEET_OPEN_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const CLOSE_TIMING = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.in(Easing.quad) };
 const DRAG_ACTIVATION_DISTANCE = 6;
 const DISMISS_DISTANCE = 90;

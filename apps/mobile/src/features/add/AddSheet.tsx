@@ -3,24 +3,25 @@ import {
   BottomSheet,
   ListGroup,
   ListRow,
-  runAfterSheetCloses,
+  useCloseAndRun,
   type SheetVisibilityProps,
 } from '../../components';
-import { useAddOptions, type AddOption } from './useAddOptions';
+import { useAddOptions } from './useAddOptions';
 
 export function AddSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
   const { sheetOptions } = useAddOptions();
-
-  function selectOption(option: AddOption): void {
-    onClose();
-    runAfterSheetCloses(option.onPress);
-  }
+  const closeAndRun = useCloseAndRun(onClose);
 
   return (
     <BottomSheet title="Add to your inventory" isOpen={isOpen} onClose={onClose}>
       <ListGroup>
         {sheetOptions.map((option) => (
-          <ListRow key={option.title} {...option} isLarge onPress={() => selectOption(option)} />
+          <ListRow
+            key={option.title}
+            {...option}
+            isLarge
+            onPress={() => closeAndRun(option.onPress)}
+          />
         ))}
       </ListGroup>
     </BottomSheet>

@@ -10,7 +10,7 @@ import {
   BottomSheet,
   ListGroup,
   ListRow,
-  runAfterSheetCloses,
+  useCloseAndRun,
   type Action,
   type SheetVisibilityProps,
 } from '../../components';
@@ -36,6 +36,7 @@ export function AddFileSheet({
   children,
   ...sheetProps
 }: AddFileSheetProps): ReactElement {
+  const closeAndRun = useCloseAndRun(sheetProps.onClose);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const closeCamera = (): void => setIsCameraOpen(false);
   const remainingCount = MAX_ATTACHMENTS_PER_PARENT - fileCount;
@@ -47,11 +48,7 @@ export function AddFileSheet({
   const title = `Add a ${kind}`;
 
   function renderSource({ label, icon, onPress }: Action): ReactElement {
-    function selectSource(): void {
-      sheetProps.onClose();
-      runAfterSheetCloses(onPress);
-    }
-    return <ListRow title={label} icon={icon} isLarge onPress={selectSource} />;
+    return <ListRow title={label} icon={icon} isLarge onPress={() => closeAndRun(onPress)} />;
   }
 
   return (

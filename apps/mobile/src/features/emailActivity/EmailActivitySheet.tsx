@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import {
   BottomSheet,
   Button,
-  runAfterSheetCloses,
   Text,
+  useCloseAndRun,
   type SheetVisibilityProps,
 } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
@@ -22,6 +22,7 @@ export function EmailActivitySheet({
 }: EmailActivitySheetProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
+  const closeAndRun = useCloseAndRun(onClose);
   const actions = useEntryActions(entry);
   const { summary, explanation } = describeOutcome(entry, formatters);
   const { icon, tone } = ICON_BY_OUTCOME[entry.outcome];
@@ -41,10 +42,7 @@ export function EmailActivitySheet({
           key={action.label}
           {...action}
           variant={index === 0 ? 'primary' : 'tonal'}
-          onPress={() => {
-            onClose();
-            runAfterSheetCloses(action.onPress);
-          }}
+          onPress={() => closeAndRun(action.onPress)}
         />
       ))}
     </BottomSheet>

@@ -1,7 +1,7 @@
 import type { Attachment, AttachmentKind } from '@inventory/core';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { ConfirmSheet, IconButton, runAfterSheetCloses, useSheet } from '../../../components';
+import { ConfirmSheet, IconButton, useCloseAndRun, useSheet } from '../../../components';
 import { useCommitWithToast } from '../../asset/useCommitWithToast';
 
 const WARNING_BY_KIND: Record<AttachmentKind, string> = {
@@ -11,13 +11,13 @@ const WARNING_BY_KIND: Record<AttachmentKind, string> = {
 
 export function DeleteAttachmentButton({ attachment }: { attachment: Attachment }): ReactElement {
   const sheet = useSheet();
+  const closeAndRun = useCloseAndRun(sheet.close);
   const commitWithToast = useCommitWithToast();
   const { kind, parentId, fileId } = attachment;
 
   function deleteAttachment(): void {
-    sheet.close();
     // Deleting the last attachment closes the screen that presents the sheet.
-    runAfterSheetCloses(() =>
+    closeAndRun(() =>
       commitWithToast(
         { type: 'deleteAttachment', attachment: { kind, parentId, fileId } },
         'Deleted',
