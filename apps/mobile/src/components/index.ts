@@ -70,7 +70,7 @@ export { DateSheet } from './sheets/DateSheet';
 export { FormSheet } from './sheets/FormSheet';
 export type { Option } from './sheets/OptionList';
 export { MultiOptionSheet, OptionSheet } from './sheets/OptionSheet';
-export { useCloseAndRun } from './sheets/sheetScheduler';
+export { SHEET_OPEN_DURATION_MS, useCloseAndRun } from './sheets/sheetScheduler';
 export { useDiscardConfirmation } from './sheets/useDiscardConfirmation';
 export { useSheet } from './sheets/useSheet';
 

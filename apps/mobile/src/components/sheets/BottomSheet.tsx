@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetPanel } from './SheetPanel';
+import { SheetScrollView } from './SheetScrollView';
 import { useIsSheetPresented } from './useIsSheetPresented';
 
 export type SheetVisibilityProps = {
@@ -46,13 +47,7 @@ export function BottomSheet({
         header={<SheetHeader {...headerProps} />}
       >
         {isScrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
         ) : (
           <View style={[styles.content, styles.fixedContent]}>{children}</View>
         )}

@@ -44,6 +44,7 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
       title="Mark as sold"
       subtitle={joinDetails(worthText, asset.name)}
       form={form}
+      focusedField="saleTotal"
       createMutation={createMutation}
       submitLabel="Mark as sold"
       successMessage="Sale added to History"
@@ -70,7 +71,6 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
               {...field}
               label={soldQuantity > 1 ? `Sale price for ${soldQuantity}` : 'Sale price'}
               currency={asset.currency}
-              autoFocus
             />
           )}
         />

@@ -3,10 +3,8 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import {
   AmountField,
-  Button,
   CategoryField,
   FieldRow,
-  FormSheet,
   QuantityStepper,
   TextField,
   type SheetVisibilityProps,
@@ -16,7 +14,7 @@ import {
   amountTextSchema,
   ControlledField,
   itemNameSchema,
-  useSaveHandler,
+  SchemaFormSheet,
   useSchemaForm,
 } from '../../forms';
 import { useCategoryByNameKey } from '../../sync';
@@ -57,11 +55,9 @@ export function ReceiptRowSheet({
   });
   const isNewRow = row.name === '';
 
-  const handleSave = useSaveHandler(form, ({ unitPrice, currency, ...fields }) => {
+  function saveRow({ unitPrice, currency, ...fields }: RowOutput): void {
     onSave({ ...fields, unitPrice: { amountMinor: unitPrice, currency } });
-    sheetProps.onClose();
-    return Promise.resolve();
-  });
+  }
 
   function updateSuggestedCategory(name: string): void {
     if (categoryByNameKey && !form.getValues('isCategorySelected')) {
@@ -73,11 +69,13 @@ export function ReceiptRowSheet({
   }
 
   return (
-    <FormSheet
+    <SchemaFormSheet
       {...sheetProps}
       title={isNewRow ? 'Add item' : 'Edit item'}
-      isDirty={form.formState.isDirty}
-      footer={<Button label="Done" onPress={handleSave} />}
+      form={form}
+      focusedField={isNewRow ? 'name' : undefined}
+      submitLabel="Done"
+      onSave={saveRow}
     >
       <ControlledField
         form={form}
@@ -87,7 +85,6 @@ export function ReceiptRowSheet({
             {...field}
             label="Name"
             placeholder="What is it?"
-            autoFocus={isNewRow}
             onChange={(name) => {
               field.onChange(name);
               updateSuggestedCategory(name);
@@ -122,6 +119,6 @@ export function ReceiptRowSheet({
           />
         )}
       />
-    </FormSheet>
+    </SchemaFormSheet>
   );
 }

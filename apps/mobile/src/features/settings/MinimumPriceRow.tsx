@@ -2,13 +2,13 @@ import type { Money } from '@inventory/core';
 import Joi from 'joi';
 import Funnel from 'lucide-react-native/icons/funnel';
 import type { ReactElement } from 'react';
-import { AmountField, Button, FormSheet, ListRow, useSheet } from '../../components';
+import { AmountField, ListRow, useSheet } from '../../components';
 import { useFormatters } from '../../formatting';
 import {
   ControlledField,
   optionalAmountTextSchema,
-  useSaveHandler,
-  useSchemaForm,
+  SchemaFormSheet,
+  useSheetForm,
 } from '../../forms';
 import { useAccount } from '../../sync';
 
@@ -31,21 +31,12 @@ export function MinimumPriceRow({
   const { homeCurrency: currency } = useAccount().settings;
   const { formatAmountInput, formatPrice } = useFormatters();
   const sheet = useSheet();
-  const form = useSchemaForm<MinimumPriceValues, MinimumPriceOutput>(minimumPriceSchema, {
-    amount: '',
-    currency,
-  });
-
-  function openSheet(): void {
-    const isInHomeCurrency = minimumItemPrice?.currency === currency;
-    form.reset({ amount: isInHomeCurrency ? formatAmountInput(minimumItemPrice) : '', currency });
-    sheet.open();
-  }
-
-  const handleSave = useSaveHandler(form, async ({ amount: amountMinor }) => {
-    await onChange(amountMinor ? { amountMinor, currency } : null);
-    sheet.close();
-  });
+  const isInHomeCurrency = minimumItemPrice?.currency === currency;
+  const form = useSheetForm<MinimumPriceValues, MinimumPriceOutput>(
+    minimumPriceSchema,
+    { amount: isInHomeCurrency ? formatAmountInput(minimumItemPrice) : '', currency },
+    sheet.props.isOpen,
+  );
 
   return (
     <>
@@ -53,14 +44,18 @@ export function MinimumPriceRow({
         icon={Funnel}
         title="Skip items under"
         value={minimumItemPrice ? formatPrice(minimumItemPrice) : 'None'}
-        onPress={openSheet}
+        onPress={sheet.open}
       />
-      <FormSheet
+      <SchemaFormSheet
         {...sheet.props}
         title="Skip items under"
         subtitle={description}
-        isDirty={form.formState.isDirty}
-        footer={<Button label="Save" onPress={handleSave} />}
+        form={form}
+        focusedField="amount"
+        submitLabel="Save"
+        onSave={({ amount: amountMinor }) =>
+          onChange(amountMinor ? { amountMinor, currency } : null)
+        }
       >
         <ControlledField
           form={form}
@@ -71,12 +66,10 @@ export function MinimumPriceRow({
               label="Price per item"
               hint="Leave it empty to add everything."
               currency={currency}
-              autoFocus
-              onSubmitEditing={handleSave}
             />
           )}
         />
-      </FormSheet>
+      </SchemaFormSheet>
     </>
   );
 }

@@ -41,6 +41,7 @@ export function UnitAmountSheet({
       {...sheetProps}
       subtitle={name}
       form={form}
+      focusedField="amount"
       createMutation={(output) =>
         createMutation({ amountMinor: output.amount, currency: output.currency })
       }
@@ -56,7 +57,6 @@ export function UnitAmountSheet({
             label={quantity > 1 ? `${label} each` : label}
             hint={hint}
             currency={currency}
-            autoFocus
             selectTextOnFocus
           />
         )}
