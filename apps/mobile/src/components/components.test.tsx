@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Joi from 'joi';
 import { ValidationError } from '@inventory/core';
+import { AccessibilityInfo } from 'react-native';
 import { Path } from 'react-native-svg';
 import { toast } from 'sonner-native';
 import {
@@ -66,8 +67,7 @@ describe('a sheet', () => {
     screen.rerender(<SiblingSheets openTitle="First" />);
 
     expect(screen.queryByText('First')).toBeNull();
-    await finishAnimations();
-    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(await screen.findByText('First')).toBeOnTheScreen();
   });
 
   test('with a changed form closes only after Discard', async () => {
@@ -77,13 +77,17 @@ describe('a sheet', () => {
     pressButton('Close sheet');
     expect(onClose).not.toHaveBeenCalled();
     pressButton('Discard');
-    await finishAnimations();
-
-    expect(onClose).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
 });
 
 describe('a field', () => {
+  test('announces its error to screen readers', () => {
+    renderComponent(<TextField label="Name" value="" error="Enter a name." onChange={jest.fn()} />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a name.');
+  });
+
   test('finds a currency by its name', () => {
     const onChange = jest.fn();
     renderComponent(<CurrencyField label="Currency" value="USD" onChange={onChange} />);

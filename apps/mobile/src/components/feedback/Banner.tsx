@@ -7,6 +7,7 @@ import { TextLink } from '../buttons/TextLink';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { TONE_COLORS, type Tone } from './tone';
+import { useAnnouncement } from './useAnnouncement';
 
 type BannerProps = {
   message: string;
@@ -28,6 +29,8 @@ export function Banner({
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { background, foreground } = TONE_COLORS[tone];
+  const isError = tone === 'negative';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
@@ -36,8 +39,8 @@ export function Banner({
         <Text
           variant="control"
           color={foreground}
-          role={tone === 'negative' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isError ? 'alert' : undefined}
+          aria-live={isError ? 'off' : 'polite'}
           style={styles.message}
         >
           {message}

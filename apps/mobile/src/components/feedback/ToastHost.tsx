@@ -1,9 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 
 const TOAST_ANIMATION = { enter: FadeInUp.duration(200), exit: FadeOutUp.duration(150) };
+
+/** The library's own overlay is modal, which hides the screen from VoiceOver during a toast. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
@@ -13,6 +24,7 @@ export function ToastHost(): ReactElement {
       visibleToasts={1}
       animation={TOAST_ANIMATION}
       positionerStyle={styles.positioner}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Text } from '../text/Text';
 
 type FieldTexts = {
@@ -21,6 +22,7 @@ export function Field({
   children,
 }: Partial<FieldTexts> & { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label !== undefined && (
@@ -30,13 +32,7 @@ export function Field({
       )}
       {children}
       {error !== undefined && (
-        <Text
-          variant="caption"
-          color="negative"
-          role="alert"
-          aria-live="polite"
-          style={styles.text}
-        >
+        <Text variant="caption" color="negative" role="alert" style={styles.text}>
           {error}
         </Text>
       )}
