@@ -30,11 +30,14 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26, a swipe anywhere on the screen would go back, including a drag across a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
         <Stack.Screen
