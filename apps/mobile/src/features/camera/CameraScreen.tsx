@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { CameraState } from '../../device/deviceServices';
 import { usePermission } from '../../device/usePermission';
 import { CameraFallback } from './CameraFallback';
 import type { CameraScreenProps } from './cameraScreenProps';
@@ -11,7 +10,6 @@ export function CameraScreen({
   ...props
 }: CameraScreenProps & { isHidden?: boolean }): ReactElement | null {
   const permission = usePermission('camera');
-  const [cameraState, setCameraState] = useState<CameraState | null>(null);
   const [isFlashOn, setIsFlashOn] = useState(false);
 
   if (isHidden || permission.status === undefined) {
@@ -26,18 +24,5 @@ export function CameraScreen({
       />
     );
   }
-  if (cameraState?.status === 'unavailable') {
-    return (
-      <CameraFallback {...props} reason="unavailable" onActionPress={() => setCameraState(null)} />
-    );
-  }
-  return (
-    <Viewfinder
-      {...props}
-      cameraState={cameraState}
-      onCameraStateChange={setCameraState}
-      isFlashOn={isFlashOn}
-      onFlashChange={setIsFlashOn}
-    />
-  );
+  return <Viewfinder {...props} isFlashOn={isFlashOn} onFlashChange={setIsFlashOn} />;
 }

@@ -10,6 +10,7 @@ import { IconButton, NavigationHeader, ScreenStatusBar, Text } from '../../compo
 import type { CameraHandle, CameraState } from '../../device/deviceServices';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { applyOpacity, createThemedStyles, useAppTheme } from '../../theme';
+import { CameraFallback } from './CameraFallback';
 import type { CameraScreenProps } from './cameraScreenProps';
 import { FrameGuide } from './FrameGuide';
 import { ModeToggle } from './ModeToggle';
@@ -24,9 +25,6 @@ const HINT_BY_MODE: Record<CaptureMode, string> = {
 };
 
 type ViewfinderProps = CameraScreenProps & {
-  /** Null until the camera has started. */
-  cameraState: Extract<CameraState, { status: 'ready' }> | null;
-  onCameraStateChange: (state: CameraState) => void;
   isFlashOn: boolean;
   onFlashChange: (isFlashOn: boolean) => void;
 };
@@ -38,22 +36,15 @@ function useIsCameraActive(): boolean {
   return useIsFocused() && isForeground;
 }
 
-export function Viewfinder({
-  mode,
-  onModeChange,
-  notice,
-  filePickers,
-  onClose,
-  cameraState,
-  onCameraStateChange,
-  isFlashOn,
-  onFlashChange,
-}: ViewfinderProps): ReactElement {
+export function Viewfinder({ isFlashOn, onFlashChange, ...props }: ViewfinderProps): ReactElement {
+  const { mode, onModeChange, notice, filePickers, onClose } = props;
   const { camera, haptics } = useDeviceServices();
   const { spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isActive = useIsCameraActive();
+  // Null until the camera has started.
+  const [cameraState, setCameraState] = useState<CameraState | null>(null);
   const cameraRef = useRef<CameraHandle>(null);
 
   const capture = useMutation({
@@ -65,6 +56,12 @@ export function Viewfinder({
       haptics.playFeedback('light');
       capture.mutate(cameraRef.current, { onSuccess: (uri) => filePickers.submitPhoto(uri) });
     }
+  }
+
+  if (cameraState?.status === 'unavailable') {
+    return (
+      <CameraFallback {...props} reason="unavailable" onActionPress={() => setCameraState(null)} />
+    );
   }
 
   const flashButton = cameraState?.hasFlash && (
@@ -82,7 +79,7 @@ export function Viewfinder({
       <camera.View
         ref={cameraRef}
         isActive={isActive}
-        onStateChange={onCameraStateChange}
+        onStateChange={setCameraState}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.scrim, { paddingTop: insets.top }]}>
