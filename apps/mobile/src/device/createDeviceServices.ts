@@ -13,7 +13,7 @@ import { imageLibrary } from './adapters/imageLibrary';
 import { createLinks } from './adapters/links';
 import { foregroundMonitor, networkMonitor } from './adapters/monitors';
 import { createNotifications } from './adapters/notifications';
-import { getRegionalSettings } from './adapters/regionalSettings';
+import { createRegionalSettingsCache } from './adapters/regionalSettings';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
 import { systemAppearance } from './adapters/systemAppearance';
@@ -31,7 +31,7 @@ export function createDeviceServices(): DeviceServices {
     apiUrl,
     fetch,
     getCurrentTime: () => new Date(),
-    getRegionalSettings,
+    getRegionalSettings: createRegionalSettingsCache(),
     createUuid: randomUUID,
 
     databaseFiles: { openDatabase: openDatabaseAsync, deleteDatabase: deleteDatabaseAsync },
