@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import type { SchemaForm } from './useSchemaForm';
 
-type FieldBinding<Value> = {
+export type FieldBinding<Value> = {
   value: Value;
   error: string | undefined;
   onChange: (value: Value) => void;

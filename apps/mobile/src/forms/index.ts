@@ -1,4 +1,4 @@
-export { ControlledField } from './ControlledField';
+export { ControlledField, type FieldBinding } from './ControlledField';
 export * from './formSchemas';
 export { SchemaFormSheet, type SchemaFormSheetProps } from './SchemaFormSheet';
 export { useSaveHandler } from './useSaveHandler';

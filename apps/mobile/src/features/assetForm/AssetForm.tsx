@@ -9,7 +9,7 @@ import {
   useDiscardConfirmation,
 } from '../../components';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
-import { useSaveHandler } from '../../forms';
+import { ControlledField, useSaveHandler } from '../../forms';
 import { isNewFile, useCommitWithFiles } from '../../uploads';
 import { createPhotoMutations } from '../attachments/photoMutations';
 import type { Capture } from '../capture/extractFile';
@@ -17,7 +17,7 @@ import { ExtractionFailureBanner } from '../capture/ExtractionFailureBanner';
 import type { AssetFormOutput, AssetFormValues } from './assetFormValues';
 import { CategorySection } from './CategorySection';
 import { InsuranceSection } from './InsuranceSection';
-import { MerchantSection } from './MerchantSection';
+import { MerchantField } from './MerchantField';
 import { NameSection } from './NameSection';
 import { NotesSection } from './NotesSection';
 import { PriceSection } from './PriceSection';
@@ -90,7 +90,11 @@ export function AssetForm({
       {suggestedPrice && <PriceSuggestion form={form} price={suggestedPrice} />}
       <PurchaseDateSection form={form} />
       {capture && <RoomField form={form} />}
-      <MerchantSection form={form} />
+      <ControlledField
+        form={form}
+        name="merchant"
+        render={(field) => <MerchantField {...field} />}
+      />
       <ListGroup>
         <ValueSection form={form} />
         <InsuranceSection

@@ -1,43 +1,27 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CategoryField } from '../../components';
-import { ControlledField } from '../../forms';
-import { useCategoryByNameKey } from '../../sync';
 import type { AssetFormValues } from './assetFormValues';
-import { selectSuggestedCategory } from './suggestions';
+import { SuggestedCategoryField } from './SuggestedCategoryField';
 import type { FormSectionProps } from './useAssetForm';
 
 type CategorySectionProps = FormSectionProps & { initialValues: AssetFormValues };
 
 export function CategorySection({ form, initialValues }: CategorySectionProps): ReactElement {
-  const { control, setValue } = form;
-  const categoryByNameKey = useCategoryByNameKey().data;
-  const [name, merchant, isCategorySelected] = useWatch({
-    control,
-    name: ['name', 'merchant', 'isCategorySelected'],
+  const [name, merchant, category, isCategorySelected] = useWatch({
+    control: form.control,
+    name: ['name', 'merchant', 'category', 'isCategorySelected'],
   });
-
-  useEffect(() => {
-    if (!isCategorySelected && categoryByNameKey) {
-      const item = { name, merchant };
-      setValue('category', selectSuggestedCategory(item, initialValues, categoryByNameKey));
-    }
-  }, [name, merchant, isCategorySelected, initialValues, categoryByNameKey, setValue]);
-
   return (
-    <ControlledField
-      form={form}
-      name="category"
-      render={(field) => (
-        <CategoryField
-          {...field}
-          label="Category"
-          onChange={(category) => {
-            setValue('isCategorySelected', true);
-            field.onChange(category);
-          }}
-        />
-      )}
+    <SuggestedCategoryField
+      name={name}
+      merchant={merchant}
+      category={category}
+      isCategorySelected={isCategorySelected}
+      initialValues={initialValues}
+      onChange={(newCategory, isSelected) => {
+        form.setValue('isCategorySelected', isSelected);
+        form.setValue('category', newCategory, { shouldDirty: isSelected });
+      }}
     />
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { CurrencyField, DateField, FieldRow, PressableOpacity, TextField } from '../../components';
+import { CurrencyField, DateField, FieldRow, PressableOpacity } from '../../components';
 import { ControlledField } from '../../forms';
 import { useRootNavigation } from '../../navigation';
 import { useToday } from '../../session';
 import { createThemedStyles } from '../../theme';
 import type { NewFile } from '../../uploads';
+import { MerchantField } from '../assetForm/MerchantField';
 import { FileThumbnail } from '../attachments/FileThumbnail';
 import type { ReceiptForm } from './useReceiptForm';
 
@@ -54,14 +55,7 @@ export function PurchaseFields({ form, file }: PurchaseFieldsProps): ReactElemen
           <ControlledField
             form={form}
             name="merchant"
-            render={(field) => (
-              <TextField
-                {...field}
-                label="Bought from"
-                placeholder="Optional"
-                autoCapitalize="words"
-              />
-            )}
+            render={(field) => <MerchantField {...field} />}
           />
           {isWide && (
             <View style={styles.dateRow}>

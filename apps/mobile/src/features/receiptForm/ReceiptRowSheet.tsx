@@ -1,9 +1,9 @@
 import { quantitySchema } from '@inventory/core';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   AmountField,
-  CategoryField,
   FieldRow,
   QuantityStepper,
   TextField,
@@ -17,8 +17,7 @@ import {
   SchemaFormSheet,
   useSchemaForm,
 } from '../../forms';
-import { useCategoryByNameKey } from '../../sync';
-import { selectSuggestedCategory } from '../assetForm/suggestions';
+import { SuggestedCategoryField } from '../assetForm/SuggestedCategoryField';
 import { replaceCurrency, type ReceiptRow } from './receiptRows';
 
 type RowFields = Omit<ReceiptRow, 'unitPrice'> & { currency: string };
@@ -47,25 +46,19 @@ export function ReceiptRowSheet({
   ...sheetProps
 }: ReceiptRowSheetProps): ReactElement {
   const { formatAmountInput } = useFormatters();
-  const categoryByNameKey = useCategoryByNameKey().data;
   const form = useSchemaForm<RowValues, RowOutput>(rowSchema, {
     ...row,
     currency,
     unitPrice: row.unitPrice ? formatAmountInput(replaceCurrency(row.unitPrice, currency)) : '',
   });
+  const [name, category, isCategorySelected] = useWatch({
+    control: form.control,
+    name: ['name', 'category', 'isCategorySelected'],
+  });
   const isNewRow = row.name === '';
 
   function saveRow({ unitPrice, currency, ...fields }: RowOutput): void {
     onSave({ ...fields, unitPrice: { amountMinor: unitPrice, currency } });
-  }
-
-  function updateSuggestedCategory(name: string): void {
-    if (categoryByNameKey && !form.getValues('isCategorySelected')) {
-      form.setValue(
-        'category',
-        selectSuggestedCategory({ name, merchant }, row, categoryByNameKey),
-      );
-    }
   }
 
   return (
@@ -85,10 +78,6 @@ export function ReceiptRowSheet({
             {...field}
             label="Name"
             placeholder="What is it?"
-            onChange={(name) => {
-              field.onChange(name);
-              updateSuggestedCategory(name);
-            }}
             onNext={() => form.setFocus('unitPrice')}
           />
         )}
@@ -105,19 +94,16 @@ export function ReceiptRowSheet({
           render={(field) => <QuantityStepper {...field} label="Quantity" />}
         />
       </FieldRow>
-      <ControlledField
-        form={form}
-        name="category"
-        render={(field) => (
-          <CategoryField
-            {...field}
-            label="Category"
-            onChange={(category) => {
-              form.setValue('isCategorySelected', true);
-              field.onChange(category);
-            }}
-          />
-        )}
+      <SuggestedCategoryField
+        name={name}
+        merchant={merchant}
+        category={category}
+        isCategorySelected={isCategorySelected}
+        initialValues={row}
+        onChange={(newCategory, isSelected) => {
+          form.setValue('isCategorySelected', isSelected);
+          form.setValue('category', newCategory, { shouldDirty: isSelected });
+        }}
       />
     </SchemaFormSheet>
   );
