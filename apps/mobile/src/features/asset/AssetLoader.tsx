@@ -1,6 +1,5 @@
 import type { Asset, Attachment, Purchase, Snapshot } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
 import {
   combineQueries,
   useAsset,
@@ -8,6 +7,7 @@ import {
   usePurchaseById,
   useSnapshots,
 } from '../../sync';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { DeletedAssetScreen } from './DeletedAssetScreen';
 
 /** `purchase` is undefined while a sync has delivered the asset but not yet its purchase. */
@@ -29,19 +29,8 @@ export function AssetLoader({ assetId, render }: AssetLoaderProps): ReactElement
     photos: useAttachments(assetId),
   });
 
-  if (query.status === 'pending') {
-    return (
-      <Screen header={<NavigationHeader />}>
-        <LoadingState accessibilityLabel="Loading this item" />
-      </Screen>
-    );
-  }
-  if (query.status === 'error') {
-    return (
-      <Screen header={<NavigationHeader />}>
-        <ErrorState title="Can’t show this item" onRetry={query.refetch} />
-      </Screen>
-    );
+  if (query.status !== 'success') {
+    return <QueryFallbackScreen subject="this item" query={query} />;
   }
   const { asset, purchaseById, snapshots, photos } = query.data;
   if (asset === null || asset.status === 'discarded') {

@@ -1,6 +1,5 @@
 import type { Asset, ProofSources } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
 import {
   combineQueries,
   useAssets,
@@ -8,6 +7,7 @@ import {
   useIsFirstSyncPending,
   usePurchaseById,
 } from '../../sync';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 
 export type ExportData = ProofSources & { assets: readonly Asset[] };
 
@@ -24,13 +24,5 @@ export function ExportDataLoader({ title, children }: ExportDataLoaderProps): Re
   if (query.status === 'success' && !isFirstSyncPending) {
     return children(query.data);
   }
-  return (
-    <Screen header={<NavigationHeader title={title} />}>
-      {query.status === 'error' ? (
-        <ErrorState title="Can’t show your items" onRetry={query.refetch} />
-      ) : (
-        <LoadingState accessibilityLabel="Loading your items" />
-      )}
-    </Screen>
-  );
+  return <QueryFallbackScreen title={title} subject="your items" query={query} />;
 }

@@ -1,7 +1,7 @@
 import { isAcceptedAsset } from '@inventory/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
+import { EmptyState, NavigationHeader, Screen } from '../../components';
 import {
   combineQueries,
   useAssets,
@@ -10,6 +10,7 @@ import {
   useRecaps,
   useSnapshots,
 } from '../../sync';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { RecapContent } from './RecapContent';
 
 export function RecapScreen(): ReactElement {
@@ -20,25 +21,12 @@ export function RecapScreen(): ReactElement {
     snapshots: useSnapshots(),
     purchaseById: usePurchaseById(),
   });
-  const header = <NavigationHeader title="Weekly recap" />;
-
-  if (query.status === 'pending' || isFirstSyncPending) {
-    return (
-      <Screen header={header}>
-        <LoadingState accessibilityLabel="Loading your recap" />
-      </Screen>
-    );
-  }
-  if (query.status === 'error') {
-    return (
-      <Screen header={header}>
-        <ErrorState title="Can’t show your recap" onRetry={query.refetch} />
-      </Screen>
-    );
+  if (query.status !== 'success' || isFirstSyncPending) {
+    return <QueryFallbackScreen title="Weekly recap" subject="your recap" query={query} />;
   }
   if (!query.data.assets.some(isAcceptedAsset)) {
     return (
-      <Screen header={header}>
+      <Screen header={<NavigationHeader title="Weekly recap" />}>
         <EmptyState
           icon={CalendarDays}
           title="No recap yet"

@@ -6,8 +6,6 @@ import {
   Button,
   ButtonRow,
   EmptyState,
-  ErrorState,
-  LoadingState,
   NavigationHeader,
   Screen,
   Text,
@@ -18,6 +16,7 @@ import { useRootNavigation } from '../../navigation';
 import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { BulkDecisionButton } from './BulkDecisionButton';
 import { ReviewCard } from './ReviewCard';
 import { isPossibleReturn, listReviewAssets } from './reviewQueue';
@@ -92,15 +91,7 @@ export function ReviewScreen(): ReactElement {
   if (query.status === 'success') {
     return <ReviewContent {...query.data} />;
   }
-  return (
-    <Screen header={HEADER}>
-      {query.status === 'pending' ? (
-        <LoadingState accessibilityLabel="Loading the items to review" />
-      ) : (
-        <ErrorState title="Can’t show the items to review" onRetry={query.refetch} />
-      )}
-    </Screen>
-  );
+  return <QueryFallbackScreen title="Review" subject="the items to review" query={query} />;
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({

@@ -13,8 +13,8 @@ import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { AssetPriceList } from '../assetRows/AssetPriceList';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { formatFilterLabel } from './formatFilterLabel';
-import { SpendingFallback } from './SpendingFallback';
 import { describePeriod } from './spendingPeriods';
 import { SpendingTotal } from './SpendingTotal';
 
@@ -61,7 +61,7 @@ export function SpendingItemsScreen({ route }: RootScreenProps<'SpendingItems'>)
   const title = formatFilterLabel(route.params.filter, useFormatters());
 
   if (query.status !== 'success') {
-    return <SpendingFallback title={title} query={query} />;
+    return <QueryFallbackScreen title={title} subject="your spending" query={query} />;
   }
   return (
     <Screen header={<NavigationHeader title={title} />} isScrollable={false}>

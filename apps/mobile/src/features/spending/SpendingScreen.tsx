@@ -11,7 +11,7 @@ import { Button, EmptyState, NavigationHeader, Screen, SegmentedControl } from '
 import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
-import { SpendingFallback } from './SpendingFallback';
+import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { describePeriod, PERIOD_OPTIONS } from './spendingPeriods';
 import { SpendingReport } from './SpendingReport';
 
@@ -73,7 +73,7 @@ export function SpendingScreen(): ReactElement {
   const query = combineQueries({ assets: useAssets(), purchaseById: usePurchaseById() });
 
   if (query.status !== 'success') {
-    return <SpendingFallback title="Spending" query={query} />;
+    return <QueryFallbackScreen title="Spending" subject="your spending" query={query} />;
   }
   return <SpendingContent {...query.data} />;
 }
