@@ -1,27 +1,17 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { getApiErrorMessage } from '../../api';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  NavigationHeader,
-  Screen,
-} from '../../components';
-import { useCopyText } from '../../device/useCopyText';
-import { useAccount, useIsOffline } from '../../sync';
+import { EmptyState, ErrorState, LoadingState, NavigationHeader, Screen } from '../../components';
+import { useIsOffline } from '../../sync';
+import { CopyAddressButton } from '../forwarding/CopyAddressButton';
 import { EmailActivityList } from './EmailActivityList';
 import { useEmailActivity } from './useEmailActivity';
 
 type NoEntriesStateProps = { query: ReturnType<typeof useEmailActivity> };
 
 function NoEntriesState({ query }: NoEntriesStateProps): ReactElement {
-  const { forwardingAddress } = useAccount();
   const isOffline = useIsOffline();
-  const copyText = useCopyText();
 
   if (isOffline) {
     return (
@@ -51,12 +41,7 @@ function NoEntriesState({ query }: NoEntriesStateProps): ReactElement {
       title="No recent emails"
       message="Forward an order confirmation, and you’ll see here what became of it."
     >
-      <Button
-        label="Copy forwarding address"
-        icon={Copy}
-        variant="tonal"
-        onPress={() => copyText(forwardingAddress)}
-      />
+      <CopyAddressButton label="Copy forwarding address" variant="tonal" />
     </EmptyState>
   );
 }

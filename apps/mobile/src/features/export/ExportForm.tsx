@@ -1,10 +1,7 @@
 import { EXPORT_FORMATS, selectExportAssets, type ExportRequest } from '@inventory/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement } from 'react';
 import {
-  Banner,
-  Button,
   EmptyState,
   Footnote,
   GroupLabel,
@@ -14,35 +11,11 @@ import {
   Screen,
 } from '../../components';
 import { useToday } from '../../session';
-import { useIsOffline, useSyncNow } from '../../sync';
+import { OnlineButton } from '../online/OnlineButton';
 import { ContentOptions } from './ContentOptions';
 import type { ExportData } from './ExportDataLoader';
 import { DESCRIPTION_BY_FORMAT } from './exportFormats';
 import { ProofCard } from './ProofCard';
-
-type FormFooterProps = { isEmpty: boolean; onSubmit: () => void };
-
-function FormFooter({ isEmpty, onSubmit }: FormFooterProps): ReactElement {
-  const isOffline = useIsOffline();
-  const syncNow = useSyncNow();
-  return (
-    <>
-      {isOffline && (
-        <Banner
-          icon={CloudOff}
-          message="Needs connection"
-          action={{ label: 'Retry', onPress: () => void syncNow() }}
-        />
-      )}
-      <Button
-        label={isEmpty ? 'No items to export' : 'Create and share'}
-        icon={Share}
-        isDisabled={isOffline || isEmpty}
-        onPress={onSubmit}
-      />
-    </>
-  );
-}
 
 type ExportFormProps = ExportData & {
   request: ExportRequest;
@@ -65,6 +38,7 @@ export function ExportForm({
     [assets, scope, date],
   );
   const isArchive = request.format === 'zip';
+  const isEmpty = !isArchive && exportAssets.length === 0;
   const header = <NavigationHeader title="Export inventory" />;
 
   if (assets.length === 0) {
@@ -81,7 +55,14 @@ export function ExportForm({
   return (
     <Screen
       header={header}
-      footer={<FormFooter isEmpty={!isArchive && exportAssets.length === 0} onSubmit={onSubmit} />}
+      footer={
+        <OnlineButton
+          label={isEmpty ? 'No items to export' : 'Create and share'}
+          icon={Share}
+          isDisabled={isEmpty}
+          onPress={onSubmit}
+        />
+      }
     >
       {exportAssets.length > 0 && (
         <ProofCard {...proofSources} assets={exportAssets} scope={scope} date={date} />

@@ -1,6 +1,5 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -11,17 +10,16 @@ import {
   IconTile,
   useSheet,
 } from '../../components';
-import { useCopyText } from '../../device/useCopyText';
 import { useApiClient } from '../../session';
 import { useAccount, useIsOffline, useSyncNow } from '../../sync';
 import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
+import { CopyAddressButton } from './CopyAddressButton';
 
 export function ForwardingAddressCard(): ReactElement {
   const { forwardingAddress } = useAccount();
   const apiClient = useApiClient();
   const syncNow = useSyncNow();
   const isOffline = useIsOffline();
-  const copyText = useCopyText();
   const regenerateSheet = useSheet();
 
   async function regenerateAddress(): Promise<void> {
@@ -37,13 +35,7 @@ export function ForwardingAddressCard(): ReactElement {
         subtitle={forwardingAddress}
       />
       <ButtonRow>
-        <Button
-          label="Copy"
-          icon={Copy}
-          variant="tonal"
-          isCompact
-          onPress={() => copyText(forwardingAddress)}
-        />
+        <CopyAddressButton label="Copy" variant="tonal" isCompact />
         <Button
           label="Regenerate"
           variant="neutral"

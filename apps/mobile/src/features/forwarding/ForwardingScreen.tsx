@@ -1,9 +1,7 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
-import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import {
-  Button,
   Card,
   CardHeader,
   Footnote,
@@ -13,10 +11,10 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components';
-import { useCopyText } from '../../device/useCopyText';
 import { useAccount, useSyncNow } from '../../sync';
 import { SyncBanners } from '../sync/SyncBanners';
 import { ConfirmationCard } from './ConfirmationCard';
+import { CopyAddressButton } from './CopyAddressButton';
 import { ForwardingStepRow } from './ForwardingStepRow';
 import {
   MAIL_PROVIDER_OPTIONS,
@@ -27,7 +25,6 @@ import {
 export function ForwardingScreen(): ReactElement {
   const { forwardingAddress, forwardingConfirmation } = useAccount();
   const syncNow = useSyncNow();
-  const copyText = useCopyText();
   const [mailProvider, setMailProvider] = useState<MailProvider>('gmail');
 
   return (
@@ -40,12 +37,10 @@ export function ForwardingScreen(): ReactElement {
           title="Send your orders here"
           subtitle={forwardingAddress}
         />
-        <Button
+        <CopyAddressButton
           label="Copy address"
-          icon={Copy}
           variant={forwardingConfirmation ? 'tonal' : 'primary'}
           isCompact
-          onPress={() => copyText(forwardingAddress)}
         />
       </Card>
       <GroupLabel title="Set it up once, in three steps" />

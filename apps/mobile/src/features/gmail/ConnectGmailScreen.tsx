@@ -1,17 +1,10 @@
 import type { GmailImportPeriod } from '@inventory/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  Button,
-  Footnote,
-  GroupLabel,
-  NavigationHeader,
-  Screen,
-  SegmentedControl,
-} from '../../components';
-import { useAccount, useIsOffline } from '../../sync';
+import { Footnote, GroupLabel, NavigationHeader, Screen, SegmentedControl } from '../../components';
+import { useAccount } from '../../sync';
 import { createThemedStyles } from '../../theme';
+import { OnlineButton } from '../online/OnlineButton';
 import { GmailDisclosure } from './GmailDisclosure';
 import { GmailUnavailableState } from './GmailUnavailableState';
 import { useGmailAuthorization } from './useGmailAuthorization';
@@ -26,7 +19,6 @@ const IMPORT_PERIOD_OPTIONS: { value: GmailImportPeriod; label: string }[] = [
 export function ConnectGmailScreen(): ReactElement {
   const styles = useStyles();
   const { gmail } = useAccount();
-  const isOffline = useIsOffline();
   const { startAuthorization, isPending } = useGmailAuthorization();
   const [importPeriod, setImportPeriod] = useState<GmailImportPeriod>('one_year');
   const header = (
@@ -52,13 +44,10 @@ export function ConnectGmailScreen(): ReactElement {
       />
       {/* Not a fixed footer, so that the whole disclosure precedes it on a small phone too. */}
       <View style={styles.acceptance}>
-        <Footnote icon={isOffline ? CloudOff : undefined} align="center">
-          {isOffline ? 'Needs connection' : 'Next, you’ll choose your Google account.'}
-        </Footnote>
-        <Button
+        <Footnote align="center">Next, you’ll choose your Google account.</Footnote>
+        <OnlineButton
           label="Agree and connect"
           isLoading={isPending}
-          isDisabled={isOffline}
           onPress={() => startAuthorization({ importPeriod })}
         />
       </View>

@@ -84,6 +84,5 @@ test('cannot connect while offline', async () => {
 
   device.goOffline();
 
-  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Agree and connect' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
 });
