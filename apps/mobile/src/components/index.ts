@@ -3,7 +3,7 @@ export { Button } from './buttons/Button';
 export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
 export { PressableOpacity } from './buttons/PressableOpacity';
-export { PressableSurface } from './buttons/PressableSurface';
+export { DISABLED_STYLE, PressableSurface } from './buttons/PressableSurface';
 export { TextLink } from './buttons/TextLink';
 
 export { BarChart } from './charts/BarChart';
@@ -45,6 +45,7 @@ export { TILE_SHAPES, type TileSize } from './icons/tileShapes';
 export { Card } from './layout/Card';
 export { CardHeader } from './layout/CardHeader';
 export { Divider } from './layout/Divider';
+export { Freeze } from './layout/Freeze';
 export { Hero } from './layout/Hero';
 export { Screen } from './layout/Screen';
 export { useListContentStyle } from './layout/screenInsets';

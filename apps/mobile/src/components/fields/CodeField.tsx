@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
@@ -6,8 +7,6 @@ import { Field, type FieldProps } from './Field';
 import { FieldBox } from './FieldBox';
 import { ThemedInput, type ThemedInputProps } from './ThemedInput';
 import { useInputFocus } from './useInputFocus';
-
-const DIGIT_COUNT = 6;
 
 type CodeFieldProps = FieldProps<string> &
   Pick<ThemedInputProps, 'ref' | 'autoFocus'> & {
@@ -28,13 +27,13 @@ export function CodeField({
 }: CodeFieldProps): ReactElement {
   const styles = useStyles();
   const { isFocused, focusHandlers } = useInputFocus();
-  const activeIndex = Math.min(value.length, DIGIT_COUNT - 1);
+  const activeIndex = Math.min(value.length, SIGN_IN_CODE_LENGTH - 1);
 
   // There is no maxLength, which would cut a pasted "123 456" before its space is removed.
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, DIGIT_COUNT);
+    const code = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     onChange(code);
-    if (code.length === DIGIT_COUNT && code !== value) {
+    if (code.length === SIGN_IN_CODE_LENGTH && code !== value) {
       onComplete?.(code);
     }
   }
@@ -43,7 +42,7 @@ export function CodeField({
     <Field error={error} hint={hint}>
       <View>
         <View aria-hidden style={styles.boxes}>
-          {Array.from({ length: DIGIT_COUNT }, (_unused, index) => (
+          {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_unused, index) => (
             <FieldBox
               key={index}
               isFocused={isFocused && index === activeIndex}

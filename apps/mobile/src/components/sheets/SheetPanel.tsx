@@ -1,17 +1,12 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useAppTheme } from '../../theme';
+import { Freeze } from '../layout/Freeze';
 import { useSheetMotion } from './useSheetMotion';
-
-// The owner of a sheet usually clears its data on closing, while the sheet is still visible.
-const FrozenWhileClosing = memo<{ isOpen: boolean; children: ReactNode }>(
-  ({ children }) => children,
-  (_previousProps, nextProps) => !nextProps.isOpen,
-);
 
 type SheetPanelProps = {
   isOpen: boolean;
@@ -22,6 +17,7 @@ type SheetPanelProps = {
   children: ReactNode;
 };
 
+/** The content is frozen while the sheet closes, because its owner usually clears the data then. */
 export function SheetPanel({
   isOpen,
   isFullHeight,
@@ -62,10 +58,10 @@ export function SheetPanel({
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
-                <FrozenWhileClosing isOpen={isOpen}>{header}</FrozenWhileClosing>
+                <Freeze isFrozen={!isOpen}>{header}</Freeze>
               </View>
             </GestureDetector>
-            <FrozenWhileClosing isOpen={isOpen}>{children}</FrozenWhileClosing>
+            <Freeze isFrozen={!isOpen}>{children}</Freeze>
           </Animated.View>
         </KeyboardAvoidingView>
       </View>

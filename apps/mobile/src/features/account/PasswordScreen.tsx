@@ -1,10 +1,10 @@
-import type { SendCodeRequest, SendCodeResponse } from '@inventory/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getApiErrorMessage } from '../../api';
 import { showErrorToast } from '../../components';
 import { useApiClient } from '../../session';
 import { useAccount } from '../../sync';
+import { requestCode } from '../auth/authRequests';
 import { ResetPasswordForm } from './ResetPasswordForm';
 import { SetPasswordForm } from './SetPasswordForm';
 
@@ -14,12 +14,7 @@ export function PasswordScreen(): ReactElement {
   const apiClient = useApiClient();
   const [challengeId, setChallengeId] = useState<string | null>(null);
   const sendCode = useMutation({
-    mutationFn: () =>
-      apiClient.requestJson<SendCodeResponse>({
-        method: 'POST',
-        path: '/auth/codes',
-        json: { email, purpose: 'reset_password' } satisfies SendCodeRequest,
-      }),
+    mutationFn: () => requestCode(apiClient, { email, purpose: 'reset_password' }),
     onSuccess: (response) => setChallengeId(response.challengeId),
     onError: (error) => showErrorToast(getApiErrorMessage(error)),
   });

@@ -1,7 +1,6 @@
 import type { Attachment } from '@inventory/core';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { Icon, PressableSurface, useSheet } from '../../components';
 import { createThemedStyles } from '../../theme';
 import type { NewFile } from '../../uploads';
@@ -25,19 +24,14 @@ export function PhotosField({ photos, onAdd, onRemove }: PhotosFieldProps): Reac
   const sheet = useSheet();
   const [firstPhoto] = photos;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    sheet.open();
-  }
-
   return (
     <>
       {firstPhoto ? (
-        <AddPhotoTile photoCount={photos.length} onPress={openSheet}>
+        <AddPhotoTile photoCount={photos.length} onPress={sheet.open}>
           <FileThumbnail file={firstPhoto} style={styles.tile} />
         </AddPhotoTile>
       ) : (
-        <PressableSurface aria-label="Add a photo" onPress={openSheet} style={styles.tile}>
+        <PressableSurface aria-label="Add a photo" onPress={sheet.open} style={styles.tile}>
           <Icon icon={ImagePlus} size={32} color="textSecondary" strokeWidth={1.9} />
         </PressableSurface>
       )}

@@ -8,7 +8,7 @@ import type {
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { createApiClient } from '../../api';
+import { createApiClient, type ApiClient } from '../../api';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useSessionManager } from '../../session';
 import type { AuthStackParamList, CodeRequest } from './authRoutes';
@@ -33,17 +33,20 @@ export function useCodeSignIn(): AuthRequest<CodeSignInRequest> {
   return useSignIn('/auth/code-sign-in');
 }
 
+export function requestCode(
+  apiClient: ApiClient,
+  json: SendCodeRequest,
+): Promise<SendCodeResponse> {
+  return apiClient.requestJson({ method: 'POST', path: '/auth/codes', json });
+}
+
 /** Emails a code, then opens the code screen, or updates its challenge if it is already open. */
 export function useSendCode(): AuthRequest<CodeRequest> {
   const apiClient = createApiClient(useDeviceServices());
   const navigation = useNavigation<NativeStackNavigationProp<AuthStackParamList>>();
   return useMutation({
     mutationFn: async ({ email, purpose, newPassword }: CodeRequest) => {
-      const { challengeId } = await apiClient.requestJson<SendCodeResponse>({
-        method: 'POST',
-        path: '/auth/codes',
-        json: { email, purpose } satisfies SendCodeRequest,
-      });
+      const { challengeId } = await requestCode(apiClient, { email, purpose });
       navigation.navigate('SignInCode', { email, purpose, newPassword, challengeId });
     },
   });

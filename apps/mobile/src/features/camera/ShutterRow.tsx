@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, PressableOpacity } from '../../components';
+import { DISABLED_STYLE, IconButton, PressableOpacity } from '../../components';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 import type { CameraScreenProps } from './cameraScreenProps';
 
@@ -34,7 +34,7 @@ export function ShutterRow({
         onPress={onShutterPress}
         style={styles.shutter}
       >
-        <View style={[styles.disc, isShutterDisabled && styles.disabledDisc]} />
+        <View style={[styles.disc, isShutterDisabled && DISABLED_STYLE]} />
       </PressableOpacity>
       <View style={styles.trailing}>
         {mode === 'receipt' && (
@@ -67,6 +67,5 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     borderColor: colors.onHero,
   },
   disc: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.onHero },
-  disabledDisc: { opacity: 0.45 },
   trailing: { width: MIN_TOUCH_SIZE },
 }));

@@ -1,12 +1,11 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
+import type { SheetVisibilityProps } from '../../components';
 import { useApiClient } from '../../session';
 import { useSyncNow } from '../../sync';
 import { ConfirmRequestSheet } from '../online/ConfirmRequestSheet';
 
-type DisconnectSheetProps = { isOpen: boolean; onClose: () => void };
-
-export function DisconnectSheet(sheetProps: DisconnectSheetProps): ReactElement {
+export function DisconnectSheet(sheetProps: SheetVisibilityProps): ReactElement {
   const apiClient = useApiClient();
   const syncNow = useSyncNow();
 

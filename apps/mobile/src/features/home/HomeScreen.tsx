@@ -1,7 +1,7 @@
 import { isAcceptedAsset } from '@inventory/core';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { ErrorState, LoadingState } from '../../components';
+import type { ReactElement } from 'react';
+import { ErrorState, Freeze, LoadingState } from '../../components';
 import { useToday } from '../../session';
 import {
   combineQueries,
@@ -14,12 +14,6 @@ import { Dashboard } from './Dashboard';
 import { EmptyHome } from './EmptyHome';
 import { HomeHero } from './HomeHero';
 import { HomeLayout } from './HomeLayout';
-
-// Home stays mounted behind other screens, where an edit must not recalculate its figures.
-const FrozenWhileUnfocused = memo<{ isFocused: boolean; children: ReactNode }>(
-  ({ children }) => children,
-  (_previousProps, nextProps) => !nextProps.isFocused,
-);
 
 export function HomeScreen(): ReactElement {
   const query = combineQueries({ assets: useAssets(), snapshots: useSnapshots() });
@@ -42,13 +36,14 @@ export function HomeScreen(): ReactElement {
       </HomeLayout>
     );
   }
+  // Home stays mounted behind other screens, where an edit must not recalculate its figures.
   return (
-    <FrozenWhileUnfocused isFocused={isFocused}>
+    <Freeze isFrozen={!isFocused}>
       {query.data.assets.some(isAcceptedAsset) ? (
         <Dashboard {...query.data} today={today} conversion={conversion} />
       ) : (
         <EmptyHome homeCurrency={conversion.homeCurrency} />
       )}
-    </FrozenWhileUnfocused>
+    </Freeze>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, PressableOpacity, Text, type Action } from '../../components';
+import { DISABLED_STYLE, Icon, PressableOpacity, Text, type Action } from '../../components';
 import { createThemedStyles, type ColorToken } from '../../theme';
 
 // The largest scale at which five labels fit a 320 pt screen.
@@ -20,7 +20,7 @@ export function SelectionToolbar({ actions, isDisabled }: SelectionToolbarProps)
           aria-label={`${label}, selected items`}
           disabled={isDisabled}
           onPress={onPress}
-          style={[styles.button, isDisabled && styles.disabled]}
+          style={[styles.button, isDisabled && DISABLED_STYLE]}
         >
           <Icon icon={icon} color={color} />
           <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
@@ -40,5 +40,4 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     backgroundColor: colors.surface,
   },
   button: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  disabled: { opacity: 0.45 },
 }));
