@@ -55,7 +55,8 @@ export function OptionList<Value>({
       <ListGroup>
         <FlatList
           data={matchingOptions}
-          keyExtractor={({ label, description }) => joinLabels(label, description)}
+          // Two columns of an imported file can have the same label.
+          keyExtractor={(option) => String(options.indexOf(option))}
           initialNumToRender={INITIAL_ROW_COUNT}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
