@@ -6,6 +6,10 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
 /** Matches by prefix, because the name of a tab with a badge includes the badge's count. */
 export async function pressTab(label) {
   fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${label}`) }));

@@ -2,7 +2,7 @@ import { buildAsset } from '@inventory/core/test';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { confirmSale, openInventoryItem, sellOpenItem } from '../../../test/assetInteractions';
 import { signInHeadlessClient } from '../../../test/headlessClient';
-import { fillField, pressButton, pressTab } from '../../../test/interactions';
+import { fillField, pressButton, pressControl, pressTab } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 import { writeServerRows } from '../../../test/testUser';
 
@@ -144,7 +144,7 @@ describe('deleting', () => {
     await screen.findByText('Delete “Laptop”?');
     const [sheetRow] = screen.getAllByRole('button', { name: /^I no longer have it/ });
     fireEvent.press(sheetRow);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Stolen' }));
+    await pressControl('radio', 'Stolen');
 
     await pressButton('Move to History');
 

@@ -5,7 +5,7 @@ import {
   openInventoryItem,
   selectCalendarDate,
 } from '../../../test/assetInteractions';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 import { waitForServerAssets } from '../../../test/serverAssets';
 import { writeServerRows } from '../../../test/testUser';
@@ -56,7 +56,7 @@ describe('adding an item', () => {
     const { account } = await renderSignedInApp();
     await fillNewItem({ name: 'Laptop' });
     await pressButton('Category, Electronics');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Office' }));
+    await pressControl('radio', 'Office');
 
     await fillField('Name', 'Sofa');
     await saveForm();

@@ -1,6 +1,6 @@
 import { createCategoryCorrection } from '@inventory/core';
 import { buildAsset, buildAttachment, buildPurchase } from '@inventory/core/test';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openInventoryItem } from '../../../test/assetInteractions';
 import {
   HARDWARE_RECEIPT_LINES,
@@ -8,7 +8,7 @@ import {
   photographReceipt,
   waitForUpload,
 } from '../../../test/captureInteractions';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 
 const HEADPHONES_PHOTO = {
@@ -151,8 +151,8 @@ describe('Receipt mode', () => {
   test('saves only the ticked rows, as the user edited them', async () => {
     const { account, device } = await renderSignedInApp();
     await photographReceipt(device, HARDWARE_RECEIPT_LINES);
-    fireEvent.press(await screen.findByRole('checkbox', { name: /work light/i }));
-    fireEvent.press(await screen.findByRole('checkbox', { name: /step ladder/i }));
+    await pressControl('checkbox', /work light/i);
+    await pressControl('checkbox', /step ladder/i);
     await pressButton(/^Cordless drill,/i);
     await fillField('Price each', '119.50');
     await pressButton('Done');

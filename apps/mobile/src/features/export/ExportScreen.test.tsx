@@ -1,6 +1,6 @@
 import { buildAsset, buildPurchase } from '@inventory/core/test';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, pressTab } from '../../../test/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl, pressTab } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 
 // The first export compiles the worker thread's TypeScript.
@@ -22,20 +22,16 @@ async function openExport(options = {}) {
   return app;
 }
 
-async function selectOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 /** Marks the camera and the tablet as stolen, and leaves the sofa. */
 async function startBurglaryClaim(options = {}) {
   const assets = ['Camera', 'Tablet', 'Sofa'].map((name) => buildAsset({ name }));
   const app = await renderSignedInApp({ assets, ...options });
   await pressTab('Inventory');
   await pressButton('Select items');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Camera/ }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Tablet/ }));
+  await pressControl('checkbox', /^Camera/);
+  await pressControl('checkbox', /^Tablet/);
   await pressButton('Mark as, selected items');
-  await selectOption('Stolen');
+  await pressControl('radio', 'Stolen');
   await pressButton('Save and start a claim');
   return app;
 }
@@ -57,7 +53,7 @@ test('shares a PDF report by default', async () => {
 test('a claim has the items that were just marked as stolen', async () => {
   const { device } = await startBurglaryClaim();
 
-  await selectOption(/^Spreadsheet/);
+  await pressControl('radio', /^Spreadsheet/);
   await pressButton('Create and share');
 
   const { bytes } = await waitForSharedFile(device);
@@ -120,7 +116,7 @@ test('a full disk is not reported as a connection failure', async () => {
     },
   });
 
-  await selectOption(/^Spreadsheet/);
+  await pressControl('radio', /^Spreadsheet/);
   await pressButton('Create and share');
 
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
@@ -128,7 +124,7 @@ test('a full disk is not reported as a connection failure', async () => {
 
 test('signing out deletes the exported file', async () => {
   const { device } = await openExport();
-  await selectOption(/^Download all my data/);
+  await pressControl('radio', /^Download all my data/);
   await pressButton('Create and share');
   await pressButton('Done');
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressTab } from '../../../test/interactions';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl, pressTab } from '../../../test/interactions';
 import { renderSignedInApp } from '../../../test/renderApp';
 
 const THINGS_CSV = `Name,Price,Date
@@ -50,7 +50,7 @@ test('includes a row that was skipped as food', async () => {
   await chooseFile(THINGS_CSV);
   await pressButton('Food or digital, 1');
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Whole bean coffee/ }));
+  await pressControl('checkbox', /^Whole bean coffee/);
   await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: 'Import 2 items' })).toBeVisible();
@@ -80,7 +80,7 @@ test('lets the user assign an unrecognized column', async () => {
   await chooseFile('Nazwa,Cena\nBiurko,120');
 
   await pressButton('Name, None');
-  fireEvent.press(await screen.findByRole('radio', { name: /^Nazwa/ }));
+  await pressControl('radio', /^Nazwa/);
   await pressButton('Show preview');
 
   expect(await screen.findByRole('button', { name: 'To review, 1' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildAsset } from '@inventory/core/test';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pressTab } from '../../../test/interactions';
+import { fillField, pressButton, pressControl, pressTab } from '../../../test/interactions';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { waitForServerAssets } from '../../../test/serverAssets';
 import { writeServerRows } from '../../../test/testUser';
@@ -18,10 +18,6 @@ async function renderInventory(assets = [laptop, tent, shelf]) {
   await pressTab('Inventory');
   await screen.findByLabelText(SEARCH_LABEL);
   return app;
-}
-
-async function pressOption(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function expectRowNames(expectedNames) {
@@ -61,7 +57,7 @@ test('filters by category', async () => {
   await renderInventory();
 
   await pressButton('Category');
-  await pressOption('checkbox', 'Sports');
+  await pressControl('checkbox', 'Sports');
   await pressButton('Done');
 
   await expectRowNames(['Tent']);
@@ -71,7 +67,7 @@ test('sorts by name', async () => {
   await renderInventory();
 
   await pressButton('Sort by, Highest value');
-  await pressOption('radio', 'Name A–Z');
+  await pressControl('radio', 'Name A–Z');
 
   await expectRowNames(['Étagère', 'Laptop', 'Tent']);
 });
@@ -117,10 +113,10 @@ describe('selection', () => {
   test('changes the category of the selected items', async () => {
     const { account } = await renderInventory();
     fireEvent(await screen.findByRole('button', { name: /^Tent/ }), 'longPress');
-    await pressOption('checkbox', /^Étagère/);
+    await pressControl('checkbox', /^Étagère/);
 
     await pressButton('Category, selected items');
-    await pressOption('radio', 'Office');
+    await pressControl('radio', 'Office');
 
     await waitForServerAssets(account, {
       Laptop: { category: 'electronics' },

@@ -1,7 +1,7 @@
 import { buildAsset } from '@inventory/core/test';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { signInHeadlessClient } from '../../../test/headlessClient';
-import { fillField, pressButton, pressTab } from '../../../test/interactions';
+import { fillField, pressButton, pressControl, pressTab } from '../../../test/interactions';
 import { createTestDevice, renderSignedInApp } from '../../../test/renderApp';
 import { callTestServer } from '../../../test/server/callTestServer';
 import { createApiClient } from '../../api';
@@ -13,10 +13,6 @@ async function renderSettings(options?) {
   const result = await renderSignedInApp(options);
   await pressTab('Settings');
   return result;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function savePassword() {
