@@ -1,4 +1,10 @@
-import { buildEmail, buildOrderEmail, deliverEmail, startTestServer } from '../../test';
+import {
+  buildEmail,
+  buildOrderEmail,
+  buildRefundEmail,
+  deliverEmail,
+  startTestServer,
+} from '../../test';
 import { emailActivityExpiryJob } from './emailActivityExpiryJob';
 
 const START_TIME = '2027-01-08T12:00:00.000Z';
@@ -35,6 +41,16 @@ async function expireActivityAfter(days) {
   server.clock.advanceTime({ days });
   await emailActivityExpiryJob.run(server.dependencies);
 }
+
+test('the entry of a refund is updated when its order arrives later', async () => {
+  const { id } = await deliverEmail(server, user, buildRefundEmail());
+
+  await deliverEmail(server, user, buildOrderEmail());
+
+  expect(await requestEntries()).toContainEqual(
+    expect.objectContaining({ id, outcome: 'possible_return', reviewItemCount: 1 }),
+  );
+});
 
 test('an entry has the time, shop, sender domain and outcome of its message', async () => {
   await deliverEmail(server, user, buildOrderEmail());

@@ -21,7 +21,12 @@ export type QueuedMessage = Pick<InboundMessage, (typeof QUEUED_MESSAGE_COLUMNS)
 export type MessageResult = { outcome: Exclude<EmailOutcome, 'queued'> } & Partial<
   Pick<
     InboundMessage,
-    'externalId' | 'merchant' | 'senderDomain' | 'addedItemCount' | 'reviewItemCount'
+    | 'externalId'
+    | 'merchant'
+    | 'senderDomain'
+    | 'addedItemCount'
+    | 'reviewItemCount'
+    | 'unmatchedReversalId'
   >
 >;
 

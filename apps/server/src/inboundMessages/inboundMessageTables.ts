@@ -20,5 +20,7 @@ export type InboundMessageTables = {
     senderDomain: string | null;
     addedItemCount: Generated<number>;
     reviewItemCount: Generated<number>;
+    /** The message's refund or cancellation, until its order arrives. */
+    unmatchedReversalId: string | null;
   };
 };

@@ -35,6 +35,7 @@ function summarizeResults(
     outcome: addedAssets.length > 0 ? 'items_added' : (otherOutcome ?? 'not_purchase'),
     addedItemCount: addedAssets.length,
     reviewItemCount: new Set(reviewAssetIds).size,
+    unmatchedReversalId: reversalResults.map((result) => result.unmatchedReversalId).find(Boolean),
   };
 }
 

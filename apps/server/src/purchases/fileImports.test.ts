@@ -62,6 +62,15 @@ describe('item keys', () => {
     expect(await user.ingestOrder()).toEqual(['already_imported']);
   });
 
+  test('a review card is retained when a file lists the card itself', async () => {
+    await user.ingestOrder({ totalMinor: 15_000, items: [] });
+    const [reviewCard] = await user.pullAssets();
+
+    await importItems(reviewCard.id);
+
+    expect(await user.pullAssets()).toEqual([reviewCard]);
+  });
+
   describe("with the ID of one of the user's assets", () => {
     const assetId = randomUUID();
 
@@ -98,6 +107,15 @@ describe('undo', () => {
     await user.undoImport(IMPORT_ID);
 
     expect(await importItems('row-1')).toEqual(['added']);
+  });
+
+  test('leaves a review card for an order whose email arrived after the import', async () => {
+    await importItems('row-1');
+    await user.ingestOrder();
+
+    await user.undoImport(IMPORT_ID);
+
+    expect(await user.pullAssets()).toMatchObject([{ reviewReason: 'missing_items' }]);
   });
 
   test("does not affect another user's import", async () => {

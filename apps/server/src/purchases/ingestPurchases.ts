@@ -3,6 +3,7 @@ import { addDays, createSnapshot, splitIntoBatches, type CalendarDate } from '@i
 import { getUserDate } from '../accounts/userDate';
 import { getUser } from '../accounts/userRepository';
 import type { Dependencies } from '../dependencies';
+import { markReversalAsMatched } from '../inboundMessages/emailActivityRepository';
 import type { UserScope, UserTransaction } from '../sync/userTransaction';
 import { writeRowChanges } from '../sync/writeRowChanges';
 import { cleanOrder, type CleanOrder } from './cleanOrder';
@@ -80,6 +81,9 @@ async function writePlan(
     await writeOrders(transaction, chunk, today);
   }
   await insertKnownItems(transaction, addedItemKeys, importId ?? null);
+  for (const match of orderPlans.flatMap(({ reversalMatches }) => reversalMatches ?? [])) {
+    await markReversalAsMatched(transaction, match.reversalId, match.assets.length);
+  }
   if (gmailLink) {
     const purchaseIds = orderPlans.flatMap(({ purchaseId }) => purchaseId ?? []);
     await addGmailLink(transaction, purchaseIds, gmailLink);

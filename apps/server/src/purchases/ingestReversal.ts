@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, type Asset } from '@inventory/core';
 import { getUserDate } from '../accounts/userDate';
 import { isAnyOf } from '../database/isAnyOf';
@@ -17,11 +18,13 @@ export type ReversalResult = {
   outcome: 'possible_return' | 'unmatched_reversal' | 'already_imported';
   /** The assets that were sent to review. */
   assets: Asset[];
+  /** Present when the reversal was stored for an order that has not arrived. */
+  unmatchedReversalId?: string;
 };
 
 function createReversal({ orderKey, orderDate, totalMinor, items }: CleanOrder): KnownReversal {
   const itemNameKeys = items.map(({ name }) => createComparisonKey(name)).sort();
-  return { orderKey, reversalDate: orderDate, totalMinor, itemNameKeys };
+  return { id: randomUUID(), orderKey, reversalDate: orderDate, totalMinor, itemNameKeys };
 }
 
 function isSameReversal(first: KnownReversal, second: KnownReversal): boolean {
@@ -65,5 +68,7 @@ export async function ingestReversal(
   const assets = await listReversedAssets(transaction, reversal);
   await insertKnownReversal(transaction, reversal);
   await writeRowChanges(transaction, { upserts: { assets } });
-  return { outcome: assets.length > 0 ? 'possible_return' : 'unmatched_reversal', assets };
+  return assets.length > 0
+    ? { outcome: 'possible_return', assets }
+    : { outcome: 'unmatched_reversal', assets, unmatchedReversalId: reversal.id };
 }

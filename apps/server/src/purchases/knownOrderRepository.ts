@@ -28,7 +28,7 @@ export function listKnownOrders(
     .execute();
 }
 
-/** Of an existing order it replaces only the columns that describe the items. */
+/** Of an existing order it replaces only the columns that describe its items and imports. */
 export async function upsertKnownOrders(
   { database, userId }: UserTransaction,
   orders: readonly KnownOrder[],
@@ -44,6 +44,7 @@ export async function upsertKnownOrders(
       items = excluded.items,
       has_item_keys = excluded.has_item_keys,
       placeholder_asset_id = excluded.placeholder_asset_id,
+      import_id = excluded.import_id,
       items_import_id = excluded.items_import_id
   `.execute(database);
 }

@@ -34,6 +34,8 @@ export type OrderPlan = {
   newPurchase?: Purchase;
   knownOrder?: KnownOrder;
   discardedPlaceholder?: Asset;
+  /** The earlier refunds and cancellations that send assets of the order to review. */
+  reversalMatches?: { reversalId: string; assets: Asset[] }[];
 };
 
 function listItems(order: CleanOrder): IncomingItem[] {
@@ -99,17 +101,24 @@ function applyEarlierReversals(
   result: OrderResult,
   knownOrder: KnownOrder,
   { state }: PlanningContext,
-): OrderResult {
+): Pick<OrderPlan, 'result' | 'reversalMatches'> {
   const reversals = state.reversalsByOrderKey.get(knownOrder.orderKey);
   if (!reversals) {
-    return result;
+    return { result };
   }
-  const assets = listAddedAssets(result);
-  const reversedAssets = reversals.flatMap((reversal) =>
-    applyReversal(reversal, knownOrder, assets),
-  );
+  const addedAssets = listAddedAssets(result);
+  const reversalMatches = reversals
+    .map((reversal) => ({
+      reversalId: reversal.id,
+      assets: applyReversal(reversal, knownOrder, addedAssets),
+    }))
+    .filter(({ assets }) => assets.length > 0);
+  const reversedAssets = reversalMatches.flatMap(({ assets }) => assets);
   const reversedAssetById = new Map(reversedAssets.map((asset) => [asset.id, asset]));
-  return mapAssets(result, (asset) => reversedAssetById.get(asset.id) ?? asset);
+  return {
+    result: mapAssets(result, (asset) => reversedAssetById.get(asset.id) ?? asset),
+    reversalMatches,
+  };
 }
 
 function planNewOrder(order: CleanOrder, context: PlanningContext): OrderPlan {
@@ -126,10 +135,10 @@ function planNewOrder(order: CleanOrder, context: PlanningContext): OrderPlan {
   }
   const knownOrder = createKnownOrder(order, purchase, result, context.importId);
   return {
-    result: applyEarlierReversals(result, knownOrder, context),
     purchaseId: purchase.id,
     newPurchase: purchase,
     knownOrder,
+    ...applyEarlierReversals(result, knownOrder, context),
   };
 }
 
@@ -153,10 +162,24 @@ function planPlaceholderReplacement(
   );
   const knownOrder = createKnownOrder(order, purchase, result, context.importId);
   return {
-    result: applyEarlierReversals(result, knownOrder, context),
+    ...applyEarlierReversals(result, knownOrder, context),
     purchaseId: purchase.id,
-    knownOrder,
+    knownOrder: { ...knownOrder, importId: null },
     discardedPlaceholder: firstAsset ? undefined : { ...placeholder, status: 'discarded' },
+  };
+}
+
+function planCopy(
+  order: CleanOrder,
+  knownOrder: KnownOrder,
+  { source }: PlanningContext,
+): OrderPlan {
+  const isEmailOfImportedOrder = source !== 'file_import' && knownOrder.importId !== null;
+  return {
+    result: listItems(order).map(() => ({ outcome: 'already_imported' })),
+    purchaseId: knownOrder.purchaseId,
+    // The email is not read again, so undoing the import must not delete its purchase.
+    knownOrder: isEmailOfImportedOrder ? { ...knownOrder, importId: null } : undefined,
   };
 }
 
@@ -168,8 +191,10 @@ export function planOrder(order: CleanOrder, context: PlanningContext): OrderPla
   }
   const { purchaseId, items } = knownOrder;
   const placeholder = context.state.placeholderByPurchaseId.get(purchaseId);
-  if (placeholder && items.length === 0 && order.items.length > 0) {
+  // An exported CSV lists the review card itself, under the card's ID.
+  const hasNewItems = order.items.some(({ itemKey }) => itemKey !== knownOrder.placeholderAssetId);
+  if (placeholder && items.length === 0 && hasNewItems) {
     return planPlaceholderReplacement(order, placeholder, context);
   }
-  return { result: listItems(order).map(() => ({ outcome: 'already_imported' })), purchaseId };
+  return planCopy(order, knownOrder, context);
 }
