@@ -74,6 +74,18 @@ describe('conflicts', () => {
     expect(await phone.listRows('assets')).toEqual([]);
   });
 
+  test('an edit stays in the outbox when its push is lost', async () => {
+    const { phone } = await signInTwoClients();
+    await phone.commitMutations(buildEdit({ name: 'Work laptop' }));
+    phone.device.interceptRequest(PUSH_PATH, loseRequest);
+
+    await phone.runSync();
+
+    expect(await phone.listOutbox()).toMatchObject([
+      { mutation: { changes: { name: 'Work laptop' } } },
+    ]);
+  });
+
   test('a retry after a lost response does not overwrite a later edit', async () => {
     const { phone, tablet } = await signInTwoClients();
     await phone.commitMutations(buildEdit({ name: 'First name' }));
