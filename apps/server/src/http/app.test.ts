@@ -22,6 +22,12 @@ test('forbids caching of a response to GET', async () => {
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
+test('does not name the framework in a response', async () => {
+  const { headers } = await server.sendRequest('GET', '/health');
+
+  expect(headers.has('x-powered-by')).toBe(false);
+});
+
 test('names the field of an invalid request', async () => {
   const response = await server.sendRequest('POST', '/auth/codes', {
     email: 'ada',

@@ -4,6 +4,7 @@ import {
   referrerPolicy,
   strictTransportSecurity,
   xContentTypeOptions,
+  xPoweredBy,
 } from 'helmet';
 
 /** The phone's HTTP cache would retain a user's responses after sign-out. It stores only GET. */
@@ -23,5 +24,6 @@ export const SECURITY_HEADERS = [
   strictTransportSecurity({ includeSubDomains: false }),
   referrerPolicy(),
   xContentTypeOptions(),
+  xPoweredBy(),
   forbidCaching,
 ];
