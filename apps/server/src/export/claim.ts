@@ -21,6 +21,8 @@ import { DateTime } from 'luxon';
 import { listScopedEntries, NAME_COLLATOR, type ExportEntry } from './exportEntries';
 import type { ExportTask } from './exportTask';
 
+const NO_ROOM_TITLE = 'No room';
+
 export type Age = { years: number; months: number };
 
 export type ClaimItem = ExportEntry & {
@@ -70,23 +72,18 @@ function calculateAge(purchaseDate: CalendarDate, date: CalendarDate): Age {
 
 /** Returns the groups in alphabetical order, followed by the entries that have no room. */
 function groupEntries(entries: ExportEntry[], grouping: ExportGrouping): EntryGroup[] {
-  const groupByKey = new Map<string, EntryGroup>();
-  const noRoomGroup: EntryGroup = { title: 'No room', entries: [] };
-  for (const entry of entries) {
-    const title = grouping === 'room' ? entry.asset.room : CATEGORY_LABELS[entry.asset.category];
-    if (title === null) {
-      noRoomGroup.entries.push(entry);
-      continue;
-    }
-    const key = createNameKey(title);
-    const group = groupByKey.get(key) ?? { title, entries: [] };
-    group.entries.push(entry);
-    groupByKey.set(key, group);
-  }
-  const groups = [...groupByKey.values()].sort((first, second) =>
-    NAME_COLLATOR.compare(first.title, second.title),
+  const getTitle = ({ asset }: ExportEntry): string | null =>
+    grouping === 'room' ? asset.room : CATEGORY_LABELS[asset.category];
+
+  const groups = Array.from(
+    groupBy(entries, (entry) => createNameKey(getTitle(entry) ?? NO_ROOM_TITLE)).values(),
+    (group) => ({ title: group.map(getTitle)[0] ?? NO_ROOM_TITLE, entries: group }),
   );
-  return noRoomGroup.entries.length > 0 ? [...groups, noRoomGroup] : groups;
+  return groups.sort(
+    (first, second) =>
+      Number(first.title === NO_ROOM_TITLE) - Number(second.title === NO_ROOM_TITLE) ||
+      NAME_COLLATOR.compare(first.title, second.title),
+  );
 }
 
 function calculateTotals(

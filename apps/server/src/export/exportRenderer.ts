@@ -51,13 +51,14 @@ export function createExportRenderer({
   });
 
   async function renderFile(task: ExportTask, signal: AbortSignal): Promise<ExportFile> {
-    if (piscina.queueSize >= MAX_QUEUED_TASKS) {
-      throw new ApiError('rate_limited', `Export queue is full: queueSize=${piscina.queueSize}`);
-    }
     // The thread writes to a file and not to the response, so that a slow phone does not occupy it.
     const outputDirectory = await mkdtemp(join(tmpdir(), 'inventory-export-'));
     const outputPath = join(outputDirectory, 'output');
     try {
+      // No await separates the check from the task, so that simultaneous requests are counted.
+      if (piscina.queueSize >= MAX_QUEUED_TASKS) {
+        throw new ApiError('rate_limited', `Export queue is full: queueSize=${piscina.queueSize}`);
+      }
       await piscina.run(
         { task, outputPath },
         {

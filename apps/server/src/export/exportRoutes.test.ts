@@ -9,7 +9,10 @@ const SOLD = { status: 'sold', saleDate: '2026-06-01', saleTotalMinor: 5_000 };
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: '2027-01-08T12:00:00Z' });
+  server = await startTestServer({
+    now: '2027-01-08T12:00:00Z',
+    environment: { ROLES: 'api', HOURLY_EXPORTS_PER_USER: '1' },
+  });
 });
 
 afterAll(() => server.stop());
@@ -40,6 +43,15 @@ describe('request', () => {
     const { body } = await user.sendRequest('POST', '/exports', request);
 
     expect(body.error).toMatchObject({ code: 'invalid_request', field });
+  });
+
+  test('is refused over the hourly limit', async () => {
+    const owner = await createOwner(server);
+    await owner.exportFile({ format: 'csv' });
+
+    const { status } = await owner.sendRequest('POST', '/exports', { format: 'csv' });
+
+    expect(status).toBe(429);
   });
 
   test("another user's asset IDs select nothing", async () => {

@@ -9,11 +9,11 @@ import {
   REMOVAL_REASON_LABELS,
   type Asset,
   type CalendarDate,
-  type Purchase,
   type ValueBasis,
 } from '@inventory/core';
 import { stringify } from 'csv-stringify/sync';
 import { escapeTextCell } from '../tabular/textCell';
+import type { ExportEntry } from './exportEntries';
 import {
   BOOLEAN_LABELS,
   INVENTORY_CSV_HEADERS,
@@ -21,8 +21,6 @@ import {
   REVIEW_REASON_LABELS,
   STATUS_LABELS,
 } from './inventoryCsvLabels';
-
-export type InventoryCsvEntry = { asset: Asset; purchase: Purchase };
 
 /** The importer ignores the columns that are added here, because it derives their values. */
 const HEADERS = {
@@ -90,7 +88,7 @@ function formatText(text: string | null): string | null {
   return text === null ? null : escapeTextCell(text);
 }
 
-function createRecord({ asset, purchase }: InventoryCsvEntry, date: CalendarDate): CsvRecord {
+function createRecord({ asset, purchase }: ExportEntry<Asset>, date: CalendarDate): CsvRecord {
   function formatAmount(amountMinor: number | null = null): string | null {
     return amountMinor === null ? null : convertMinorToDecimal(amountMinor, asset.currency);
   }
@@ -147,7 +145,7 @@ function createRecord({ asset, purchase }: InventoryCsvEntry, date: CalendarDate
  * @param valuationDate - An asset that was sold or removed earlier is valued on that date instead.
  */
 export function createInventoryCsv(
-  entries: readonly InventoryCsvEntry[],
+  entries: readonly ExportEntry<Asset>[],
   valuationDate: CalendarDate,
 ): string {
   const rows = entries.map((entry) => {

@@ -8,7 +8,7 @@ import { createImage } from '../../../test/files';
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: '2027-01-08T12:00:00Z' });
+  server = await startTestServer({ now: '2027-01-08T12:00:00Z', environment: { ROLES: 'api' } });
 });
 
 afterAll(() => server.stop());
@@ -176,6 +176,15 @@ describe('receipts', () => {
       expect.stringMatching(/Invoice front.*Page 3 of 4/),
       expect.stringMatching(/Invoice back.*Page 4 of 4/),
     ]);
+  });
+
+  test('a PDF receipt of 21 pages ends at its 20th page with a notice', async () => {
+    const owner = await createOwner(server);
+    await owner.attachReceipt(await createTextPdf(Array(21).fill('Invoice')));
+
+    const pages = await owner.exportReportPages();
+
+    expect(pages.at(-1)).toMatch(/20 of 21 .* Only its first 20 pages are shown/);
   });
 
   test('a PDF that only restricts editing is included', async () => {

@@ -31,7 +31,13 @@ async function drawPhoto(
   const image = photo && (await readPhoto(media, photo));
   document.save().roundedRect(PAGE_MARGIN, top, PHOTO_SIZE, PHOTO_SIZE, CORNER_RADIUS);
   if (image) {
-    document.clip().image(image, PAGE_MARGIN, top, { width: PHOTO_SIZE, height: PHOTO_SIZE });
+    document
+      .clip()
+      .image(image, PAGE_MARGIN, top, {
+        cover: [PHOTO_SIZE, PHOTO_SIZE],
+        align: 'center',
+        valign: 'center',
+      });
   } else {
     document.fill(COLORS.background);
     const paragraph = {
