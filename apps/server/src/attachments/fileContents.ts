@@ -1,4 +1,5 @@
 import {
+  hasPdfHeader,
   MAX_IMAGE_PIXELS,
   THUMBNAIL_EDGE_PIXELS,
   type AttachmentContentType,
@@ -12,16 +13,27 @@ import type { FileContents } from './mediaStore';
 const ORIGINAL_QUALITY = 85;
 const THUMBNAIL_QUALITY = 72;
 
-const DETECTED_TYPES_BY_CONTENT_TYPE: Record<AttachmentContentType, string[]> = {
-  'image/jpeg': ['image/jpeg', 'image/png', 'image/webp'],
-  'application/pdf': ['application/pdf'],
-};
+const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 // sharp shares Node's four pool threads with file access and password hashing.
 const limitImageConcurrency = pLimit(2);
 
 function throwUnreadableError(): never {
   throw new ApiError('unreadable_file', 'The image cannot be decoded');
+}
+
+export function validatePdfType(body: Buffer): void {
+  if (!hasPdfHeader(body)) {
+    throw new ApiError('unsupported_file_type', 'Expected a file with a PDF header');
+  }
+}
+
+async function validateImageType(body: Buffer): Promise<void> {
+  const detectedType = (await fileTypeFromBuffer(body))?.mime ?? 'unknown';
+  if (!IMAGE_MIME_TYPES.includes(detectedType)) {
+    const message = `Expected a JPEG, PNG or WebP image: detectedType=${detectedType}`;
+    throw new ApiError('unsupported_file_type', message);
+  }
 }
 
 /** Reads only the image's header. */
@@ -56,14 +68,11 @@ export async function createFileContents(
   body: Buffer,
   contentType: AttachmentContentType,
 ): Promise<FileContents> {
-  const detectedType = (await fileTypeFromBuffer(body))?.mime ?? 'unknown';
-  if (!DETECTED_TYPES_BY_CONTENT_TYPE[contentType].includes(detectedType)) {
-    const message = `Content does not match: contentType=${contentType}, detectedType=${detectedType}`;
-    throw new ApiError('unsupported_file_type', message);
-  }
   if (contentType === 'application/pdf') {
+    validatePdfType(body);
     return { original: body };
   }
+  await validateImageType(body);
   await validatePixelCount(body);
   return limitImageConcurrency(encodeImage, body).catch(throwUnreadableError);
 }

@@ -80,11 +80,19 @@ describe('POST /extractions/pdf', () => {
     expect(body.result.items).toMatchObject([{ name: 'Desk Lamp', unitPriceMinor: 2499 }]);
   });
 
+  test('reads a file that has line breaks before its header', async () => {
+    const pdf = await buildPdf(['Desk Lamp', '$24.99'], ['Total', '$24.99']);
+
+    const { body } = await postPdf(Buffer.concat([Buffer.from('\r\n\r\n'), pdf]));
+
+    expect(body.result.totalMinor).toBe(2499);
+  });
+
   test.each([
     ['another file type', Buffer.from('Desk Lamp'), 'unsupported_file_type'],
     ['a damaged PDF', Buffer.from('%PDF-1.7 truncated'), 'unreadable_file'],
     ['more than 20 MB', Buffer.alloc(MAX_FILE_BYTES + 1), 'payload_too_large'],
-  ])('refuses %s', async (_, bytes, expectedCode) => {
+  ])('refuses %s', async (_description, bytes, expectedCode) => {
     expect((await postPdf(bytes)).body.error.code).toBe(expectedCode);
   });
 });

@@ -1,18 +1,13 @@
 import type { ExtractionResponse, ExtractionResult, ImageEvidence, Money } from '@inventory/core';
-import { fileTypeFromBuffer } from 'file-type';
 import { getUserDate } from '../accounts/userDate';
 import { getUser, type User } from '../accounts/userRepository';
+import { validatePdfType } from '../attachments/fileContents';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/apiError';
 import { findMarketPrices, type MarketPriceDependencies } from '../valuation/marketPriceService';
-import { ExtractionError } from './extractionError';
+import { throwApiError } from './throwApiError';
 
 export type ExtractionDependencies = MarketPriceDependencies &
   Pick<Dependencies, 'clock' | 'database' | 'itemExtractor' | 'rateLimiter'>;
-
-export function throwApiError(error: unknown): never {
-  throw error instanceof ExtractionError ? new ApiError('unreadable_file', error.message) : error;
-}
 
 async function findSuggestedPrice(
   dependencies: ExtractionDependencies,
@@ -48,10 +43,7 @@ export async function extractPdf(
   userId: string,
   pdfBytes: Buffer,
 ): Promise<ExtractionResponse> {
-  const detectedType = (await fileTypeFromBuffer(pdfBytes))?.mime ?? 'unknown';
-  if (detectedType !== 'application/pdf') {
-    throw new ApiError('unsupported_file_type', `Expected a PDF: detectedType=${detectedType}`);
-  }
+  validatePdfType(pdfBytes);
   const { homeCurrency } = await getUser(database, userId);
   const result = await itemExtractor
     .extractFromPdf(pdfBytes, { homeCurrency })

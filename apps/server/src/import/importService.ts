@@ -9,7 +9,7 @@ import {
 import { getUserDate, getUserTimeZone } from '../accounts/userDate';
 import { getUser } from '../accounts/userRepository';
 import type { Dependencies } from '../dependencies';
-import { throwApiError } from '../extraction/extractionService';
+import { throwApiError } from '../extraction/throwApiError';
 import { ApiError } from '../http/apiError';
 import { listAddedAssets } from '../purchases/incomingOrder';
 import { ingestPurchases, previewPurchases } from '../purchases/ingestPurchases';

@@ -32,3 +32,10 @@ export type Attachment = {
 export function createAttachmentId(parentId: string, fileId: string): string {
   return `${parentId}:${fileId}`;
 }
+
+const PDF_HEADER_SEARCH_BYTES = 1024;
+
+/** PDF viewers accept other bytes before the header, and some shops' invoices have them. */
+export function hasPdfHeader(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, PDF_HEADER_SEARCH_BYTES)).includes('%PDF');
+}

@@ -1,9 +1,8 @@
-import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@inventory/core';
+import { hasPdfHeader, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@inventory/core';
 import type { Bytes, ImageEncoder, LocalImage, PickedDocument } from '../../device/deviceServices';
 
 /** Retains the small print of a long receipt, in a file of about 1 MB. */
 const MAX_PHOTO_EDGE_PIXELS = 2560;
-const PDF_SIGNATURE = '%PDF';
 
 export const USER_MESSAGE_BY_FILE_REFUSAL = {
   too_large: `That file is over ${MAX_FILE_MEGABYTES} MB. Choose a smaller one.`,
@@ -39,8 +38,7 @@ export async function prepareDocument(
     return { refusal: 'too_large' };
   }
   const bytes = await readBytes();
-  const isPdf = String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
-  return isPdf
+  return hasPdfHeader(bytes)
     ? { file: { contentType: 'application/pdf', uri, bytes } }
     : preparePhoto(imageEncoder, uri);
 }
