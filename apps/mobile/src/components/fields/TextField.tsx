@@ -16,7 +16,13 @@ const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as c
 
 const INPUT_PROPS_BY_TYPE = {
   text: {},
-  email: { ...VERBATIM_INPUT_PROPS, inputMode: 'email', autoComplete: 'email' },
+  // iOS pairs a saved password with the field whose content type is `username`.
+  email: {
+    ...VERBATIM_INPUT_PROPS,
+    inputMode: 'email',
+    autoComplete: 'email',
+    textContentType: 'username',
+  },
   password: { ...VERBATIM_INPUT_PROPS, autoComplete: 'current-password' },
   newPassword: { ...VERBATIM_INPUT_PROPS, autoComplete: 'new-password' },
   /** A serial number, a model number or a transaction ID. */
