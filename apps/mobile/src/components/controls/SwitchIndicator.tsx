@@ -6,13 +6,13 @@ import { createThemedStyles } from '../../theme';
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const MAX_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 const TOGGLE_DURATION_MS = 150;
 
 /** Draws the state of the switch that contains it. */
 export function SwitchIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
   const styles = useStyles();
-  const thumbOffset = isChecked ? THUMB_TRAVEL : 0;
+  const thumbOffset = isChecked ? MAX_THUMB_OFFSET : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(thumbOffset, { duration: TOGGLE_DURATION_MS }) }],
   }));

@@ -19,7 +19,7 @@ export function SheetHeader({ title, subtitle, icon, iconTone }: SheetHeaderProp
   const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.header}>
-      <View style={styles.grabber} />
+      <View style={styles.dragHandle} />
       {icon && !isShortWindow && <IconTile icon={icon} tone={iconTone} size="large" />}
       <View style={styles.texts}>
         <Text variant="title" role="heading" numberOfLines={3}>
@@ -42,7 +42,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  grabber: {
+  dragHandle: {
     alignSelf: 'center',
     width: 36,
     height: 5,

@@ -6,17 +6,17 @@ type DiscardConfirmation = {
   /** Render it anywhere in the screen. */
   discardSheet: ReactElement;
   /** Call it after a successful save, before navigating away. */
-  allowLeaving: () => void;
+  allowNavigation: () => void;
 };
 
 /** Asks before any navigation removes the current screen while `isDirty` is true. */
 export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
   const navigation = useNavigation();
-  const isLeavingAllowedRef = useRef(false);
+  const isNavigationAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current) {
+    if (isNavigationAllowedRef.current) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);
@@ -31,8 +31,8 @@ export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
         onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
       />
     ),
-    allowLeaving: () => {
-      isLeavingAllowedRef.current = true;
+    allowNavigation: () => {
+      isNavigationAllowedRef.current = true;
     },
   };
 }

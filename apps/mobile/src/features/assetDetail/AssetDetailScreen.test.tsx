@@ -89,18 +89,26 @@ describe('selling', () => {
     expect(screen.getByLabelText('Gain or loss, +$150.00')).toBeOnTheScreen();
   });
 
-  test('splits the item when 1 of 3 is sold', async () => {
-    await renderDetail({ quantity: 3, unitPriceMinor: 10_000 });
-    await pressButton('Mark as sold');
-    await fillField('How many of the 3?', '1');
-    await fillField('Sale price', '150');
+  describe('1 of 3 bought at 100, for 150', () => {
+    beforeEach(async () => {
+      await renderDetail({ quantity: 3, unitPriceMinor: 10_000 });
+      await pressButton('Mark as sold');
+      await fillField('How many of the 3?', '1');
+      await fillField('Sale price', '150');
+      confirmSale();
+      await screen.findByText('Sale added to History');
+    });
 
-    confirmSale();
+    test('leaves 2 active', async () => {
+      expect(await screen.findByText(/^2 × \$75 /)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(/^2 × \$75 /)).toBeOnTheScreen();
-    await pressButton('Back');
-    await pressTab('History');
-    expect(await screen.findByLabelText('Gain or loss, +$50.00')).toBeOnTheScreen();
+    test('adds a gain of 50 to History', async () => {
+      await pressButton('Back');
+      await pressTab('History');
+
+      expect(await screen.findByLabelText('Gain or loss, +$50.00')).toBeOnTheScreen();
+    });
   });
 
   test('shows the reason in the sheet when the sale is refused', async () => {

@@ -54,7 +54,7 @@ export function AssetForm({
   const { haptics } = useDeviceServices();
   const commitWithFiles = useCommitWithFiles();
   const form = useAssetForm(initialValues);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardSheet, allowNavigation } = useDiscardConfirmation(form.formState.isDirty);
   const suggestedPrice = capture?.response?.suggestedPrice;
 
   const saveForm = useSaveHandler(form, async (output) => {
@@ -68,7 +68,7 @@ export function AssetForm({
       }),
     ]);
     haptics.playFeedback('success');
-    allowLeaving();
+    allowNavigation();
     onSaved(output);
   });
 

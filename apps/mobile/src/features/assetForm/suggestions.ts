@@ -10,7 +10,7 @@ export function rankEntries(entries: readonly (string | null)[]): string[] {
   return [...groupBy(spellings, createNameKey).values()].flatMap((group) => group.slice(0, 1));
 }
 
-/** An extracted category stands until the name changes, because it can rest on other evidence. */
+/** An extracted category is retained until the name changes, because it can use other evidence. */
 export function selectSuggestedCategory(
   item: Pick<AssetFormValues, 'name' | 'merchant'>,
   initialValues: Pick<AssetFormValues, 'name' | 'category'>,

@@ -4,8 +4,8 @@ import type { RootScreenProps } from '../../navigation';
 import { CameraScreen } from '../camera/CameraScreen';
 import { CaptureNotice } from './CaptureNotice';
 import type { Capture } from './extractFile';
+import { ExtractionScreen } from './ExtractionScreen';
 import type { CaptureProgress } from './itemDraft';
-import { ReadingScreen } from './ReadingScreen';
 import { useCapture } from './useCapture';
 
 const INITIAL_PROGRESS: CaptureProgress = { addedCount: 0, room: null };
@@ -13,7 +13,7 @@ const INITIAL_PROGRESS: CaptureProgress = { addedCount: 0, room: null };
 export function CaptureScreen({ route, navigation }: RootScreenProps<'Capture'>): ReactElement {
   const progress = route.params ?? INITIAL_PROGRESS;
   const [mode, setMode] = useState<CaptureMode>('item');
-  const { filePickers, reading, skipReading } = useCapture(mode, openForm);
+  const { filePickers, pendingExtraction, skipExtraction } = useCapture(mode, openForm);
 
   function openForm(capture: Capture): void {
     // The user can close the screen during the extraction.
@@ -30,7 +30,7 @@ export function CaptureScreen({ route, navigation }: RootScreenProps<'Capture'>)
   return (
     <>
       <CameraScreen
-        isHidden={reading !== null}
+        isHidden={pendingExtraction !== null}
         title="Add by photo"
         mode={mode}
         onModeChange={setMode}
@@ -38,7 +38,9 @@ export function CaptureScreen({ route, navigation }: RootScreenProps<'Capture'>)
         filePickers={filePickers}
         onClose={() => navigation.goBack()}
       />
-      {reading && <ReadingScreen mode={mode} file={reading.file} onSkip={skipReading} />}
+      {pendingExtraction && (
+        <ExtractionScreen mode={mode} file={pendingExtraction.file} onSkip={skipExtraction} />
+      )}
     </>
   );
 }

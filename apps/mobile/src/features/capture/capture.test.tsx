@@ -135,7 +135,7 @@ describe('Item mode', () => {
 });
 
 describe('Receipt mode', () => {
-  test('leaves food unticked', async () => {
+  test('leaves food unchecked', async () => {
     const { device } = await renderSignedInApp();
 
     await photographReceipt(device, [
@@ -148,7 +148,7 @@ describe('Receipt mode', () => {
     expect(await screen.findByRole('checkbox', { name: 'Bananas' })).not.toBeChecked();
   });
 
-  test('saves only the ticked rows, as the user edited them', async () => {
+  test('saves only the checked rows, as the user edited them', async () => {
     const { account, device } = await renderSignedInApp();
     await photographReceipt(device, HARDWARE_RECEIPT_LINES);
     await pressControl('checkbox', /work light/i);
@@ -224,7 +224,7 @@ describe('a saved item', () => {
     await waitFor(() => expect(device.getSharedFiles()).toMatchObject([{ name: 'receipt.pdf' }]));
   });
 
-  test('loses a photo that is deleted in the viewer', async () => {
+  test('no longer shows a photo that is deleted in the viewer', async () => {
     await openItemWithPhoto();
     await pressButton('Photo 1 of 1');
     await pressButton('Delete photo');
@@ -235,7 +235,7 @@ describe('a saved item', () => {
     expect(screen.queryByRole('button', { name: 'Photo 1 of 1' })).toBeNull();
   });
 
-  test('loses a photo that is removed in the form', async () => {
+  test('no longer shows a photo that is removed in the form', async () => {
     await openItemWithPhoto();
     await pressButton('Edit');
     await pressButton('Photos, 1');

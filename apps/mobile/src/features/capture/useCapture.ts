@@ -11,8 +11,8 @@ import { applyCategoryCorrections } from './itemDraft';
 type CaptureState = {
   filePickers: FilePickers;
   /** Null unless a file is being prepared or extracted. */
-  reading: { file?: PreparedFile } | null;
-  skipReading: () => void;
+  pendingExtraction: { file?: PreparedFile } | null;
+  skipExtraction: () => void;
 };
 
 /** Extracts each file that the user captures or picks, and passes it to `onCapture` in any case. */
@@ -22,10 +22,11 @@ export function useCapture(mode: CaptureMode, onCapture: (capture: Capture) => v
   const isOffline = useIsOffline();
   const categoryByNameKey = useCategoryByNameKey().data ?? new Map();
   const skipControllerRef = useRef(new AbortController());
-  const [reading, setReading] = useState<CaptureState['reading']>(null);
+  const [pendingExtraction, setPendingExtraction] =
+    useState<CaptureState['pendingExtraction']>(null);
 
-  async function readFile(file: PreparedFile): Promise<void> {
-    setReading({ file });
+  async function runExtraction(file: PreparedFile): Promise<void> {
+    setPendingExtraction({ file });
     const { response, failure } = await extractFile(
       { textRecognizer, imageLabeler, apiClient },
       { file, mode },
@@ -42,11 +43,15 @@ export function useCapture(mode: CaptureMode, onCapture: (capture: Capture) => v
     maxImageCount: 1,
     onPreparationStart() {
       skipControllerRef.current = new AbortController();
-      setReading({});
+      setPendingExtraction({});
     },
-    onFile: readFile,
-    onSettled: () => setReading(null),
+    onFile: runExtraction,
+    onSettled: () => setPendingExtraction(null),
   });
 
-  return { filePickers, reading, skipReading: () => skipControllerRef.current.abort() };
+  return {
+    filePickers,
+    pendingExtraction,
+    skipExtraction: () => skipControllerRef.current.abort(),
+  };
 }

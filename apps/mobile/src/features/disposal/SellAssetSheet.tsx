@@ -26,7 +26,8 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
   const soldQuantity = useWatch({ control: form.control, name: 'quantity' });
   const { unitValueMinor } = calculateAssetValue(asset, today);
   const estimate = formatEstimate({ amountMinor: unitValueMinor, currency: asset.currency });
-  const worthText = asset.quantity > 1 ? `Worth about ${estimate} each` : `Worth about ${estimate}`;
+  const estimateText =
+    asset.quantity > 1 ? `Worth about ${estimate} each` : `Worth about ${estimate}`;
 
   function createMutation({ saleTotal, currency, ...sale }: SaleOutput): SellAsset {
     return {
@@ -42,7 +43,7 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
     <MutationSheet
       {...sheetProps}
       title="Mark as sold"
-      subtitle={joinDetails(worthText, asset.name)}
+      subtitle={joinDetails(estimateText, asset.name)}
       form={form}
       focusedField="saleTotal"
       createMutation={createMutation}

@@ -10,7 +10,7 @@ import { useAccount, useIsOffline } from '../../sync';
 import { describeProgress } from './describeProgress';
 import { DisconnectSheet } from './DisconnectSheet';
 import { GmailCardActions } from './GmailCardActions';
-import { ImportProgressBar } from './ImportProgressBar';
+import { GmailProgressBar } from './GmailProgressBar';
 
 type ConnectionSummary = { subtitle: string; badge?: ComponentProps<typeof Badge> };
 
@@ -51,7 +51,7 @@ export function GmailCard(): ReactElement {
         subtitle={subtitle}
         trailing={badge && <Badge {...badge} />}
       />
-      {gmail.progress && <ImportProgressBar progress={gmail.progress} />}
+      {gmail.progress && <GmailProgressBar progress={gmail.progress} />}
       <GmailCardActions gmail={gmail} isOffline={isOffline} onDisconnect={disconnectSheet.open} />
       {gmail.mailboxAddress && <Footnote icon={UserRound}>{gmail.mailboxAddress}</Footnote>}
       {isOffline && gmail.status !== 'unavailable' && (

@@ -6,7 +6,7 @@ import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { useAccount } from '../../sync';
 import { describeProgress } from './describeProgress';
-import { ImportProgressBar } from './ImportProgressBar';
+import { GmailProgressBar } from './GmailProgressBar';
 
 /** Shows a running import or a connection that needs attention, and otherwise nothing. */
 export function GmailNotice(): ReactElement | null {
@@ -34,7 +34,7 @@ export function GmailNotice(): ReactElement | null {
         title="Reading your order emails…"
         subtitle={describeProgress(progress, formatters)}
       />
-      <ImportProgressBar progress={progress} />
+      <GmailProgressBar progress={progress} />
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function ReceiptFormScreen({
   const commitWithFiles = useCommitWithFiles();
   const form = useReceiptForm(result);
   const { errors, isDirty } = form.formState;
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(isDirty);
+  const { discardSheet, allowNavigation } = useDiscardConfirmation(isDirty);
   const rows = useWatch({ control: form.control, name: 'rows' });
   const includedCount = rows.filter(({ isIncluded }) => isIncluded).length;
   const countText = formatCount(includedCount, 'item');
@@ -43,7 +43,7 @@ export function ReceiptFormScreen({
     ]);
     haptics.playFeedback('success');
     showToast(`${countText} added`);
-    allowLeaving();
+    allowNavigation();
     navigation.popTo('Tabs', { screen: 'Inventory' });
   });
 

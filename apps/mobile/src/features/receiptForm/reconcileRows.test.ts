@@ -12,7 +12,7 @@ function reconcile(printedAmounts, currency = 'JPY') {
   return reconcileRows(ROWS, currency, result);
 }
 
-test('counts unticked rows, because they are on the receipt', () => {
+test('counts excluded rows, because they are on the receipt', () => {
   expect(reconcile({ subtotalMinor: 3400 })).toMatchObject({ differenceMinor: 0 });
 });
 

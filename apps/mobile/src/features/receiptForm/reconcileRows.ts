@@ -9,7 +9,7 @@ export type Reconciliation = {
 };
 
 /**
- * Compares the sum of all rows, unticked ones included, with the printed amount that it equals, or
+ * Compares the sum of all rows, excluded ones too, with the printed amount that it equals, or
  * else with the first that exists. Returns undefined when neither amount was read.
  */
 export function reconcileRows(

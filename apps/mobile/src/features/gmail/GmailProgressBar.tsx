@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Footnote, ProgressBar } from '../../components';
 
 /** It has no wrapper, so it goes directly in a Card. */
-export function ImportProgressBar({ progress }: { progress: GmailImportProgress }): ReactElement {
+export function GmailProgressBar({ progress }: { progress: GmailImportProgress }): ReactElement {
   const { processedMessageCount, totalMessageCount, isPaused } = progress;
   const fraction = totalMessageCount > 0 ? processedMessageCount / totalMessageCount : 0;
   return (

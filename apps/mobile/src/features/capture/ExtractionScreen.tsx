@@ -13,14 +13,14 @@ const DESCRIPTION_BY_MODE: Record<CaptureMode, string> = {
   receipt: 'Finding the shop, date and items',
 };
 
-type ReadingScreenProps = {
+type ExtractionScreenProps = {
   mode: CaptureMode;
   /** Undefined while the photo is being encoded. */
   file: PreparedFile | undefined;
   onSkip: () => void;
 };
 
-export function ReadingScreen({ mode, file, onSkip }: ReadingScreenProps): ReactElement {
+export function ExtractionScreen({ mode, file, onSkip }: ExtractionScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
   return (
