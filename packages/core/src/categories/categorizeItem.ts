@@ -1,6 +1,6 @@
 import { createNameKey } from '../text';
 import type { Category } from './category';
-import { findBestTopic } from './findBestTopic';
+import { rankTopics } from './rankTopics';
 
 export type CategorizableItem = { name: string; merchant?: string | null | undefined };
 
@@ -8,7 +8,7 @@ export type CategorizableItem = { name: string; merchant?: string | null | undef
 export type CategoryResult = { category: Category; isMatched: boolean };
 
 export function categorizeItem({ name, merchant }: CategorizableItem): CategoryResult {
-  const topic = findBestTopic(name, merchant ?? '')?.topic;
+  const topic = rankTopics(name, merchant ?? '')[0]?.topic;
   if (!topic) {
     return { category: 'other', isMatched: false };
   }

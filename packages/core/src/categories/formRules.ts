@@ -1,6 +1,6 @@
 import type { Topic } from './lexicon';
 
-/** `score` is on the scale of the term scores in findBestTopic.ts, and can be negative. */
+/** `score` is on the scale of the term scores in rankTopics.ts, and can be negative. */
 type FormRule = { topic: Topic; score: number; pattern: RegExp };
 
 const ISBN = /\b97[89](-?\d){10}\b/;

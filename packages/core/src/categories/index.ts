@@ -2,3 +2,4 @@ export * from './categorizeItem';
 export * from './category';
 export * from './findBrand';
 export * from './isFoodName';
+export * from './isProductName';

@@ -29,3 +29,7 @@ test('accepts a noun that is also a color when it is the whole name', () => {
 test('rejects a noun that is also a color after an unknown product', () => {
   expect(isFoodName('Zorblax 3000, Orange')).toBe(false);
 });
+
+test('rejects food that is the color of a product of a known brand', () => {
+  expect(isFoodName('Herschel Novel, Salmon')).toBe(false);
+});

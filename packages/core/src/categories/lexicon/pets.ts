@@ -2,42 +2,53 @@ import type { Lexicon } from './lexicon';
 
 export const PETS_LEXICON: Lexicon = {
   products: `
-    air stone, algae wafer, aquarium filter, automatic feeder, bark collar, basking lamp, bird cage,
-    bird food, bird perch, bird seed, bird toy, birdcage, birdseed, bully stick, canister filter,
-    cat collar, cat condo, cat flap, cat food, cat litter, cat tower, cat toy, cat tree, catnip,
-    chew toy, chicken coop, chicken feed, collier pour chat, collier pour chien, cooling cot,
-    cuttlebone, dental chew, dental stick, deshedding, dewormer, dog collar, dog costume, dog crate,
-    dog food, dog house, dog tag, dog toy, doghouse, dry food, e-collar, elevated bowl,
-    elevated feeder, exercise pen, exercise wheel, fish bowl, fish flakes, fish food,
-    flashing collar, flea and tick, flea collar, flea comb, flea & tick, flea treatment, fly mask,
-    food dish, gravel cleaner, hay feeder, heat lamp, hoof pick, horse blanket, kennel, kibble,
-    lead rope, leash, lick mat, litter, litter box, litter mat, litter scoop, martingale, mealworm,
-    muzzle, nesting box, no-pull harness, parrot toy, pee pad, pet carrier, pet costume, pet door,
-    pet food, pet gate, pet stairs, pet toy, pig ear, pill pocket, poop bag, pooper scooper,
-    potty pad, protein skimmer, puzzle feeder, rabbit cage, rabbit food, rabbit hutch, rawhide,
-    recovery cone, salt lick, scratcher, scratching post, shock collar, slicker brush, slow feeder,
-    snuffle mat, sponge filter, squeaky toy, teaser wand, terrarium, tie out, timothy hay,
-    training clicker, training collar, training pad, training treat, tug toy, undercoat rake,
-    vivarium, waste bag, water conditioner, water dish, waterer, wet food
+    air stone, algae wafer, aquarium filter, aquarium gravel, aquarium heater, aquarium light,
+    automatic feeder, bark collar, basking lamp, bird bath house, bird cage, bird food, bird perch,
+    bird seed, bird swing, bird toy, birdcage, birdseed, bully stick, calming bed, canister filter,
+    cat bed, cat collar, cat condo, cat flap, cat food, cat grass, cat hammock, cat litter,
+    cat perch, cat shelf, cat tower, cat toy, cat tree, cat tunnel, cat wand, catio, catnip,
+    chew bone, chew stick, chew toy, chicken coop, chicken feed, collier pour chat,
+    collier pour chien, cooling cot, crate cover, crate mat, crate pad, cuttlebone, dental chew,
+    dental stick, deshedding, dewormer, dog bed, dog bowl, dog coat, dog collar, dog costume,
+    dog crate, dog door, dog food, dog harness, dog house, dog lead, dog ramp, dog sofa, dog tag,
+    dog toy, dog training, dog treat, dog whistle, doghouse, dry food, e-collar, elevated bowl,
+    elevated feeder, exercise pen, exercise wheel, fetch ball, filter media, fish bowl, fish flakes,
+    fish food, flashing collar, flea and tick, flea collar, flea comb, flea & tick, flea treatment,
+    flirt pole, fly mask, food dish, gentle leader, gravel cleaner, grooming glove, hamster wheel,
+    hay feeder, head halter, heat lamp, heat rock, hideout, hoof pick, horse blanket,
+    invisible fence, kennel, kibble, lead rope, leash, lick mat, litter, litter box, litter liner,
+    litter mat, litter pan, litter scoop, litter tray, martingale, mealworm, muzzle, nail grinder,
+    nesting box, no-pull harness, parrot toy, paw balm, paw cleaner, pee pad, pet bed, pet camera,
+    pet carrier, pet costume, pet door, pet feeder, pet food, pet fountain, pet gate, pet ramp,
+    pet stairs, pet steps, pet stroller, pet toy, pet video camera, pig ear, pill pocket, poop bag,
+    pooper scooper, potty pad, protein skimmer, puppy pad, puzzle feeder, rabbit cage, rabbit food,
+    rabbit hutch, rawhide, recovery cone, retractable lead, salt lick, scratcher, scratching post,
+    shock collar, slicker brush, slip lead, slow feeder, snuffle mat, sponge filter, squeaky toy,
+    teaser wand, terrarium, tie out, timothy hay, training clicker, training collar, training pad,
+    training treat, treat dispenser, treat pouch, tug toy, undercoat rake, vivarium, waste bag,
+    water conditioner, water dish, waterer, wee-wee pad, wet food
   `,
   genericProducts: `
     aquatic, cage, chew, crate, feeder, habitat, perch, treat
   `,
   germanicProducts: `
-    brokken, futter, halsband, hondenmand, hondenriem, hondenspeelgoed, hondenvoer, hundespielzeug,
-    käfig, kattenbak, kattenbakvulling, kattenspeelgoed, kattenvoer, katzenklo, katzenspielzeug,
-    katzenstreu, krabpaal, kratzbaum, leckerli, leine, napf
+    brokken, drinkbak, futter, halsband, hondenmand, hondenriem, hondenspeelgoed, hondentuig,
+    hondenvoer, hundespielzeug, käfig, kattenbak, kattenbakvulling, kattenspeelgoed, kattenvoer,
+    katzenklo, katzenspielzeug, katzenstreu, kauknochen, kausnack, krabpaal, kratzbaum, kratzbrett,
+    kratzmöbel, leckerli, leine, napf, voerbak, voliere
   `,
   romanceProducts: `
-    acquario, acuario, arbre à chat, arenero, comedero, crocchette, croquettes, cuccia, gamelle,
-    griffoir, guinzaglio, jaula, laisse, lettiera, litière, pienso, rascador, tiragraffi
+    acquario, acuario, arbre à chat, arenero, bebedero, comedero, crocchette, croquettes, cuccia,
+    gamelle, griffoir, guinzaglio, jaula, laisse, lettiera, litière, pâtée, pettorina, pienso,
+    rascador, tiragraffi, transportín, trasportino
   `,
   qualifiers: `
-    aquarium, bearded dragon, betta, budgie, cachorro, cani, canine, cat, chaton, chien, chinchilla,
-    chiot, cockatiel, dog, doggie, doggy, feline, ferret, fish tank, for birds, for fish,
-    for horses, for rabbits, gato, gatti, gatto, gerbil, guinea pig, hamster, haustier, hond,
-    honden, hund, hunde, katten, katze, katzen, kitten, mascota, parakeet, per cane, perro, pet,
-    pour chat, puppy, reptile, small animal, welpen
+    aquarium, aviary, bearded dragon, betta, budgie, cachorro, cani, canine, cat, chaton, chien,
+    chinchilla, chiot, cockatiel, conure, dog, doggie, doggy, feline, ferret, fish tank, for birds,
+    for chickens, for fish, for horses, for rabbits, gato, gatti, gatto, gerbil, guinea pig,
+    hamster, haustier, hermit crab, hond, honden, hund, hunde, k9, kaninchen, katten, katze, katzen,
+    kitten, konijnen, mascota, nager, parakeet, per cane, perro, pet, pour chat, puppy, reptile,
+    roedor, rongeur, small animal, welpen
   `,
   hints: `
     bark, bird, breed, chewer, cichlid, clumping, equine, flea, freshwater, gecko, goldfish,
@@ -45,19 +56,26 @@ export const PETS_LEXICON: Lexicon = {
     rabbit, squeaker, squeaky, substrate, tick, tortoise, vet, veterinary
   `,
   brands: `
-    Acana, Advantix, Animonda, AquaClear, Aqueon, Benebone, Beneful, Blue Buffalo, Bravecto,
-    Canidae, Catit, Chuckit, Coolaroo, Cosequin, Dentastix, Dogtra, Dr. Elsey's, Earth Rated, Eheim,
-    Eukanuba, Exo Terra, Fancy Feast, Feliway, Ferplast, Flexi, Fluker's, Fluval, Fresh Step,
-    Frisco, Friskies, Fromm, Frontline, Furbo, Furhaven, FURminator, Greenies, Halti, Hartz, Hikari,
-    Hill's Science Diet, Iams, iFetch, Josera, JW Pet, K&H, Kaytee, KONG, Kurgo, Litter-Robot,
-    Marineland, Meow Mix, Merrick, MidWest Homes, Milk-Bone, Multipet, Nature's Miracle, NexGard,
-    Nutramax, Nutrish, Nutro, Nylabone, Orijen, Outward Hound, Oxbow, Pedigree, Penn-Plax, Pet Gear,
-    PetAmi, Petcube, PetFusion, Petkit, Petlibro, Petmate, PetSafe, Prevue, Pup-Peroni, Puppia,
-    Purina, Royal Canin, Ruffwear, Seachem, Seresto, Sheba, SportDOG, Stella & Chewy's, SureFlap,
-    Taste of the Wild, Tetra, Tidy Cats, Trixie, Vet's Best, Virbac, Vitakraft, West Paw, Whiskas,
-    Zesty Paws, ZippyPaws, Zoo Med, ZuPreem, Zymox
+    Acana, Adaptil, Advantix, Animonda, Applaws, AquaClear, Aqueon, Arden Grange, Beaphar, Benebone,
+    Beneful, Best Friends by Sheri, Blue Buffalo, Bravecto, Burgess Excel, Canidae, Carefresh,
+    Catit, Catsan, Cesar Canine, Chuckit, Coastal Pet, Coolaroo, Cosequin, Dentastix, Dogtra,
+    Dr. Elsey's, Dreamies, Earth Rated, Edgard & Cooper, Eheim, Eukanuba, Exo Terra, EzyDog,
+    Fancy Feast, Feliway, Ferplast, Flexi, Fluker's, Fluval, Four Paws, Fresh Step, Frisco,
+    Friskies, Fromm, Frontline, Furbo, Furhaven, FURminator, Greenies, Halti, Harringtons, Hartz,
+    Hikari, Hill's, Hill's Science Diet, Hurtta, Iams, iFetch, James Wellbeloved, Josera, Julius-K9,
+    Juwel, JW Pet, K&H, K9 Advantix, Kaytee, KONG, Kurgo, Lafeber, LickiMat, Lily's Kitchen,
+    Litter Genie, Litter-Robot, Lupine Pet, Marineland, Mazuri, Meow Mix, Merrick, MidWest Homes,
+    Milk-Bone, Modkat, Multipet, Nature's Miracle, Nerf Dog, NexGard, Nutramax, Nutrish, Nutro,
+    Nylabone, Open Farm, Orijen, Outward Hound, Oxbow, Pedigree, Penn-Plax, Pet Gear, PetAmi,
+    PetChatz, Petcube, PetFusion, Petkit, Petlibro, Petmate, PetSafe, Petstages, Prevue, Pro Plan,
+    Pup-Peroni, Puppia, Purina, Rabbitgoo, Rogz, Royal Canin, Ruffwear, Seachem, Seresto, Sheba,
+    Simparica, Sleepypod, SmartyKat, SportDOG, Stella & Chewy's, SureFlap, Taste of the Wild, Tetra,
+    Tidy Cats, Tractive, Trixie, TropiClean, Veken, Vet's Best, Virbac, Vitakraft, Weruva, West Paw,
+    Whimzees, Whiskas, Wild One, Yeowww, Zesty Paws, Zilla, ZippyPaws, Zoo Med, Zuke's, ZuPreem,
+    Zymox
   `,
   merchants: `
-    Arcaplanet, BarkBox, Chewy, Fressnapf, Maxi Zoo, Petbarn, Petco, PetSmart, Tiendanimal, Zooplus
+    Arcaplanet, BarkBox, Chewy, Fressnapf, Kiwoko, Maxi Zoo, Pet Supplies Plus, Pet Valu, Petbarn,
+    Petco, Pets at Home, Pets Place, PetSmart, Tiendanimal, Zooplus, ZooRoyal
   `,
 };

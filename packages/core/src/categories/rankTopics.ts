@@ -22,20 +22,17 @@ const HEAD_NOUN_SCORE = 2.25;
 const HEAD_QUALIFIER_SCORE = 4.25;
 const MERCHANT_SCORE = 2.25;
 
-/** Returns the topic with the highest sum of scores, or undefined when no sum is positive. */
-export function findBestTopic(name: string, merchant = ''): TopicScore | undefined {
+/** Returns the topics whose sum of scores is positive, the highest first. */
+export function rankTopics(name: string, merchant = ''): TopicScore[] {
   const scores = [...scoreTerms(name), ...scoreForm(name), ...scoreMerchant(merchant)];
   const scoreByTopic = new Map<Topic, number>();
   for (const { topic, score } of scores) {
     scoreByTopic.set(topic, (scoreByTopic.get(topic) ?? 0) + score);
   }
-  let best: TopicScore | undefined;
-  for (const [topic, score] of scoreByTopic) {
-    if (score > (best?.score ?? 0)) {
-      best = { topic, score };
-    }
-  }
-  return best;
+  return [...scoreByTopic]
+    .map(([topic, score]) => ({ topic, score }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
 }
 
 function scoreTerms(name: string): TopicScore[] {
