@@ -58,3 +58,22 @@ test('finds a cancellation after a negated clause', () => {
 test('ignores the steps of a progress indicator', () => {
   expect(classifyBody('Order placed\nOn its way\nDelivered')).toBe('purchase');
 });
+
+test('a leading condition applies to every clause of its sentence', () => {
+  expect(classifyBody('Thanks for your order. Once packed, your order is on its way.')).toBe(
+    'purchase',
+  );
+});
+
+test('classifies a message that states nothing by its tracking button', () => {
+  expect(classifyBody('Good things are coming\nTrack package')).toBe('other');
+});
+
+test.each([
+  ['We have cancelled your order.\nDesk lamp $30.00', 'reversal'],
+  ['Your order has shipped.\nTracking number: 1Z0042', 'other'],
+  ['Desk lamp $30.00\nYour refund takes five days.', 'purchase'],
+  ['How was your visit?\nDesk lamp $30.00', 'purchase'],
+])('classifies %j below the subject "Your receipt" as %s', (text, expectedKind) => {
+  expect(classifyDocument('Your receipt', readPlainText(text))).toBe(expectedKind);
+});

@@ -21,11 +21,13 @@ const BODY_RULES: Rule[] = [
   { kind: 'other', phrases: compileLabels('otherStatement') },
   { kind: 'purchase', phrases: compileLabels('purchaseStatement') },
 ];
+const TRACKING_LINKS = compileLabels('trackingLink');
 const ADVERBS = compileLabels('adverb');
 const CONDITIONS = compileLabels('condition');
 
 /** A message states its purpose at the top; policies and links further down mention every kind. */
 const OPENING_LINE_COUNT = 40;
+const HEADLINE_LINE_COUNT = 10;
 const STATEMENT_LINE_COUNT = 3;
 const QUOTED_NAME_PATTERN = /["“„«][^"“”»]*["“”»]/g;
 
@@ -41,17 +43,23 @@ function isStated(clause: string, { kind, phrases }: Rule): boolean {
   return textAfter !== undefined && (kind === 'purchase' || !CONDITIONS.matchesPart(textBefore));
 }
 
+/** A leading condition governs its whole sentence: "Once it is packed, it is on its way". */
+function splitIntoClauses(sentence: string): string[] {
+  return CONDITIONS.matchesStart(createKey(sentence)) ? [sentence] : sentence.split(', ');
+}
+
 function listStatedKinds(text: string, rules: Rule[]): DocumentKind[] {
   return text
-    .split(/[.!?:,;] /)
+    .split(/[.!?:;] /)
+    .flatMap(splitIntoClauses)
     .map(createClauseKey)
     .flatMap((clause) => rules.find((rule) => isStated(clause, rule))?.kind ?? []);
 }
 
-function classifyBody(texts: string[]): DocumentKind {
-  const kindsByLine = texts
+function classifyBody(lines: Line[]): DocumentKind {
+  const kindsByLine = lines
     .slice(0, OPENING_LINE_COUNT)
-    .map((text) => listStatedKinds(text, BODY_RULES));
+    .map(({ text }) => listStatedKinds(text, BODY_RULES));
   const firstIndex = kindsByLine.findIndex((kinds) => kinds.length > 0);
   if (firstIndex === -1) {
     return 'unknown';
@@ -61,13 +69,33 @@ function classifyBody(texts: string[]): DocumentKind {
   return kinds.find((kind) => kind !== 'purchase') ?? 'purchase';
 }
 
+/** The headline is above the first amount, where no return policy is printed. */
+function classifyHeadline(lines: Line[]): DocumentKind {
+  const topLines = lines.slice(0, HEADLINE_LINE_COUNT);
+  const amountIndex = topLines.findIndex(({ amounts }) => amounts.length > 0);
+  return classifyBody(amountIndex === -1 ? topLines : topLines.slice(0, amountIndex + 1));
+}
+
+function hasTrackingNumber(lines: Line[]): boolean {
+  return hasTrackingId(lines.map(({ text }) => text));
+}
+
+/** Refund and shipping notices can have the subject of a purchase, such as "Your receipt". */
+function verifyPurchaseSubject(lines: Line[]): DocumentKind {
+  const kind = classifyHeadline(lines);
+  return kind === 'reversal' || (kind === 'other' && hasTrackingNumber(lines)) ? kind : 'purchase';
+}
+
 /** Classifies by the first statement in the subject or, failing that, in the opening lines. */
-export function classifyDocument(subject: string, lines: Line[]): DocumentKind {
+export function classifyDocument(subject: string, documentLines: Line[]): DocumentKind {
+  const lines = documentLines.filter(isTextLine);
   const [subjectKind] = listStatedKinds(subject.replace(QUOTED_NAME_PATTERN, ' '), SUBJECT_RULES);
   if (subjectKind) {
-    return subjectKind;
+    return subjectKind === 'purchase' ? verifyPurchaseSubject(lines) : subjectKind;
   }
-  const texts = lines.filter(isTextLine).map(({ text }) => text);
-  const bodyKind = classifyBody(texts);
-  return bodyKind !== 'reversal' && hasTrackingId(texts) ? 'other' : bodyKind;
+  const bodyKind = classifyBody(lines);
+  const isShipment =
+    (bodyKind !== 'reversal' && hasTrackingNumber(lines)) ||
+    (bodyKind === 'unknown' && lines.some(({ key }) => TRACKING_LINKS.matchesWhole(key)));
+  return isShipment ? 'other' : bodyKind;
 }

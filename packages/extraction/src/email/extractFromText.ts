@@ -26,7 +26,10 @@ function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): 
     currency,
     subtotalMinor: totals.subtotalMinor,
     totalMinor: totals.totalMinor,
-    items: createExtractedItems({ items, agreement }, { merchant, lines: order.lines }),
+    items: createExtractedItems(
+      { items, agreement },
+      { merchant, lines: order.lines, isOnlineOrder: true },
+    ),
   };
 }
 

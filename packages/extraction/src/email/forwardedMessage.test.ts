@@ -76,3 +76,9 @@ test("discards the user's own headers when a forward quotes none", () => {
 test('does not read a gift message as quoted headers', () => {
   expect(unwrapText('From: Noah', 'To: Mia').lines).toHaveLength(3);
 });
+
+test('reads a numeric date with a 12-hour time as month first', () => {
+  const message = unwrapText(`From: ${FROM}`, 'Date: 3/6/26 9:15 AM', 'Subject: Order 1042');
+
+  expect(message.sentDate).toBe('2026-03-06');
+});

@@ -67,6 +67,19 @@ function parseSender(value: string): Sender {
   return { name: name.replaceAll('"', '').trim(), address };
 }
 
+/** A forward can be months later than the original, so "AM" or "PM" decides how to read 3/4/26. */
+function parseHeaderDate(value: string, forwardDate: CalendarDate | null): CalendarDate | null {
+  const monthFirstDate = findDate(value, { referenceDate: null, isMonthFirst: true })?.date;
+  if (
+    monthFirstDate &&
+    /\b[AP]M\b/.test(value) &&
+    monthFirstDate <= (forwardDate ?? monthFirstDate)
+  ) {
+    return monthFirstDate;
+  }
+  return findDate(value, { referenceDate: forwardDate, isMonthFirst: false })?.date ?? null;
+}
+
 /**
  * Returns the innermost message of an inline forward, or `message` if it is not a forward. Mail
  * programs differ in their separator line, but all quote the original From and Subject headers.
@@ -80,11 +93,10 @@ export function unwrapForward(message: Message): Message {
     // The headers of a forward are the user's, and say nothing about the order.
     return isForward ? { ...message, sender: null, sentDate: null } : message;
   }
-  const dateHints = { referenceDate: message.sentDate, isMonthFirst: false };
   return {
     subject: getValue(block, 'subjectHeader'),
     sender: parseSender(getValue(block, 'fromHeader')),
-    sentDate: findDate(getValue(block, 'dateHeader'), dateHints)?.date ?? null,
+    sentDate: parseHeaderDate(getValue(block, 'dateHeader'), message.sentDate),
     lines: message.lines.slice(block.at(-1)?.endIndex),
   };
 }

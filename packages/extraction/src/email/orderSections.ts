@@ -12,6 +12,10 @@ export const MAX_ORDER_COUNT = 50;
 
 /** Splits a document at its order numbers, if several of them are followed by their own total. */
 export function splitIntoOrders(lines: Line[], tokens: Token[]): OrderSection[] {
+  const wholeDocument = { orderId: null, lines, tokens };
+  if (tokens.filter(isTotalToken).length <= 1) {
+    return [wholeDocument];
+  }
   const orderIdByLine = new Map<Line, string | null>();
   let currentOrderId: string | null = null;
   for (const [index, line] of lines.entries()) {
@@ -28,5 +32,5 @@ export function splitIntoOrders(lines: Line[], tokens: Token[]): OrderSection[] 
     }))
     .filter((section) => section.orderId !== null && section.tokens.some(isTotalToken));
   const isSplit = sections.length > 1 && sections.length <= MAX_ORDER_COUNT;
-  return isSplit ? sections : [{ orderId: null, lines, tokens }];
+  return isSplit ? sections : [wholeDocument];
 }

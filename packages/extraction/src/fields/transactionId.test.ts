@@ -31,3 +31,7 @@ test("prefers a shop's order number to its invoice number", () => {
 test("prefers a payment service's transaction number", () => {
   expect(findTransactionId(['Order 1042', 'Transaction ID: 7XK55'], true)).toBe('7XK55');
 });
+
+test('does not take an exclamation for the label of the next line', () => {
+  expect(findTransactionId(['Thanks for your order!', '24/7 support', 'Order #1042'])).toBe('1042');
+});

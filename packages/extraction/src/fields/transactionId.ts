@@ -15,6 +15,7 @@ const ID_OF_CAPITALS = String.raw`(?<=#|# |\p{Ll} ?: )[A-Z]{6,12}\b`;
 const ID_PATTERN = new RegExp(`${ID_WITH_DIGIT}|${ID_OF_CAPITALS}`, 'gu');
 const ABBREVIATED_QUALIFIER_PATTERN = /\b(n[or]\.)(?=\w)/gi;
 const UNLABELLED_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
+const UPS_TRACKING_ID_PATTERN = /\b1Z[A-Z\d]{16}\b/;
 const MAX_LABEL_LENGTH = 50;
 /** A shorter ID needs a colon or a number sign, unlike the count in "Order 1 of 2". */
 const MIN_UNMARKED_ID_LENGTH = 3;
@@ -28,10 +29,12 @@ function isDateOrAmount(text: string): boolean {
 
 function findLabelledId(rawText: string, previousText: string, labels: PhraseSet): string | null {
   const text = rawText.replace(ABBREVIATED_QUALIFIER_PATTERN, '$1 ');
+  // "Thanks for your order!" is not the label of the next line.
+  const previousLabel = /[!?]$/.test(previousText) ? '' : previousText;
   for (const { 0: id, index } of text.matchAll(ID_PATTERN)) {
     const labelKey =
       createKey(text.slice(0, index).slice(-MAX_LABEL_LENGTH)) ||
-      createKey(previousText.slice(-MAX_LABEL_LENGTH));
+      createKey(previousLabel.slice(-MAX_LABEL_LENGTH));
     const isLabelled =
       labels.matchesEnd(labelKey) || labels.matchesEnd(ID_QUALIFIERS.removePhrases(labelKey));
     const isId =
@@ -69,7 +72,10 @@ function findUnlabelledId(texts: string[]): string | null {
 }
 
 export function hasTrackingId(texts: string[]): boolean {
-  return findFirstId(texts, TRACKING_LABELS) !== null;
+  return (
+    findFirstId(texts, TRACKING_LABELS) !== null ||
+    texts.some((text) => UPS_TRACKING_ID_PATTERN.test(text))
+  );
 }
 
 /**

@@ -1,17 +1,16 @@
-import { categorizeItem, findBrand, type ExtractedItem } from '@inventory/core';
+import { categorizeItem, findBrand, isProductName, type ExtractedItem } from '@inventory/core';
 
+import { findOrderId } from '../fields/transactionId';
 import { compileLabels } from '../labels/labels';
 import { createKey, hasLetter } from '../labels/phraseSet';
-import { findOrderId } from '../fields/transactionId';
-import { findChargeKind } from '../labels/summaryLabel';
-
+import { findChargeKind, isSummaryWording } from '../labels/summaryLabel';
 import type { Agreement, PricedItem, Reconciliation } from '../reconcile/reconcile';
 import { findOrderNature, type OrderContext } from './orderNature';
-import { isPhysicalItem } from './physicalItems';
+import { isPhysicalItem, mayBeService } from './physicalItems';
 
 type Assessment = Pick<ExtractedItem, 'confidence' | 'reviewReason'>;
 
-type ItemDoubts = { hasCategory: boolean; mayBeService: boolean };
+type ItemDoubts = { hasCategory: boolean; isDoubtful: boolean };
 
 const LOW_CONFIDENCE: Assessment = { confidence: 0.6, reviewReason: 'low_confidence' };
 const ASSESSMENT_BY_AGREEMENT: Record<Agreement, Assessment> = {
@@ -38,7 +37,7 @@ function isOrderPlaceholder(name: string): boolean {
 function assessItem(
   item: PricedItem,
   agreement: Agreement,
-  { hasCategory, mayBeService }: ItemDoubts,
+  { hasCategory, isDoubtful }: ItemDoubts,
 ): Assessment {
   if (item.unitPriceMinor === null) {
     return MISSING_PRICE;
@@ -47,15 +46,17 @@ function assessItem(
   if (assessment.reviewReason) {
     return assessment;
   }
-  if (mayBeService) {
-    return LOW_CONFIDENCE;
+  if (!hasCategory) {
+    return UNKNOWN_CATEGORY;
   }
-  return hasCategory ? assessment : UNKNOWN_CATEGORY;
+  return isDoubtful ? LOW_CONFIDENCE : assessment;
 }
 
 function isCharge({ name, isLikelyCharge }: PricedItem): boolean {
   return (
-    findChargeKind(name) !== undefined || (isLikelyCharge && !categorizeItem({ name }).isMatched)
+    findChargeKind(name) !== undefined ||
+    isSummaryWording(name) ||
+    (isLikelyCharge && !categorizeItem({ name }).isMatched)
   );
 }
 
@@ -73,13 +74,18 @@ export function createExtractedItems(
   const namedItems = items.filter(({ name }) => name !== '' && !isOrderPlaceholder(name));
   const itemNames = namedItems.map(({ name }) => name);
   const orderNature = findOrderNature(itemNames, context);
+  const needsProductName = !!context.isOnlineOrder && orderNature === 'unknown';
   return namedItems.map((item) => {
     const { name, unitPriceMinor, quantity } = item;
     const { category, isMatched } = categorizeItem({
       name,
       merchant: context.merchant ?? undefined,
     });
-    const mayBeService = item.isLikelyCharge || orderNature === 'likelyServices';
+    const isDoubtful =
+      item.isLikelyCharge ||
+      !!item.isAmbiguous ||
+      mayBeService(name, orderNature) ||
+      (needsProductName && !isProductName(name));
     return {
       name,
       category,
@@ -87,7 +93,7 @@ export function createExtractedItems(
       quantity,
       ...findLeadingBrand(name),
       isPhysical: !isCharge(item) && isPhysicalItem(name, orderNature),
-      ...assessItem(item, agreement, { hasCategory: isMatched, mayBeService }),
+      ...assessItem(item, agreement, { hasCategory: isMatched, isDoubtful }),
     };
   });
 }

@@ -7,6 +7,9 @@ test.each([
   'Laptop warranty',
   '3-Year Protection Plan for televisions',
   'Dishwasher installation',
+  'Installation of a dishwasher',
+  'Labor - brake adjustment',
+  'Warranty 3 years',
   'General admission',
   'Coffee beans',
   'Garantieverlängerung',
@@ -20,6 +23,7 @@ test.each([
   'Doorbell camera with 1 year subscription',
   'Refurbished 14 inch laptop 2 year warranty',
   'Porcelain dinner service',
+  'eBook reader',
   'Coffee grinder',
   'Dog food bowl',
 ])('"%s" is physical', (name) => {

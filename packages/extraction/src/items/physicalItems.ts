@@ -13,7 +13,9 @@ const DIGITAL_FORMATS = compileLabels('digitalFormat');
 const NON_PHYSICAL_PRODUCTS = compileLabels('nonPhysicalProduct');
 const SERVICE_NOUNS = compileLabels('serviceNoun');
 const SERVICE_WORDS = compileLabels('serviceNoun', 'serviceWord');
+const AMBIGUOUS_SERVICE_WORDS = compileLabels('serviceWord');
 const CONTAINERS = compileLabels('container');
+const DURATION_UNITS = compileLabels('durationUnit');
 const PREPOSITIONS = compileLabels('preposition');
 
 /** In a longer name, a closing "2 year warranty" advertises a product and is not the product. */
@@ -25,9 +27,28 @@ function getHeadKey(name: string): string {
   return PREPOSITIONS.splitKey(createKey(firstPart))[0] ?? '';
 }
 
+function removeDuration(key: string): string {
+  return DURATION_UNITS.removePhrases(key).replace(/ \d+$/, '');
+}
+
+/** Matches "Laptop warranty", "Warranty 3 years", "Labor - brakes" and "Installation of oven". */
+function isServiceName(name: string): boolean {
+  const [firstPart = ''] = name.split(/ - |: | of /);
+  const headKey = getHeadKey(firstPart);
+  return (
+    SERVICE_NOUNS.matchesEnd(removeDuration(headKey)) &&
+    countWords(headKey) <= MAX_SERVICE_NAME_WORD_COUNT
+  );
+}
+
+function hasDigitalFormat(name: string): boolean {
+  const [, keyAfterFormat] = DIGITAL_FORMATS.splitKey(createKey(name));
+  return keyAfterFormat !== undefined && !CONTAINERS.matchesStart(keyAfterFormat);
+}
+
 /** Returns false for digital goods, gift cards, services, warranties, tickets and food. */
 export function isPhysicalItem(name: string, orderNature: OrderNature): boolean {
-  if (orderNature === 'services' || DIGITAL_FORMATS.matchesPart(createKey(name))) {
+  if (orderNature === 'services' || hasDigitalFormat(name)) {
     return false;
   }
   const headKey = getHeadKey(name);
@@ -35,13 +56,20 @@ export function isPhysicalItem(name: string, orderNature: OrderNature): boolean 
   if (keyAfterProduct !== undefined) {
     return CONTAINERS.matchesStart(keyAfterProduct);
   }
-  const isServiceName =
-    SERVICE_NOUNS.matchesEnd(headKey) && countWords(headKey) <= MAX_SERVICE_NAME_WORD_COUNT;
-  if (isServiceName || isFoodName(name)) {
+  if (isServiceName(name) || isFoodName(name)) {
     return false;
   }
   const hasServiceEvidence =
     orderNature === 'likelyServices' ||
     (orderNature === 'unknown' && SERVICE_WORDS.matchesPart(headKey));
   return !hasServiceEvidence || categorizeItem({ name }).isMatched;
+}
+
+/** Returns true when only the user can tell whether "Camera (annual)" is physical. */
+export function mayBeService(name: string, orderNature: OrderNature): boolean {
+  return (
+    orderNature === 'likelyServices' ||
+    SERVICE_NOUNS.matchesPart(getHeadKey(name)) ||
+    AMBIGUOUS_SERVICE_WORDS.matchesEnd(removeDuration(createKey(name)))
+  );
 }

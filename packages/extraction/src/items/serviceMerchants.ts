@@ -8,9 +8,11 @@ export const SERVICE_MERCHANTS = createPhraseSet(
   amazon web services, udemy, coursera`,
   `uber, lyft, bolt, lime, free now, cabify, blablacar, citi bike, zipcar, hertz, sixt`,
   `uber eats, doordash, grubhub, postmates, deliveroo, just eat, lieferando, thuisbezorgd, glovo,
-  wolt, hellofresh, domino's, pizza hut, mcdonald's, chipotle`,
+  wolt, hellofresh, domino's, pizza hut, mcdonald's, chipotle, papa john's, papa johns, kfc,
+  burger king, taco bell, panera, sweetgreen, chick-fil-a, nando's, swiggy, zomato, foodpanda`,
   `airbnb, booking.com, expedia, hotels.com, trainline, amtrak, eurostar, deutsche bahn, sncf,
   trenitalia, renfe, flixbus, ryanair, easyjet, lufthansa, klm, air france, british airways,
-  united airlines, american airlines, southwest airlines, delta air lines`,
+  united airlines, american airlines, southwest airlines, delta air lines, alaska airlines, jetblue,
+  air canada, qantas, iberia, vueling, wizz air`,
   `ticketmaster, eventbrite, eventim, stubhub, seatgeek, axs, see tickets, fandango`,
 );

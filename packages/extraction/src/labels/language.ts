@@ -22,6 +22,8 @@ export type Language = {
   purchaseSubject: string;
   reversalSubject: string;
   otherSubject: string;
+  /** The whole text of a button that shipping notices have. */
+  trackingLink: string;
   /** Words that make a statement hypothetical, future or negated. */
   condition: string;
   /** Ignored inside a statement, as in "has now been successfully cancelled". */
@@ -75,6 +77,8 @@ export type Language = {
   variantWord: string;
   /** Starts a line that is not a product name: a seller, a delivery estimate or a button. */
   remark: string;
+  /** Starts an offer whose amount was not paid, as in "Add assembly for $69". */
+  offer: string;
   /** Starts a salutation. */
   greeting: string;
   /** Words that are frequent in sentences and rare in product names. */
@@ -92,6 +96,8 @@ export type Language = {
   serviceNoun: string;
   /** Words for services that also occur in the names of goods. */
   serviceWord: string;
+  /** Follows a service's name, as in "warranty 3 years". */
+  durationUnit: string;
   /** Makes a good of a non-physical product, as in "gift card holder". */
   container: string;
   /** Ends the part of a name that says what the item is. */

@@ -47,7 +47,10 @@ function findKind(key: string): SummaryKind | undefined {
   if (countWords(key) > MAX_LABEL_WORD_COUNT) {
     return undefined;
   }
-  return LABELS_BY_KIND.find(({ labels }) => labels.matchesPart(key))?.kind;
+  const match =
+    LABELS_BY_KIND.find(({ labels }) => labels.matchesWhole(key)) ??
+    LABELS_BY_KIND.find(({ labels }) => labels.matchesPart(key));
+  return match?.kind;
 }
 
 /** Recognizes a label of the totals block whose words are all known, unlike "Total Gym XLS". */
@@ -55,6 +58,11 @@ export function findSummaryKind(text: string): SummaryKind | undefined {
   const key = createLabelKey(text);
   const kind = findKind(key);
   return kind !== undefined && !hasLetter(removeKnownWords(key)) ? kind : undefined;
+}
+
+/** Returns true for text such as "Standard ground", which has only words of the totals block. */
+export function isSummaryWording(text: string): boolean {
+  return hasLetter(text) && !hasLetter(removeKnownWords(createKey(text)));
 }
 
 export function isMaskedCardNumber(text: string): boolean {

@@ -7,6 +7,7 @@ type CountedName = { name: string; quantity: number };
 const COUNTED_NAME_PATTERNS = [
   /^(?<count>[1-9]\d{0,2}) (?<name>.+)$/,
   /^(?<name>.+) (?<count>[1-9]\d{0,2})$/,
+  /^(?<name>.+) \((?<count>[1-9]\d{0,2})\)$/,
 ];
 
 /** Returns true when one of the card's prices is `quantity` times another. */

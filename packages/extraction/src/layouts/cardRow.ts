@@ -1,7 +1,8 @@
 import { sumValues } from '../collections';
 import { filterTokens, type Token } from '../tokens/token';
 import { findCardQuantity } from './cardQuantity';
-import { appendDescription, cleanName, selectName } from './itemName';
+import { cleanName, completeName } from './fullName';
+import { isDoubtfulName, selectName } from './itemName';
 import type { ItemRow } from './itemRow';
 
 /** A discount in a row of its own after the item's last field applies to the whole order. */
@@ -29,10 +30,12 @@ export function readCard(card: Token[], hasQuantityColumn: boolean): ItemRow | n
     return null;
   }
   const { quantity, name } = findCardQuantity(nameToken, card, hasQuantityColumn);
+  const hasUnreadCount = quantity === null && card.some(({ kind }) => kind === 'number');
   return {
-    name: cleanName(name ?? appendDescription(nameToken, candidates)),
+    name: cleanName(name ?? completeName(nameToken, candidates)),
     quantity,
     prices: filterTokens(card, 'price').map(({ amountMinor, basis }) => ({ amountMinor, basis })),
     discountMinor: sumItemDiscounts(card.slice(card.indexOf(nameToken))),
+    isAmbiguous: hasUnreadCount || isDoubtfulName(nameToken, card),
   };
 }

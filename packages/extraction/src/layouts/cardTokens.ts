@@ -14,16 +14,27 @@ function followsItem(tokens: Token[], index: number): boolean {
   return (isItemField && earlier?.kind !== 'price') || isPicturedName;
 }
 
+function hasLineTotalLabel({ line }: Token): boolean {
+  const label = line.text.slice(0, line.amounts[0]?.startIndex);
+  return findColumnKind(createKey(label)) === 'lineTotalLabel';
+}
+
+function isItemAmount(token: Token | undefined): boolean {
+  return token?.kind === 'price' || (token?.kind === 'summary' && token.summaryKind === 'discount');
+}
+
 /** Reads "Total: $18.00" as the price of the item that it directly follows. */
 function convertItemTotalsToPrices(tokens: Token[]): Token[] {
   const lastSummaryIndex = tokens.findLastIndex(({ kind }) => kind === 'summary');
+  const firstSubtotalIndex = tokens.findIndex(isSubtotalToken);
   return tokens.map((token, index) => {
+    const isInItemList = index < firstSubtotalIndex && isItemAmount(tokens[index - 1]);
     const isItemTotal =
       token.kind === 'summary' &&
       index < lastSummaryIndex &&
       (isTotalToken(token) || isSubtotalToken(token)) &&
-      followsItem(tokens, index) &&
-      findColumnKind(createKey(token.line.text.split(':')[0] ?? '')) === 'lineTotalLabel';
+      (isInItemList || followsItem(tokens, index)) &&
+      hasLineTotalLabel(token);
     return isItemTotal
       ? { kind: 'price', amountMinor: token.amountMinor, basis: 'lineTotal', line: token.line }
       : token;

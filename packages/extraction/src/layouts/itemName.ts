@@ -5,21 +5,22 @@ import { compileLabels } from '../labels/labels';
 import { countWords, createKey } from '../labels/phraseSet';
 import { filterTokens, type Token, type TokenOfKind } from '../tokens/token';
 
-type NameToken = TokenOfKind<'name'>;
+export type NameToken = TokenOfKind<'name'>;
 
 /** `card` is the tokens around one item, of which `candidate` is one. */
 type NameSignal = { weight: number; isPresent: (candidate: NameToken, card: Token[]) => boolean };
 
 const PRONOUNS = compileLabels('pronoun');
+const PREPOSITIONS = compileLabels('preposition');
 const VARIANT_WORDS = compileLabels('variantWord');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'nameLabel');
 
 const VARIANT_PATTERN = /^(?:[^:]{1,20}:|.{1,20} \/|by) /;
 const COMPARED_PREFIX_LENGTH = 20;
-const MAX_BRAND_WORD_COUNT = 2;
 const WEIGHT_PER_WORD = 0.4;
 const MAX_WEIGHTED_WORD_COUNT = 5;
 const WEIGHT_PER_LATER_CANDIDATE = -0.3;
+const MIN_CERTAIN_SCORE = 3;
 
 function repeatsImageText({ line }: NameToken, card: Token[]): boolean {
   const prefix = line.key.slice(0, COMPARED_PREFIX_LENGTH);
@@ -46,11 +47,12 @@ function isTruncated({ name }: NameToken): boolean {
 }
 
 function isSentence({ name, line }: NameToken): boolean {
-  return PRONOUNS.matchesPart(line.key) || /(?:\p{L}{4}\.|[!?:])$/u.test(name);
+  const leadsToPrice = / \p{Ll}+$/u.test(name) && PREPOSITIONS.matchesEnd(createKey(name));
+  return leadsToPrice || PRONOUNS.matchesPart(line.key) || /(?:\p{L}{4}\.|[!?:])$/u.test(name);
 }
 
 /** Matches "Finish: matte", "Oak / 80 cm", "by Ann Lee", "Size 10" and "Dark grey". */
-function isVariant({ name, line }: NameToken): boolean {
+export function isVariant({ name, line }: NameToken): boolean {
   const otherWordCount = countWords(VARIANT_WORDS.removePhrases(line.key));
   return (
     VARIANT_PATTERN.test(name) ||
@@ -59,11 +61,11 @@ function isVariant({ name, line }: NameToken): boolean {
   );
 }
 
-function isCode({ name }: NameToken): boolean {
+export function isCode({ name }: NameToken): boolean {
   return !name.includes(' ') && /\d/.test(name);
 }
 
-function namesKnownProduct(candidate: NameToken): boolean {
+export function namesKnownProduct(candidate: NameToken): boolean {
   return !isSentence(candidate) && categorizeItem({ name: candidate.name }).isMatched;
 }
 
@@ -99,22 +101,10 @@ export function selectName(candidates: NameToken[], card: Token[]): NameToken | 
   });
 }
 
-/** Completes a brand or a model name, such as "BILLY", with the product line below it. */
-export function appendDescription(selected: NameToken, candidates: NameToken[]): string {
-  const next = candidates[candidates.indexOf(selected) + 1];
-  const isDescribed =
-    next !== undefined &&
-    countWords(selected.name) <= MAX_BRAND_WORD_COUNT &&
-    !isVariant(next) &&
-    !isCode(next) &&
-    namesKnownProduct(next);
-  return isDescribed ? `${selected.name} ${next.name}` : selected.name;
-}
-
-/** Removes a leading unit price or barcode, enclosing quotes and leftover separators. */
-export function cleanName(name: string): string {
-  return name
-    .replace(/^\(\p{Sc}[\d.,]+\) |^\d{8,14} /u, '')
-    .replace(/^[\s•·*|:,–-]+|[\s•·*|:;,=@(–—-]+$/g, '')
-    .replace(/^["“„]([^"“”]+)["“”]$/, '$1');
+/** Returns true for a name that reads more like a note, a variant or a code than like a product. */
+export function isDoubtfulName(selected: NameToken, card: Token[]): boolean {
+  const hasNegativeSignal = NAME_SIGNALS.some(
+    ({ weight, isPresent }) => weight < 0 && isPresent(selected, card),
+  );
+  return hasNegativeSignal && scoreName(selected, card) < MIN_CERTAIN_SCORE;
 }

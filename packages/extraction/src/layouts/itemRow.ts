@@ -8,4 +8,6 @@ export type ItemRow = {
   prices: Price[];
   /** Discounts printed with the item, which its prices may or may not include. */
   discountMinor: number;
+  /** True when the name or the quantity is in doubt, which a matching sum cannot settle. */
+  isAmbiguous?: boolean;
 };

@@ -11,7 +11,7 @@ test('keeps table cells apart', () => {
 });
 
 test('gives cells the index of their innermost row', () => {
-  const [before, nested, after] = readHtml(buildTable(['a', buildTable(['b']), 'c'])).lines;
+  const [before, nested, , after] = readHtml(buildTable(['a', buildTable(['b', 'c']), 'd'])).lines;
 
   expect(after.rowIndex).toBe(before.rowIndex);
   expect(nested.rowIndex).not.toBe(before.rowIndex);
@@ -57,4 +57,16 @@ test('returns an image as a line with its alt text', () => {
 
 test('stops after MAX_LINE_COUNT lines', () => {
   expect(readTexts('a<br>'.repeat(MAX_LINE_COUNT + 1))).toHaveLength(MAX_LINE_COUNT);
+});
+
+test('gives a table with one cell the index of the row around it', () => {
+  const [before, nested] = readHtml(buildTable(['a', buildTable(['b'])])).lines;
+
+  expect(nested.rowIndex).toBe(before.rowIndex);
+});
+
+test('reads inline blocks as separate cells', () => {
+  const [first, second] = readHtml('<div style="display:inline-block">a</div>'.repeat(2)).lines;
+
+  expect(second.cellIndex).not.toBe(first.cellIndex);
 });

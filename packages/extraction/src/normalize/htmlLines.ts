@@ -2,6 +2,7 @@ import { Parser, type Handler } from 'htmlparser2';
 
 import {
   isBlockElement,
+  isCellElement,
   isEmphasizedElement,
   isOmittedElement,
   listOmittedClasses,
@@ -20,6 +21,8 @@ export type HtmlContent = { title: string; lines: Line[] };
 
 type OpenElement = LinePosition & {
   tagName: string;
+  elementIndex: number;
+  firstLineIndex: number;
   isBlock: boolean;
   isOmitted: boolean;
   isEmphasized: boolean;
@@ -28,6 +31,8 @@ type OpenElement = LinePosition & {
 
 const ROOT_ELEMENT: OpenElement = {
   tagName: '',
+  elementIndex: 0,
+  firstLineIndex: 0,
   rowIndex: 0,
   cellIndex: 0,
   isBlock: true,
@@ -59,6 +64,7 @@ class LineCollector implements Partial<Handler> {
   title = '';
   private readonly openElements: OpenElement[] = [];
   private readonly omittedClasses = new Set<string>();
+  private readonly rowIndexByCellIndex = new Map<number, number>();
   private elementCount = 0;
   private fragments: string[] = [];
   private firstTextElement: OpenElement | null = null;
@@ -71,19 +77,23 @@ class LineCollector implements Partial<Handler> {
     const parent = this.element;
     const isOmitted =
       parent.isOmitted || isOmittedElement(tagName, attributes, this.omittedClasses);
+    const isBlock = !isOmitted && isBlockElement(tagName, attributes);
+    const isCell = isBlock && isCellElement(tagName, attributes);
+    if (isBlock) {
+      this.endLine();
+    }
     this.elementCount += 1;
     this.openElements.push({
       tagName,
-      rowIndex: tagName === 'tr' ? this.elementCount : parent.rowIndex,
-      cellIndex: tagName === 'td' || tagName === 'th' ? this.elementCount : parent.cellIndex,
-      isBlock: !isOmitted && isBlockElement(tagName, attributes),
+      elementIndex: this.elementCount,
+      firstLineIndex: this.lines.length,
+      rowIndex: isCell ? parent.elementIndex : parent.rowIndex,
+      cellIndex: isCell ? this.elementCount : parent.cellIndex,
+      isBlock,
       isOmitted,
       isEmphasized: isEmphasizedElement(tagName, attributes, parent.isEmphasized),
       isPreformatted: parent.isPreformatted || tagName === 'pre',
     });
-    if (this.element.isBlock) {
-      this.endLine();
-    }
     if (tagName === 'img' && !isOmitted) {
       this.addImage(attributes);
     }
@@ -106,13 +116,28 @@ class LineCollector implements Partial<Handler> {
   }
 
   onclosetag(): void {
-    if (this.openElements.pop()?.isBlock) {
+    const element = this.openElements.pop();
+    if (element?.isBlock) {
       this.endLine();
+    }
+    if (element && element.cellIndex === element.elementIndex) {
+      this.unwrapOnlyCell(element);
     }
   }
 
   onend(): void {
     this.endLine();
+    for (const line of this.lines) {
+      line.rowIndex = this.rowIndexByCellIndex.get(line.cellIndex) ?? line.rowIndex;
+    }
+  }
+
+  /** A table with one cell only adds padding, so its content belongs to the row around it. */
+  private unwrapOnlyCell({ firstLineIndex, rowIndex }: OpenElement): void {
+    const cellIndex = this.lines[firstLineIndex]?.cellIndex;
+    if (cellIndex !== undefined && cellIndex === this.lines.at(-1)?.cellIndex) {
+      this.rowIndexByCellIndex.set(cellIndex, rowIndex);
+    }
   }
 
   private addLine(text: string, position: LinePosition, style: LineStyle): void {

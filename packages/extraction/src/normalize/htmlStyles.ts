@@ -11,6 +11,7 @@ const OMITTING_STYLE_PATTERN =
   /(?<![\w-])(?:display\s?:\s?none|visibility\s?:\s?hidden|max-height\s?:\s?0(?![.\d]))|line-through/i;
 const DISPLAY_STYLE_PATTERN = /display\s?:/i;
 const BLOCK_STYLE_PATTERN = /display\s?:\s?(?:block|flex|table)|float\s?:\s?(?:left|right)/i;
+const CELL_STYLE_PATTERN = /display\s?:\s?(?:inline-block|table-cell)|float\s?:\s?(?:left|right)/i;
 const BOLD_STYLE_PATTERN = /font-weight\s?:\s?(?:bold|[6-9]00)/i;
 const NORMAL_WEIGHT_PATTERN = /font-weight\s?:\s?(?:normal|[1-4]00)/i;
 const CLASS_SELECTOR_PATTERN = /^[\w*]*(?:\.([\w-]+)|\[class~?=["']?([\w-]+)["']?\])$/;
@@ -54,6 +55,11 @@ export function isOmittedElement(
 
 export function isBlockElement(tagName: string, { style = '' }: Attributes): boolean {
   return BLOCK_TAGS.has(tagName) || BLOCK_STYLE_PATTERN.test(style);
+}
+
+/** Returns true for a table cell, and for a block that stands beside its siblings. */
+export function isCellElement(tagName: string, { style = '' }: Attributes): boolean {
+  return tagName === 'td' || tagName === 'th' || CELL_STYLE_PATTERN.test(style);
 }
 
 export function isEmphasizedElement(

@@ -11,6 +11,7 @@ const CURRENCY_MARKS = new Set([...Object.keys(CURRENCIES_BY_SYMBOL), ...CURRENC
 const FREE_WORDS = compileLabels('free');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'productCode');
 const INCLUSIONS = compileLabels('inclusion');
+const REMARKS = compileLabels('remark');
 const NUMBER_PATTERN = /^-?\d[\d., ]*$/;
 const MULTIPLIER_PATTERN = /[x×] ?\d+$|^\d+ ?[x×] /;
 
@@ -33,6 +34,7 @@ function dropLabelRemark(label: Line, remark: Line): string | null {
   const isRemark =
     remark.text.startsWith('(') ||
     INCLUSIONS.matchesStart(remark.key) ||
+    INCLUSIONS.matchesEnd(remark.key) ||
     isMaskedCardNumber(remark.text);
   const isDropped =
     isRemark &&
@@ -40,6 +42,12 @@ function dropLabelRemark(label: Line, remark: Line): string | null {
     label.amounts.length === 0 &&
     (findSummaryKind(label.text) ?? findChargeKind(label.text));
   return isDropped ? label.text : null;
+}
+
+/** "Delivery by May 3" describes an item, and "UPS delivery" labels a charge. */
+function isChargeLabel({ text, key }: Line): boolean {
+  const isEstimate = /\d/.test(key) && REMARKS.matchesStart(key);
+  return !isEstimate && findChargeKind(text) !== undefined;
 }
 
 function isValueOf(label: Line, value: Line, lineBefore: Line | undefined): boolean {
@@ -51,8 +59,9 @@ function isValueOf(label: Line, value: Line, lineBefore: Line | undefined): bool
       label.cellIndex !== value.cellIndex &&
       isTextLine(lineBefore) &&
       lineBefore.amounts.length === 0;
-    const kind = columnKind ?? findSummaryKind(label.text) ?? findChargeKind(label.text);
-    return kind !== undefined && !isLastLineOfCell && !MULTIPLIER_PATTERN.test(label.text);
+    const isLabel =
+      (columnKind ?? findSummaryKind(label.text)) !== undefined || isChargeLabel(label);
+    return isLabel && !isLastLineOfCell && !MULTIPLIER_PATTERN.test(label.text);
   }
   if (columnKind !== 'quantityLabel' && !ATTRIBUTE_LABELS.matchesWhole(label.key)) {
     return false;

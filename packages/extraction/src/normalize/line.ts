@@ -23,7 +23,7 @@ export const MAX_LINE_COUNT = 20_000;
 
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}|[^\P{Cc}\s]/gu;
 const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
-const MINUS_SIGN_PATTERN = /−|–(?=\p{Sc}|\d+[.,]\d)|(?<=\d,)–/gu;
+const MINUS_SIGN_PATTERN = /−|–(?=\p{Sc}|\d+[.,]\d)|(?<=\d[.,])–/gu;
 
 /** French shops write 39,98 € as 39€98. */
 const EURO_DECIMAL_MARK_PATTERN = /(?<=\d)€(\d\d)(?![.,]?\d)/g;

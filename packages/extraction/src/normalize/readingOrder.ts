@@ -20,11 +20,13 @@ function isTotalsColumnPair(labels: Line[], values: Line[]): boolean {
 
 /** Matches a row "Order number | Order date" above a row "1042 | 3 May 2026". */
 function isFieldRowPair(labels: Line[], values: Line[]): boolean {
+  const hasFieldAboveNumber = labels.some(
+    ({ key }, index) => FIELD_LABELS.matchesPart(key) && /\d/.test(values[index]?.key ?? ''),
+  );
   return (
     new Set(labels.map(({ cellIndex }) => cellIndex)).size === labels.length &&
     !labels.some(({ key }) => /\d/.test(key) || NAME_LABELS.matchesWhole(key)) &&
-    values.some(({ key }) => /\d/.test(key)) &&
-    (labels.some(({ key }) => FIELD_LABELS.matchesPart(key)) || isTotalsColumnPair(labels, values))
+    (hasFieldAboveNumber || isTotalsColumnPair(labels, values))
   );
 }
 

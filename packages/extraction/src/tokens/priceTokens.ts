@@ -39,6 +39,16 @@ function isUnitPrice({ textBefore, textAfter }: AmountInText): boolean {
   );
 }
 
+/** Reads the 2 in "$4.00 x 2", and in the text row "$4.00 2 $8.00". */
+function tokenizeCountAfterPrice(textAfter: string, line: Line): Token[] {
+  const [, multiplier, number] =
+    /^ ?[x×] ?([1-9]\d{0,2})\b|^ ([1-9]\d{0,2}) $/.exec(textAfter) ?? [];
+  if (multiplier) {
+    return [{ kind: 'quantity', quantity: Number(multiplier), line }];
+  }
+  return number ? [{ kind: 'number', quantity: Number(number), line }] : [];
+}
+
 function createTokens(amountInText: AmountInText, line: Line, currency: string): Token[] {
   const { amount, textBefore, textAfter } = amountInText;
   const amountMinor = convertToMinor(amount, currency);
@@ -50,9 +60,7 @@ function createTokens(amountInText: AmountInText, line: Line, currency: string):
     return [{ kind: 'summary', summaryKind: 'discount', amountMinor, line }];
   }
   const basis = isUnitPrice(amountInText) ? 'unit' : null;
-  const price: Token = { kind: 'price', amountMinor, basis, line };
-  const multiplier = /^ ?[x×] ?([1-9]\d{0,2})\b/.exec(textAfter)?.[1];
-  return multiplier ? [price, { kind: 'quantity', quantity: Number(multiplier), line }] : [price];
+  return [{ kind: 'price', amountMinor, basis, line }, ...tokenizeCountAfterPrice(textAfter, line)];
 }
 
 /**

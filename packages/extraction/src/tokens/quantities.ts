@@ -11,7 +11,7 @@ const LABELLED_PATTERNS = [
   new RegExp(String.raw`\(?(?<!\p{L})(?<label>\p{L}{3,12})\.? ?[:=]? ?${COUNT}\)?`, 'gu'),
 ];
 const STANDALONE_PATTERN = new RegExp(
-  String.raw`^\(?(?<signBefore>[x×] ?)?${COUNT} ?(?<signAfter>[x×@*])?(?<unit>[\p{L}. ]*)[@×)/|]?$`,
+  String.raw`^\(?(?<signBefore>[x×] ?)?${COUNT}\)? ?(?<signAfter>[x×@*])?(?<unit>[\p{L}. ]*)[@×)/|]?$`,
   'iu',
 );
 const MULTIPLIED_NAME_PATTERNS = [
@@ -23,7 +23,7 @@ const MULTIPLIED_NAME_PATTERNS = [
   /^(?<name>.+) x ?(?<count>1)$/,
   /^(?<name>.+) \([x×] ?(?<count>[1-9]\d{0,2})\)$/,
   /^(?<name>.+) x ?(?<count>[1-9]\d{0,2}) ?=$/i,
-  /^(?<name>.+) (?<count>[1-9]\d{0,2}) [x×@]$/,
+  /^(?<name>.+) \(?(?<count>[1-9]\d{0,2})\)? [x×@]$/,
 ];
 
 /** Finds "Qty: 2" anywhere in `text`, and returns the text without it. */

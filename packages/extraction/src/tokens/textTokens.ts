@@ -33,6 +33,12 @@ function isDateField(text: string): boolean {
   return labelKey !== undefined && (labelKey === '' || DATE_LABELS.matchesStart(labelKey));
 }
 
+/** Matches "Art. No. 10442", which has no colon after its label. */
+function isCodeAfterLabel(text: string): boolean {
+  const label = /^(\D{2,20}) [A-Z-]{0,6}\d{3}\S*$/.exec(text)?.[1];
+  return label !== undefined && PRODUCT_CODE_LABELS.matchesWhole(createKey(label));
+}
+
 function isNeverName(text: string): boolean {
   const key = createKey(text);
   const isLabel = findColumnKind(key) !== undefined || findSummaryKind(text) !== undefined;
@@ -70,7 +76,7 @@ export function tokenizeText(text: string, line: Line): Token[] {
   if (NAME_LABELS.matchesWhole(labelKey) && separator === ':' && !CODE_PATTERN.test(value)) {
     return hasLetter(value) ? [createNameToken(value, line, true)] : [];
   }
-  if (PRODUCT_CODE_LABELS.matchesWhole(labelKey)) {
+  if (PRODUCT_CODE_LABELS.matchesWhole(labelKey) || isCodeAfterLabel(text)) {
     return [{ kind: 'productCode', line }];
   }
   const isAttribute =

@@ -16,6 +16,7 @@ const MAX_FIELD_LABEL_WORD_COUNT = 2;
 const FREE_WORDS = compileLabels('free');
 const HEADINGS = compileLabels('itemsHeading', 'sectionHeading', 'nameLabel');
 const GREETINGS = compileLabels('greeting');
+const OFFERS = compileLabels('offer');
 const ORDER_LABELS = compileLabels('orderId');
 
 function isHeadingOrSalutation({ text, key }: Line): boolean {
@@ -28,6 +29,15 @@ function isOrderFieldOrColumnHeader({ text, key, amounts }: Line): boolean {
     amounts.length === 0 &&
     (countWords(key) <= MAX_FIELD_LABEL_WORD_COUNT || /[:#]|\d{3}/.test(text));
   return isOrderField || findColumnKind(key) === 'lineTotalLabel';
+}
+
+/** Matches "Get $20" and "Add assembly for $69", but not the product in "Get Well Card $4". */
+function isOffer({ text, key, amounts: [amount] }: Line): boolean {
+  return (
+    amount !== undefined &&
+    OFFERS.matchesStart(key) &&
+    /(?:^\p{L}+| \p{Ll}+) $/u.test(text.slice(0, amount.startIndex))
+  );
 }
 
 /** Shortens "$899.00 or $75.00 a month" and "$9.00 + free shipping" to the price. */
@@ -62,6 +72,9 @@ function tokenizeLine(line: Line, amountFormat: AmountFormat): Token[] {
   }
   if (isOrderFieldOrColumnHeader(line)) {
     return [{ kind: 'boundary', isWeak: true, line }];
+  }
+  if (isOffer(line)) {
+    return [];
   }
   const summaryToken = findSummaryToken(line, amountFormat.currency);
   return summaryToken ? [summaryToken] : tokenizeItemLine(line, amountFormat);
