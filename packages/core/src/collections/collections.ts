@@ -23,3 +23,19 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
   }
   return batches;
 }
+
+/** Equivalent to `items.toSorted(compare).slice(0, count)`, in linear time for a small `count`. */
+export function selectTopItems<Item>(
+  items: readonly Item[],
+  count: number,
+  compare: (first: Item, second: Item) => number,
+): Item[] {
+  let topItems: Item[] = [];
+  for (const item of items) {
+    const lastItem = topItems[count - 1];
+    if (lastItem === undefined || compare(item, lastItem) < 0) {
+      topItems = [...topItems, item].sort(compare).slice(0, count);
+    }
+  }
+  return topItems;
+}

@@ -1,6 +1,8 @@
+import { selectTopItems } from '../collections';
 import { addDays, convertToEpochDay, type CalendarDate } from '../dates';
 import { isAcceptedAsset, type Asset } from '../inventory';
-import { convertCurrency, type Money } from '../money';
+import { convertCurrency } from '../money';
+import { compareText } from '../text';
 import {
   calculateAmountPaid,
   calculateValueChange,
@@ -16,44 +18,38 @@ const MAX_LISTED_ASSET_COUNT = 10;
 const MAX_LISTED_CHANGE_COUNT = 5;
 
 /**
- * Sorts by absolute amount in the home currency; an amount without an exchange rate is last. Ties
- * are sorted by asset ID, so that the result does not depend on the order of `items`.
+ * Returns the `count` items with the largest absolute amounts in the home currency. An amount
+ * without an exchange rate is last, and ties are ordered by asset ID.
  */
-function sortByLargestAmount<Item>(
+function selectLargestItems<Item extends { assetId: string; currency: string }>(
   items: readonly Item[],
-  getAmount: (item: Item) => Money & { assetId: string },
+  count: number,
+  getAmountMinor: (item: Item) => number,
   { homeCurrency, exchangeRates }: CurrencyConversion,
 ): Item[] {
-  return items
-    .map((item) => {
-      const amount = getAmount(item);
-      const amountMinor = convertCurrency(amount, homeCurrency, exchangeRates) ?? 0;
-      return { item, assetId: amount.assetId, magnitude: Math.abs(amountMinor) };
-    })
-    .sort(
-      (first, second) =>
-        second.magnitude - first.magnitude || (first.assetId < second.assetId ? -1 : 1),
-    )
-    .map(({ item }) => item);
+  const candidates = items.map((item) => {
+    const amount = { amountMinor: getAmountMinor(item), currency: item.currency };
+    return { item, magnitude: Math.abs(convertCurrency(amount, homeCurrency, exchangeRates) ?? 0) };
+  });
+  return selectTopItems(
+    candidates,
+    count,
+    (first, second) =>
+      second.magnitude - first.magnitude || compareText(first.item.assetId, second.item.assetId),
+  ).map(({ item }) => item);
 }
 
 function createAssetList(
   holdings: readonly Holding[],
   conversion: CurrencyConversion,
 ): RecapAssetList {
-  const sortedHoldings = sortByLargestAmount(
-    holdings,
-    ({ asset, currency }) => ({
-      assetId: asset.id,
-      amountMinor: calculateAmountPaid(asset),
-      currency,
-    }),
+  const largestHoldings = selectLargestItems(
+    holdings.map(({ asset, currency }) => ({ assetId: asset.id, currency, asset })),
+    MAX_LISTED_ASSET_COUNT,
+    ({ asset }) => calculateAmountPaid(asset),
     conversion,
   );
-  return {
-    assetIds: sortedHoldings.slice(0, MAX_LISTED_ASSET_COUNT).map(({ asset }) => asset.id),
-    assetCount: holdings.length,
-  };
+  return { assetIds: largestHoldings.map(({ assetId }) => assetId), assetCount: holdings.length };
 }
 
 /** A market price above the depreciated value is the basis of a value, but it changes nothing. */
@@ -102,14 +98,15 @@ export function calculateRecap(
     id: weekStart,
     weekStart,
     weekEnd,
-    change: calculateValueChange(history, { baselineDate, endDate: weekEnd }, conversion),
+    change: calculateValueChange(holdings, { baselineDate, endDate: weekEnd }, conversion),
     purchases: createAssetList(purchasedHoldings, conversion),
     disposals: createAssetList(disposedHoldings, conversion),
-    biggestChanges: sortByLargestAmount(
+    biggestChanges: selectLargestItems(
       valueChanges,
-      ({ assetId, changeMinor, currency }) => ({ assetId, amountMinor: changeMinor, currency }),
+      MAX_LISTED_CHANGE_COUNT,
+      ({ changeMinor }) => changeMinor,
       conversion,
-    ).slice(0, MAX_LISTED_CHANGE_COUNT),
+    ),
   };
 }
 

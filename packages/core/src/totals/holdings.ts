@@ -40,3 +40,12 @@ export function calculateOwnedValue(holding: Holding, epochDay: number): number 
   const isOwned = holding.purchaseDay <= epochDay && epochDay < holding.disposalDay;
   return isOwned ? holding.calculateValue(epochDay).totalValueMinor : 0;
 }
+
+/** Returns minor units of the one currency that all of `holdings` have. */
+export function sumOwnedValues(holdings: readonly Holding[], epochDay: number): number {
+  let sumMinor = 0;
+  for (const holding of holdings) {
+    sumMinor += calculateOwnedValue(holding, epochDay);
+  }
+  return sumMinor;
+}

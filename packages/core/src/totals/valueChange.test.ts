@@ -1,9 +1,11 @@
 import { buildAsset } from '../../test';
+import { listHoldings } from './holdings';
 import { calculateValueChange } from './valueChange';
 
 function calculateWeeklyChange(assetOverrides) {
+  const asset = buildAsset({ unitPriceMinor: 100_000, ...assetOverrides });
   return calculateValueChange(
-    { assets: [buildAsset({ unitPriceMinor: 100_000, ...assetOverrides })], snapshots: [] },
+    listHoldings({ assets: [asset], snapshots: [] }),
     { baselineDate: '2027-01-01', endDate: '2027-01-08' },
     { homeCurrency: 'USD', exchangeRates: null },
   );

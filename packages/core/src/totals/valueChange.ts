@@ -1,5 +1,5 @@
 import { convertToEpochDay, type CalendarDate } from '../dates';
-import { calculateOwnedValue, listHoldings, type InventoryHistory } from './holdings';
+import { calculateOwnedValue, type Holding } from './holdings';
 import { calculateAmountPaid } from './inventoryTotals';
 import { sumMoney, type CurrencyConversion, type MoneyTotal } from './moneyTotal';
 
@@ -17,14 +17,13 @@ export type ValueChange = {
 
 /** Explains the change in total value from the end of `baselineDate` to the end of `endDate`. */
 export function calculateValueChange(
-  history: InventoryHistory,
+  holdings: readonly Holding[],
   { baselineDate, endDate }: { baselineDate: CalendarDate; endDate: CalendarDate },
   conversion: CurrencyConversion,
 ): ValueChange {
   const baselineDay = convertToEpochDay(baselineDate);
   const endDay = convertToEpochDay(endDate);
   const isInPeriod = (epochDay: number): boolean => baselineDay < epochDay && epochDay <= endDay;
-  const holdings = listHoldings(history);
 
   const baselineValue = sumMoney(
     holdings,

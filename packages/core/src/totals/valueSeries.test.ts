@@ -1,4 +1,5 @@
 import { buildAsset, buildSnapshot } from '../../test';
+import { listHoldings } from './holdings';
 import { calculateValueSeries } from './valueSeries';
 
 const ring = buildAsset({
@@ -8,7 +9,7 @@ const ring = buildAsset({
 });
 
 function calculateValues({ assets, snapshots = [] }, dates) {
-  const series = calculateValueSeries({ assets, snapshots }, dates, {
+  const series = calculateValueSeries(listHoldings({ assets, snapshots }), dates, {
     homeCurrency: 'USD',
     exchangeRates: null,
   });

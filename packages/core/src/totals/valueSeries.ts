@@ -1,34 +1,26 @@
 import { groupBy } from '../collections';
 import { convertToEpochDay, type CalendarDate } from '../dates';
-import { calculateOwnedValue, listHoldings, type Holding, type InventoryHistory } from './holdings';
+import { sumOwnedValues, type Holding } from './holdings';
 import { sumMoney, type CurrencyConversion } from './moneyTotal';
 
 export type ValuePoint = { date: CalendarDate; valueMinor: number };
 
-function sumOwnedValues(holdings: readonly Holding[], epochDay: number): number {
-  let sumMinor = 0;
-  for (const holding of holdings) {
-    sumMinor += calculateOwnedValue(holding, epochDay);
-  }
-  return sumMinor;
-}
-
 /** Returns the value, in the home currency, of everything that was owned on each of `dates`. */
 export function calculateValueSeries(
-  history: InventoryHistory,
+  holdings: readonly Holding[],
   dates: readonly CalendarDate[],
   conversion: CurrencyConversion,
 ): ValuePoint[] {
-  const holdingsByCurrency = groupBy(listHoldings(history), (holding) => holding.currency);
-  const currencyGroups = Array.from(holdingsByCurrency, ([currency, holdings]) => ({
+  const holdingsByCurrency = groupBy(holdings, (holding) => holding.currency);
+  const currencyGroups = Array.from(holdingsByCurrency, ([currency, groupHoldings]) => ({
     currency,
-    holdings,
+    groupHoldings,
   }));
   return dates.map((date) => {
     const epochDay = convertToEpochDay(date);
     const total = sumMoney(
       currencyGroups,
-      ({ holdings }) => sumOwnedValues(holdings, epochDay),
+      ({ groupHoldings }) => sumOwnedValues(groupHoldings, epochDay),
       conversion,
     );
     return { date, valueMinor: total.amountMinor };

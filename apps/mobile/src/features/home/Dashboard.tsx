@@ -1,4 +1,4 @@
-import { calculateInventoryTotals } from '@inventory/core';
+import { calculateInventoryTotals, listHoldings, type InventoryHistory } from '@inventory/core';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { MoneyTotalNote } from '../../components';
 import { RecapButton } from '../recap/RecapButton';
@@ -12,9 +12,11 @@ import { TotalsCard } from './TotalsCard';
 import { TotalValueChart } from './TotalValueChart';
 import { WeeklyChange } from './WeeklyChange';
 
-export function Dashboard({ assets, snapshots, today, conversion }: DashboardInput): ReactElement {
+type DashboardProps = InventoryHistory & Pick<DashboardInput, 'today' | 'conversion'>;
+
+export function Dashboard({ assets, snapshots, today, conversion }: DashboardProps): ReactElement {
   const input = useMemo(
-    () => ({ assets, snapshots, today, conversion }),
+    () => ({ assets, holdings: listHoldings({ assets, snapshots }), today, conversion }),
     [assets, snapshots, today, conversion],
   );
   const totals = useMemo(

@@ -1,10 +1,14 @@
+import { listHoldings } from '@inventory/core';
 import { buildAsset } from '@inventory/core/test';
 import { calculateChartPoints, calculateWeeklyChange, listRecentAssets } from './dashboardFigures';
 
 function buildInput(...assetOverrides) {
+  const assets = assetOverrides.map((overrides) =>
+    buildAsset({ category: 'jewelry', ...overrides }),
+  );
   return {
-    assets: assetOverrides.map((overrides) => buildAsset({ category: 'jewelry', ...overrides })),
-    snapshots: [],
+    assets,
+    holdings: listHoldings({ assets, snapshots: [] }),
     today: '2027-01-08',
     conversion: { homeCurrency: 'USD', exchangeRates: null },
   };

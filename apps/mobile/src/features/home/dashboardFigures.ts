@@ -4,10 +4,11 @@ import {
   calculateValueSeries,
   compareText,
   isActiveAsset,
+  selectTopItems,
   type Asset,
   type CalendarDate,
   type CurrencyConversion,
-  type InventoryHistory,
+  type Holding,
   type PricedAsset,
   type ValueChange,
   type ValuePoint,
@@ -20,25 +21,27 @@ const MAX_ASSET_COUNT_FOR_WEEKLY_POINTS = 2_000;
 const LARGE_INVENTORY_STEP_WEEKS = 4;
 const RECENT_ASSET_COUNT = 5;
 
-export type DashboardInput = InventoryHistory & {
+export type DashboardInput = {
+  assets: readonly Asset[];
+  holdings: readonly Holding[];
   today: CalendarDate;
   conversion: CurrencyConversion;
 };
 
 export function calculateWeeklyChange(input: DashboardInput): ValueChange {
   const period = { baselineDate: addDays(input.today, -DAYS_PER_WEEK), endDate: input.today };
-  return calculateValueChange(input, period, input.conversion);
+  return calculateValueChange(input.holdings, period, input.conversion);
 }
 
 /** Returns the points of the last 12 months, oldest first. The last point is today's. */
 export function calculateChartPoints(input: DashboardInput): ValuePoint[] {
-  const isLargeInventory = input.assets.length > MAX_ASSET_COUNT_FOR_WEEKLY_POINTS;
+  const isLargeInventory = input.holdings.length > MAX_ASSET_COUNT_FOR_WEEKLY_POINTS;
   const stepWeeks = isLargeInventory ? LARGE_INVENTORY_STEP_WEEKS : 1;
   const dates: CalendarDate[] = [];
   for (let ageWeeks = CHART_WEEK_COUNT; ageWeeks >= 0; ageWeeks -= stepWeeks) {
     dates.push(addDays(input.today, -ageWeeks * DAYS_PER_WEEK));
   }
-  return calculateValueSeries(input, dates, input.conversion);
+  return calculateValueSeries(input.holdings, dates, input.conversion);
 }
 
 /** The assets of one import share `createdAt`, so `purchaseDate` orders them. */
@@ -49,14 +52,7 @@ function compareNewestFirst(first: PricedAsset, second: PricedAsset): number {
   );
 }
 
-/** Returns the most recently added assets, newest first, without sorting all of `assets`. */
+/** Returns the most recently added assets, newest first. */
 export function listRecentAssets(assets: readonly Asset[]): PricedAsset[] {
-  let recentAssets: PricedAsset[] = [];
-  for (const asset of assets.filter(isActiveAsset)) {
-    const oldestAsset = recentAssets[RECENT_ASSET_COUNT - 1];
-    if (!oldestAsset || compareNewestFirst(asset, oldestAsset) < 0) {
-      recentAssets = [asset, ...recentAssets].sort(compareNewestFirst).slice(0, RECENT_ASSET_COUNT);
-    }
-  }
-  return recentAssets;
+  return selectTopItems(assets.filter(isActiveAsset), RECENT_ASSET_COUNT, compareNewestFirst);
 }
