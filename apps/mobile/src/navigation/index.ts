@@ -1,3 +1,4 @@
+export { DeferredWhileUnfocused } from './DeferredWhileUnfocused';
 export * from './rootNavigation';
 export type * from './routes';
 export { useHardwareBack } from './useHardwareBack';

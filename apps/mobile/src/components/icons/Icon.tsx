@@ -1,12 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppTheme, type ColorToken } from '../../theme';
 
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorToken; strokeWidth?: number };
 
-/** A decorative icon. The control or text beside it carries the accessibility label. */
-export function Icon({
+function UnmemoizedIcon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -19,3 +18,6 @@ export function Icon({
     </View>
   );
 }
+
+/** A decorative icon. The control or text beside it carries the accessibility label. */
+export const Icon = memo(UnmemoizedIcon);

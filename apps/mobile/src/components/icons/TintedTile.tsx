@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity } from '../../theme';
 import { TILE_SHAPES, type TileSize } from './tileShapes';
@@ -9,7 +9,7 @@ const ICON_SIZE_FRACTION = 0.5;
 
 type TintedTileProps = { icon: LucideIcon; hexColor: string; size?: TileSize };
 
-export function TintedTile({
+function UnmemoizedTintedTile({
   icon: Glyph,
   hexColor,
   size = 'medium',
@@ -22,5 +22,7 @@ export function TintedTile({
     </View>
   );
 }
+
+export const TintedTile = memo(UnmemoizedTintedTile);
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

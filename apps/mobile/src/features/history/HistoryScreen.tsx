@@ -8,7 +8,7 @@ import {
   LoadingState,
   Screen,
 } from '../../components';
-import { useRootNavigation } from '../../navigation';
+import { DeferredWhileUnfocused, useRootNavigation } from '../../navigation';
 import { useAssets, useIsFirstSyncPending, useSyncNow, type QueryResult } from '../../sync';
 import { SyncBanners } from '../sync/SyncBanners';
 import { listHistoryEntries } from './historyEntries';
@@ -55,7 +55,9 @@ export function HistoryScreen(): ReactElement {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <HistoryList assets={query.data} entries={entries} />
+      <DeferredWhileUnfocused>
+        <HistoryList assets={query.data} entries={entries} />
+      </DeferredWhileUnfocused>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { isActiveAsset } from '@inventory/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorState, LargeTitleHeader, LoadingState, Screen } from '../../components';
+import { DeferredWhileUnfocused } from '../../navigation';
 import {
   combineQueries,
   useAssets,
@@ -49,5 +50,9 @@ export function InventoryScreen(): ReactElement {
       </LayoutWithoutList>
     );
   }
-  return <InventoryContent {...query.data} />;
+  return (
+    <DeferredWhileUnfocused>
+      <InventoryContent {...query.data} />
+    </DeferredWhileUnfocused>
+  );
 }
