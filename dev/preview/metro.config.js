@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('@inventory/mobile/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 
 // expo-sqlite loads SQLite in the browser as a WebAssembly asset.
 config.resolver.assetExts.push('wasm');

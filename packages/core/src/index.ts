@@ -1,3 +1,5 @@
+// A directory re-exports a module that imports joi by name, so that the app evaluates it on first
+// use. `export *` would evaluate it at launch.
 export * from './accounts';
 export * from './api';
 export * from './categories';

@@ -1,2 +1,3 @@
 export * from './extractionResult';
-export * from './imageEvidence';
+export type * from './imageEvidence';
+export { CAPTURE_MODES, imageEvidenceSchema } from './imageEvidence';

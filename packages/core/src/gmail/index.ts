@@ -1,1 +1,6 @@
-export * from './gmailApi';
+export type * from './gmailApi';
+export {
+  gmailAuthorizationRequestSchema,
+  gmailConnectionRequestSchema,
+  oauthParameterSchema,
+} from './gmailApi';

@@ -1,5 +1,5 @@
 export * from './applyMutation';
 export * from './deleteEffects';
 export * from './mutation';
-export * from './mutationSchemas';
+export { ASSET_FIELD_SCHEMAS, MUTATION_TYPES, parseMutation } from './mutationSchemas';
 export * from './mutationScope';

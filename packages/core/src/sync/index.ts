@@ -1,2 +1,3 @@
 export * from './syncApi';
 export * from './syncedRows';
+export { pullRequestSchema, pushRequestSchema } from './syncSchemas';

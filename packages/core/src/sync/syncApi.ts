@@ -1,27 +1,18 @@
-import Joi from 'joi';
 import type { Account } from '../accounts';
 import type { CalendarDate } from '../dates';
 import type { ExchangeRates } from '../money';
-import { calendarDateSchema, uuidSchema, type ValidationErrorCode } from '../validation';
-import { SYNCED_TABLES, type RowChanges, type RowIds } from './syncedRows';
+import type { ValidationErrorCode } from '../validation';
+import type { RowChanges, RowIds } from './syncedRows';
 
 export const MAX_JSON_REQUEST_BYTES = 2 * 1024 * 1024;
 export const MAX_MUTATIONS_PER_PUSH = 100;
 export const MAX_DIRTY_ROW_IDS_PER_TABLE = 1000;
-const MAX_ROW_ID_LENGTH = 2500;
 
 /**
  * POST /sync/push. Only `id` is validated with the request: an otherwise invalid mutation is a
  * stored rejection, so that it never blocks the mutations after it.
  */
 export type PushRequest = { mutations: { id: string }[] };
-
-export const pushRequestSchema = Joi.object<PushRequest>({
-  mutations: Joi.array()
-    .items(Joi.object({ id: uuidSchema.required() }).unknown())
-    .max(MAX_MUTATIONS_PER_PUSH)
-    .required(),
-});
 
 export type MutationRejection = {
   code: ValidationErrorCode;
@@ -48,26 +39,6 @@ export type PullRequest = {
   /** The date of the exchange rates that the phone has. */
   exchangeRatesDate: CalendarDate | null;
 };
-
-const rowIdSchema = Joi.string().max(MAX_ROW_ID_LENGTH).allow('');
-
-export const pullRequestSchema = Joi.object<PullRequest>({
-  cursor: Joi.object({
-    syncEpoch: uuidSchema.required(),
-    syncVersion: Joi.number().integer().min(0).required(),
-    rowId: rowIdSchema.allow(null).required(),
-  })
-    .allow(null)
-    .required(),
-  dirtyRowIds: Joi.object()
-    .pattern(
-      Joi.valid(...SYNCED_TABLES),
-      Joi.array().items(rowIdSchema).max(MAX_DIRTY_ROW_IDS_PER_TABLE),
-    )
-    .required(),
-  isAccountDirty: Joi.boolean().required(),
-  exchangeRatesDate: calendarDateSchema.allow(null).required(),
-});
 
 export type PullResponse = RowChanges & {
   cursor: SyncCursor;
