@@ -47,11 +47,11 @@ const DEFINITIONS = `
   <mask id="cutouts"><path d="${LOGO_OUTLINE}" fill="white" stroke="white" />${LOGO_CUTOUTS}</mask>`;
 
 export function createIconSvg({ background, logoFill, logoScale, hasShadow }: IconStyle): string {
-  const centre = CANVAS_SIZE_PIXELS / 2;
+  const centerPixels = CANVAS_SIZE_PIXELS / 2;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE_PIXELS}" height="${CANVAS_SIZE_PIXELS}">
     <defs>${DEFINITIONS}</defs>
     <rect width="100%" height="100%" fill="${background}" />
-    <g transform="translate(${centre} ${centre}) scale(${logoScale})" filter="${hasShadow ? 'url(#shadow)' : 'none'}">
+    <g transform="translate(${centerPixels} ${centerPixels}) scale(${logoScale})" filter="${hasShadow ? 'url(#shadow)' : 'none'}">
       <path d="${LOGO_OUTLINE}" fill="${logoFill}" mask="url(#cutouts)" />
     </g>
   </svg>`;

@@ -6,6 +6,7 @@ import {
   submitConsent,
   TENT_EMAIL,
 } from '../../test/gmail';
+import { IN_THREAD_EXTRACTION } from '../../test/inThreadExtraction';
 import { findRedisKeysContaining } from '../../test/redisScan';
 
 let server;
@@ -13,7 +14,7 @@ let user;
 let mailbox;
 
 beforeAll(async () => {
-  server = await startGmailTestServer();
+  server = await startGmailTestServer({ adapters: IN_THREAD_EXTRACTION });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {

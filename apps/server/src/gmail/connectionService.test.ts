@@ -8,6 +8,7 @@ import {
   startGmailTestServer,
   TENT_EMAIL,
 } from '../../test/gmail';
+import { IN_THREAD_EXTRACTION } from '../../test/inThreadExtraction';
 import { accountCleanupJob } from '../accounts/accountCleanupJob';
 import { gmailRevocationJob } from './revocationJobs';
 import { listRevocations } from './revocationRepository';
@@ -18,7 +19,7 @@ let user;
 let mailbox;
 
 beforeAll(async () => {
-  server = await startGmailTestServer();
+  server = await startGmailTestServer({ adapters: IN_THREAD_EXTRACTION });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {

@@ -36,14 +36,15 @@ export async function importMessage(
   message: QueuedGmailMessage,
 ): Promise<void> {
   const { database, clock } = dependencies;
+  const scope = { database, userId: message.userId };
   try {
     const rawMessage = await client.fetchRawMessage(message.externalId);
     // Sorts the message above those that are still queued in the user's email activity.
-    await setReceivedAt(database, message.id, clock.getNow().toISOString());
+    await setReceivedAt(scope, message.id, clock.getNow().toISOString());
     await limitProcessing(() => processInboundMessage(dependencies, message.id, () => rawMessage));
   } catch (error) {
     if (hasGoogleErrorKind(error, 'not_found')) {
-      return deleteGmailMessage(database, message.id);
+      return deleteGmailMessage(scope, message.id);
     }
     if (hasGoogleErrorKind(error, 'response_too_large')) {
       return completeMessage(database, message.id, { outcome: 'failed' });

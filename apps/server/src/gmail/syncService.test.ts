@@ -10,6 +10,7 @@ import {
   startGmailTestServer,
   TENT_EMAIL,
 } from '../../test/gmail';
+import { IN_THREAD_EXTRACTION } from '../../test/inThreadExtraction';
 import { findConnection } from './connectionRepository';
 import { MAX_GMAIL_MESSAGE_BYTES } from './google/gmailClient';
 import { MAX_FETCH_ATTEMPT_COUNT } from './importMessage';
@@ -25,7 +26,7 @@ let mailbox;
 let tentMessage;
 
 beforeAll(async () => {
-  server = await startGmailTestServer();
+  server = await startGmailTestServer({ adapters: IN_THREAD_EXTRACTION });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
@@ -97,7 +98,7 @@ describe('a rate limit', () => {
   test('loses no message, however long it lasts', async () => {
     const endRateLimit = failRequests(mailbox, RATE_LIMIT, tentMessage.id);
     await user.connectMailbox(mailbox);
-    await retryUntilFailureCount(20);
+    await retryUntilFailureCount(MAX_FETCH_ATTEMPT_COUNT + 1);
 
     endRateLimit();
     await retryUntilSynced();

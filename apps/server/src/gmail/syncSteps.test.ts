@@ -17,6 +17,7 @@ import {
   startGmailTestServer,
   TENT_EMAIL,
 } from '../../test/gmail';
+import { IN_THREAD_EXTRACTION } from '../../test/inThreadExtraction';
 import { findRedisKeysContaining } from '../../test/redisScan';
 
 const MS_PER_DAY = 86_400_000;
@@ -26,7 +27,7 @@ let user;
 let mailbox;
 
 beforeAll(async () => {
-  server = await startGmailTestServer();
+  server = await startGmailTestServer({ adapters: IN_THREAD_EXTRACTION });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {

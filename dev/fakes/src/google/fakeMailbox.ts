@@ -46,7 +46,8 @@ export class FakeMailbox {
     rawMessage: string | Buffer,
     options: MessageOptions = {},
   ): Promise<FakeMessage> {
-    const { subject = '' } = await simpleParser(rawMessage, { skipTextToHtml: true });
+    const [headerText = ''] = rawMessage.toString().split(/\r?\n\r?\n/, 1);
+    const { subject = '' } = await simpleParser(headerText);
     const { labelIds = ['INBOX'], receivedAt = new Date() } = options;
     this.historyId += HISTORY_ID_STEP;
     const timeBits = BigInt(receivedAt.getTime()) << MESSAGE_ID_TIME_SHIFT;

@@ -90,7 +90,7 @@ export function paginateBlocks(blocks: Block[], maxHeight: number): Block[][] {
   return pages;
 }
 
-/** Starts every block before it waits for any, so that a page's photos are resized in parallel. */
+/** Starts every block before it waits for any, so that a page's photos are read in parallel. */
 export async function drawBlocks(blocks: Block[]): Promise<void> {
   await Promise.all(
     blocks.map(async ({ draw }, index) => draw(PAGE_MARGIN + sumHeights(blocks.slice(0, index)))),
