@@ -5,6 +5,7 @@ import {
   type GmailAuthorizationResponse,
 } from '@inventory/core';
 import { Router } from 'express';
+import { referrerPolicy } from 'helmet';
 import Joi from 'joi';
 import { getAuthenticatedUserId } from '../auth/authentication';
 import type { Dependencies } from '../dependencies';
@@ -25,7 +26,7 @@ const callbackQuerySchema = Joi.object<Record<string, string>>({
  */
 export function createGmailCallbackRouter(dependencies: Pick<Dependencies, 'config'>): Router {
   const router = Router();
-  router.get('/gmail/callback', (request, response) => {
+  router.get('/gmail/callback', referrerPolicy(), (request, response) => {
     const appUrl = new URL(getGmailConfig(dependencies).appUrl);
     appUrl.search = new URLSearchParams(parseInput(callbackQuerySchema, request.query)).toString();
     response.redirect(appUrl.href);

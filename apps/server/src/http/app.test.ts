@@ -16,8 +16,11 @@ test('reports its health without a session', async () => {
   });
 });
 
-test('forbids caching of a response to GET', async () => {
-  const { headers } = await user.sendRequest('GET', '/email-activity');
+test.each([
+  ['GET', '/email-activity', undefined],
+  ['POST', '/sync/push', { mutations: [] }],
+])('forbids caching of a response to %s', async (method, path, body) => {
+  const { headers } = await user.sendRequest(method, path, body);
 
   expect(headers.get('cache-control')).toBe('no-store');
 });

@@ -1,17 +1,14 @@
 import type { RequestHandler } from 'express';
 import {
   contentSecurityPolicy,
-  referrerPolicy,
   strictTransportSecurity,
   xContentTypeOptions,
   xPoweredBy,
 } from 'helmet';
 
-/** The phone's HTTP cache would retain a user's responses after sign-out. It stores only GET. */
-const forbidCaching: RequestHandler = (request, response, next) => {
-  if (request.method === 'GET') {
-    response.set('Cache-Control', 'no-store');
-  }
+/** A phone's HTTP cache would retain responses after sign-out, on iOS those to POST too. */
+const forbidCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
   next();
 };
 
@@ -22,7 +19,6 @@ const forbidCaching: RequestHandler = (request, response, next) => {
 export const SECURITY_HEADERS = [
   contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'" } }),
   strictTransportSecurity({ includeSubDomains: false }),
-  referrerPolicy(),
   xContentTypeOptions(),
   xPoweredBy(),
   forbidCaching,
