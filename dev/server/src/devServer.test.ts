@@ -22,30 +22,36 @@ afterAll(async () => {
   await storage.remove();
 });
 
-async function pullDemoAssets() {
+async function pullDemoRows() {
   const credentials = { email: 'demo@example.com', password: 'demo-password' };
   const session = await createApiClient(server.apiUrl).postJson(
     '/auth/password-sign-in',
     credentials,
   );
-  const { assets } = await createTestUser(server.apiUrl, session).pullRows();
-  return assets;
+  return createTestUser(server.apiUrl, session).pullRows();
 }
 
 test('seeds a demo account with active, sold, removed and unreviewed items', async () => {
-  const assets = await pullDemoAssets();
+  const { assets } = await pullDemoRows();
 
   expect(new Set(assets.map(({ status }) => status))).toEqual(
     new Set(['active', 'sold', 'removed', 'pending_review']),
   );
 });
 
+test('stores a receipt for each photographed purchase of the demo account', async () => {
+  const { attachments } = await pullDemoRows();
+
+  expect(attachments.filter(({ isUploaded }) => isUploaded)).toHaveLength(5);
+});
+
 test('seeds the demo account only once', async () => {
-  const assetsBefore = await pullDemoAssets();
+  const { assets: assetsBefore } = await pullDemoRows();
 
   await seedDemoAccount(server.dependencies);
 
-  expect(await pullDemoAssets()).toHaveLength(assetsBefore.length);
+  const { assets } = await pullDemoRows();
+  expect(assets).toHaveLength(assetsBefore.length);
 });
 
 test('captures the sign-in code that the server sends over SMTP', async () => {

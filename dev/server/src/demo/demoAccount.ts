@@ -9,6 +9,7 @@ import { runUserTransaction, type UserTransaction } from '@inventory/server/sync
 import { writeRowChanges } from '@inventory/server/sync/writeRowChanges';
 import type { DemoOrder } from './demoOrder';
 import { writeDemoRecaps } from './demoRecaps';
+import { writeDemoReceipts } from './demoReceipts';
 import { createDemoRows } from './demoRows';
 
 const DEMO_EMAIL = 'demo@example.com';
@@ -49,6 +50,7 @@ export async function seedDemoAccount(dependencies: Dependencies): Promise<Accou
       await updateUser(transaction, { passwordHash });
       await writeDemoInventory(transaction, clock.getNow());
     });
+    await writeDemoReceipts(dependencies, userId);
     await writeDemoRecaps(dependencies, userId);
   }
   return loadAccount(dependencies, userId);
