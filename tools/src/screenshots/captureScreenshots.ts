@@ -6,10 +6,12 @@ import type { Scenario } from './scenario';
 export const OUTPUT_DIRECTORY = resolveRepositoryPath('screenshots');
 
 // A spinner mutates the document continuously, so the wait needs a limit.
-const DOCUMENT_IDLE_OPTIONS = { idleFrameCount: 8, maxFrameCount: 45 };
+const DOCUMENT_IDLE_OPTIONS = { idleFrameCount: 8, maxFrameCount: 45, idleTimeoutMs: 2_000 };
 
 /** Runs in the browser. Counts frames, not time, so that a slow machine waits longer. */
 async function waitUntilDocumentIsIdle(options: typeof DOCUMENT_IDLE_OPTIONS): Promise<void> {
+  // A deferred React render yields to frames without mutating the document.
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: options.idleTimeoutMs }));
   let frameIndex = 0;
   let lastMutationFrameIndex = 0;
   const observer = new MutationObserver(() => {

@@ -4,6 +4,7 @@ import { startPreviewEnvironment } from '../browser/previewEnvironment';
 import { exportPreview } from '../browser/previewExport';
 import { OUTPUT_DIRECTORY } from './captureScreenshots';
 import { loadScenarios } from './loadScenarios';
+import { README_SCENARIO_NAMES, writeReadmeImage } from './readmeImage';
 import { runScenario } from './runScenario';
 import type { Scenario } from './scenario';
 
@@ -11,10 +12,16 @@ const CONCURRENT_SCENARIO_COUNT = 3;
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
-  options: { 'skip-export': { type: 'boolean' }, 'metro-url': { type: 'string' } },
+  options: {
+    'skip-export': { type: 'boolean' },
+    'metro-url': { type: 'string' },
+    readme: { type: 'boolean' },
+  },
 });
 
-const scenarios = await loadScenarios(nameFilters);
+const scenarios = options.readme
+  ? (await loadScenarios([])).filter(({ name }) => README_SCENARIO_NAMES.includes(name))
+  : await loadScenarios(nameFilters);
 if (!options['skip-export'] && !options['metro-url']) {
   console.log('Exporting the preview');
   await exportPreview();
@@ -39,7 +46,11 @@ try {
   });
   const passedCount = results.filter(Boolean).length;
   console.log(`${passedCount} of ${scenarios.length} scenarios passed. See ${OUTPUT_DIRECTORY}`);
-  process.exitCode = passedCount === scenarios.length ? 0 : 1;
+  if (passedCount < scenarios.length) {
+    process.exitCode = 1;
+  } else if (options.readme) {
+    await writeReadmeImage();
+  }
 } finally {
   await environment.stop();
 }

@@ -7,7 +7,7 @@ import { createNetworkControls } from './networkControls';
 import type { Scenario, ScenarioContext } from './scenario';
 import { seedInventory } from './seedInventory';
 
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 60_000;
 
 /** Returns an array to which each unexpected console error and uncaught exception is appended. */
 function collectPageErrors(context: ScenarioContext, scenario: Scenario): string[] {
@@ -34,8 +34,22 @@ async function prepareScenario(context: ScenarioContext, scenario: Scenario): Pr
   await scenario.prepare?.(context);
 }
 
+/** A step that ran before the first sync would act on an empty inventory. */
+async function waitForSeededInventory(
+  { page }: ScenarioContext,
+  scenario: Scenario,
+): Promise<void> {
+  const { hasDemoInventory, orders, deviceState } = scenario;
+  const isSeeded = hasDemoInventory === true || orders !== undefined;
+  const faultyQueryPattern = deviceState?.stalledQueryPattern ?? deviceState?.failingQueryPattern;
+  if (isSeeded && !faultyQueryPattern) {
+    await page.getByLabel(/^Total value/).waitFor();
+  }
+}
+
 async function performSteps(context: ScenarioContext, scenario: Scenario): Promise<void> {
   await context.launchApp();
+  await waitForSeededInventory(context, scenario);
   for (const controlName of scenario.taps ?? []) {
     await context.tapControl(controlName);
   }

@@ -1,15 +1,19 @@
+import { drawReceiptSvg } from '@inventory/dev-server/demo/receiptSvg';
 import sharp from 'sharp';
+import { getPastDate } from './pastDate';
 
 export type SampleFile = { name: string; mimeType: string; buffer: Buffer };
 
-const RECEIPT_LINES = [
-  ['CORDLESS DRILL 20V', '129.00', 300],
-  ['LED WORK LIGHT 2@', '49.98', 350],
-  ['STEP LADDER 4FT', '64.50', 400],
-  ['SUBTOTAL', '243.48', 510],
-  ['TAX', '19.48', 560],
-  ['TOTAL', '262.96', 610],
-] as const;
+export const SAMPLE_RECEIPT = {
+  merchant: 'Northside Hardware',
+  orderDate: getPastDate(2),
+  currency: 'USD',
+  items: [
+    { name: 'Cordless drill 20V', quantity: 1, unitPriceMinor: 12_900 },
+    { name: 'LED work light', quantity: 2, unitPriceMinor: 2_499 },
+    { name: 'Step ladder 4 ft', quantity: 1, unitPriceMinor: 6_450 },
+  ],
+};
 
 /** Draws `content` on a 1200 x 1600 surface that is lit from the center. */
 async function drawPhoto(
@@ -31,20 +35,10 @@ async function drawPhoto(
 }
 
 export function drawReceiptPhoto(scale = 1.6): Promise<SampleFile> {
-  const lines = RECEIPT_LINES.map(
-    ([label, amount, y]) =>
-      `<text x="40" y="${y}">${label}</text><text x="560" y="${y}" text-anchor="end">${amount}</text>`,
-  );
   return drawPhoto(
     ['#57463B', '#1C1613'],
-    `<g transform="translate(600 700) rotate(-2) scale(${scale}) translate(-300 -400)"
-        font-family="monospace" font-size="31" fill="#262626">
-      <rect width="600" height="820" fill="#FBFAF5"/>
-      <text x="300" y="110" text-anchor="middle" font-size="40" font-weight="bold">NORTHSIDE HARDWARE</text>
-      <text x="300" y="170" text-anchor="middle">01/06/2026 14:32</text>
-      <path d="M40 230H560M40 445H560" stroke="#888" stroke-width="2" stroke-dasharray="8 6"/>
-      ${lines.join('')}
-      <path d="M90 715H510" stroke="#262626" stroke-width="90" stroke-dasharray="5 4 10 4 3 8 8 3 4 7"/>
+    `<g transform="translate(600 700) rotate(-2) scale(${scale}) translate(-300 -350)">
+      ${drawReceiptSvg(SAMPLE_RECEIPT)}
     </g>`,
   );
 }

@@ -1,3 +1,4 @@
+import { writeDemoReceipts } from '@inventory/dev-server/demo/demoReceipts';
 import { OVERSIZED_ITEM, OVERSIZED_ORDER } from '../edgeCaseOrders';
 import type { Scenario } from '../scenario';
 import { deleteInventory } from '../seedInventory';
@@ -18,6 +19,25 @@ export const scenarios: Scenario[] = [
     ...openOnlyItem(buildLaptopOrder(), 'Transaction ID'),
     interact: scrollToText('Proof of purchase'),
     expectedText: 'Open email in Gmail',
+  },
+  {
+    name: 'detail-source-forward',
+    ...openOnlyItem({ ...buildLaptopOrder(), source: 'forward' }),
+    interact: scrollToText('Proof of purchase'),
+  },
+  {
+    name: 'detail-source-file',
+    ...openOnlyItem({ ...buildLaptopOrder(), source: 'file_import' }),
+    interact: scrollToText('Proof of purchase'),
+  },
+  {
+    name: 'detail-source-photo',
+    hasDemoInventory: true,
+    prepare: ({ server, session }) =>
+      writeDemoReceipts(server.dependencies, session.account.userId),
+    taps: ['Inventory', /^Trek FX 3/],
+    interact: scrollToText('Proof of purchase'),
+    expectedText: 'Tap to view full screen',
   },
   {
     name: 'detail-insurance',
@@ -81,6 +101,11 @@ export const scenarios: Scenario[] = [
     isMain: true,
     ...openOnlyItem(buildLaptopOrder(), 'Delete item'),
     expectedText: 'This can’t be undone',
+  },
+  {
+    name: 'detail-loading',
+    deviceState: { stalledQueryPattern: 'document from snapshots' },
+    ...openOnlyItem(buildLaptopOrder()),
   },
   {
     name: 'detail-error',

@@ -1,5 +1,10 @@
 import type { ExtractedItem, ExtractionResponse, ExtractionResult } from '@inventory/core';
-import { drawHeadphonesPhoto, drawReceiptPhoto, type SampleFile } from '../samplePhotos';
+import {
+  drawHeadphonesPhoto,
+  drawReceiptPhoto,
+  SAMPLE_RECEIPT,
+  type SampleFile,
+} from '../samplePhotos';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const ITEM_TAPS = ['Add by photo'];
@@ -9,12 +14,6 @@ function buildItem(name: string, overrides: Partial<ExtractedItem>): ExtractedIt
   const defaults = { quantity: 1, unitPriceMinor: null, isPhysical: true, confidence: 1 };
   return { name, category: 'home', ...defaults, ...overrides };
 }
-
-const HARDWARE_ITEMS = [
-  buildItem('Cordless drill 20V', { unitPriceMinor: 12_900 }),
-  buildItem('LED work light', { unitPriceMinor: 2_499, quantity: 2 }),
-  buildItem('Step ladder 4 ft', { unitPriceMinor: 6_450 }),
-];
 
 const HEADPHONES = buildItem('Sony WH-1000XM5 headphones', {
   category: 'electronics',
@@ -28,15 +27,13 @@ function stubExtraction(
   suggestedPrice: ExtractionResponse['suggestedPrice'] = null,
 ): Scenario['prepare'] {
   const result: ExtractionResult = {
+    ...SAMPLE_RECEIPT,
     isPurchase: true,
     isReversal: false,
-    merchant: 'Northside Hardware',
-    orderDate: '2026-01-06',
     transactionId: null,
-    currency: 'USD',
     subtotalMinor: 24_348,
-    totalMinor: 26_296,
-    items: HARDWARE_ITEMS,
+    totalMinor: 24_348,
+    items: SAMPLE_RECEIPT.items.map((item) => buildItem(item.name, item)),
     ...overrides,
   };
   return async ({ stubRequests }) => {
@@ -181,6 +178,12 @@ const RECEIPT_SCENARIOS: Scenario[] = [
       await photographReceipt(context);
     },
     expectedText: 'You may have added this already',
+  },
+  {
+    ...RECEIPT_STEPS,
+    name: 'receipt-form-failed',
+    prepare: ({ failRequests }) => failRequests('/dev/ocr', 'internal_error'),
+    expectedText: 'We couldn’t',
   },
   {
     ...RECEIPT_STEPS,

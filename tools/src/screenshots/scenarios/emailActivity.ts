@@ -74,6 +74,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'email-activity-offline',
+    prepare: ({ stallRequests }) => stallRequests(ACTIVITY_PATH),
     taps: ACTIVITY_TAPS,
     interact: ({ goOffline }) => goOffline(),
     expectedText: /^Your emails are still being read/,

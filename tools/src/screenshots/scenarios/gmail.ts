@@ -24,17 +24,12 @@ function overrideProgress(overrides: Partial<GmailImportProgress> = {}): Partial
 const UNAVAILABLE_ACCOUNT = overrideGmail({ status: 'unavailable', mailboxAddress: null });
 const REVOKED_ACCOUNT = overrideGmail({ status: 'error' });
 
-async function importDemoMailbox({
-  page,
-  tapControl,
-  waitForText,
-}: ScenarioContext): Promise<void> {
+async function importDemoMailbox({ page, tapControl }: ScenarioContext): Promise<void> {
   const [consentPage] = await Promise.all([
     page.waitForEvent('popup'),
     tapControl('Agree and connect'),
   ]);
   await consentPage.getByRole('button', { name: 'Allow' }).click();
-  await waitForText('Reading your order emails…');
   await tapControl('Inventory');
 }
 

@@ -34,6 +34,13 @@ export const scenarios: Scenario[] = [
     expectedText: 'Total from',
   },
   {
+    name: 'history-offline',
+    hasDemoInventory: true,
+    taps: ['History'],
+    interact: ({ goOffline }) => goOffline(),
+    expectedText: 'You’re offline',
+  },
+  {
     name: 'history-loading',
     deviceState: { stalledQueryPattern: 'document from assets' },
     taps: ['History'],

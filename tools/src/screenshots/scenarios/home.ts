@@ -59,6 +59,20 @@ export const scenarios: Scenario[] = [
     expectedText: 'Getting your items',
   },
   {
+    name: 'home-offline',
+    hasDemoInventory: true,
+    async interact({ waitForText, goOffline }) {
+      await waitForText('Where your money went');
+      await goOffline();
+    },
+    expectedText: 'You’re offline',
+  },
+  {
+    name: 'home-loading',
+    deviceState: { stalledQueryPattern: 'document from assets' },
+    expectedText: 'Your things are worth',
+  },
+  {
     name: 'home-error',
     deviceState: { failingQueryPattern: 'document from assets' },
     expectedText: 'Can’t show your totals',

@@ -93,6 +93,21 @@ export const scenarios: Scenario[] = [
     expectedText: 'New this week',
   },
   {
+    name: 'recap-empty',
+    async interact({ page, waitForText }) {
+      await waitForText('No items yet');
+      await page.evaluate(() => dispatchEvent(new Event('notificationtap')));
+    },
+    expectedText: 'No recap yet',
+  },
+  {
+    ...recapScenario,
+    name: 'recap-offline',
+    orders: [createOrder(90, TENT)],
+    interact: ({ goOffline }) => goOffline(),
+    expectedText: 'You’re offline',
+  },
+  {
     ...recapScenario,
     name: 'recap-loading',
     orders: [createOrder(90, TENT)],

@@ -83,6 +83,12 @@ export const scenarios: Scenario[] = [
     expectedText: 'Discard 3 items?',
   },
   {
+    name: 'review-form',
+    hasDemoInventory: true,
+    taps: [...REVIEW_TAPS, /^Add price/],
+    expectedText: 'Price each',
+  },
+  {
     name: 'review-done',
     hasDemoInventory: true,
     taps: [...REVIEW_TAPS, 'Discard all', 'Discard 3'],

@@ -1,10 +1,11 @@
 import { OVERSIZED_ORDER } from '../edgeCaseOrders';
+import { getPastDate } from '../pastDate';
 import type { Scenario } from '../scenario';
 import { buildLaptopOrder, CHAIRS_ORDER, openOnlyItem, scrollToText } from '../singleItemScenario';
 
 const EXPIRED_MARKET_PRICE = {
   marketPriceMinor: 128_000,
-  marketPriceDate: '2026-10-01',
+  marketPriceDate: getPastDate(90),
   marketPriceSource: 'price_file',
 } as const;
 
