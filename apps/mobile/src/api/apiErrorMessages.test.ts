@@ -8,7 +8,5 @@ test('rounds the delay of a limit error up to whole minutes', () => {
 });
 
 test('does not show the message of an unexpected error', () => {
-  expect(getApiErrorMessage(new Error('SQLITE_FULL'))).toBe(
-    'Something went wrong. Please try again.',
-  );
+  expect(getApiErrorMessage(new Error('SQLITE_FULL'))).toBe('Something went wrong. Try again.');
 });

@@ -2,7 +2,7 @@ import { MAX_EXPANDED_MEGABYTES, MAX_IMPORT_ROWS } from '@inventory/core';
 import { ApiError, type ApiFailureCode } from './apiError';
 
 const SECONDS_PER_MINUTE = 60;
-const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 const USER_MESSAGE_BY_FAILURE_CODE: Record<ApiFailureCode, string> = {
   network_error: 'Needs connection. Check that you’re online and try again.',
@@ -27,12 +27,12 @@ const USER_MESSAGE_BY_FAILURE_CODE: Record<ApiFailureCode, string> = {
   no_items_in_file: 'That file lists no items. Choose one with a row for each thing you bought.',
   only_refunds_in_file:
     'That file lists refunds, not purchases. Choose your order history instead.',
-  gmail_authorization_failed: 'Google didn’t confirm the connection. Please try again.',
+  gmail_authorization_failed: 'Google didn’t confirm the connection. Try again.',
   gmail_scope_missing: 'We need permission to read your email. Try again and tick that box.',
   gmail_unavailable: 'Gmail isn’t available here. Use your forwarding address instead.',
   too_many_attempts: 'Too many attempts.',
   rate_limited: 'Too many requests.',
-  internal_error: 'Something went wrong on our side. Please try again.',
+  internal_error: 'Something went wrong on our side. Try again.',
   service_unavailable: 'We can’t reach the server right now. Try again in a moment.',
 };
 

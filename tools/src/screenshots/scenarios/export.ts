@@ -68,7 +68,7 @@ const demoScenarios: Scenario[] = [
     name: 'export-offline',
     taps: OPEN_TAPS,
     interact: ({ goOffline }) => goOffline(),
-    expectedText: 'Retry',
+    expectedText: 'Needs connection',
   },
 ];
 

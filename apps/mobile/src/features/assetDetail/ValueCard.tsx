@@ -13,7 +13,7 @@ import { useAppTheme } from '../../theme';
 import {
   describeDifferenceFromPaid,
   describeUnitValue,
-  VALUE_BASIS_LABELS,
+  describeValueBasis,
 } from '../valuation/describeValue';
 import { listForecastPoints, listHistoryPoints } from '../valuation/valuePoints';
 import { ValueStats } from '../valuation/ValueStats';
@@ -27,7 +27,7 @@ export function ValueCard({ asset, snapshots, today }: ValueCardProps): ReactEle
   const { currency } = asset;
   const value = calculateAssetValue(asset, today);
   const amount = formatters.formatEstimate({ amountMinor: value.totalValueMinor, currency });
-  const basisLabel = VALUE_BASIS_LABELS[value.basis];
+  const basisLabel = describeValueBasis(asset, value);
   const caption = joinDetails(
     describeUnitValue(asset, value, formatters),
     describeDifferenceFromPaid(asset, value, formatters),

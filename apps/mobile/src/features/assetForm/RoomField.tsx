@@ -12,7 +12,15 @@ export function RoomField({ form, ...inputProps }: RoomFieldProps): ReactElement
     <ControlledField
       form={form}
       name="room"
-      render={(field) => <TextField {...field} label="Room" suggestions={rooms} {...inputProps} />}
+      render={(field) => (
+        <TextField
+          {...field}
+          label="Room"
+          placeholder="Optional"
+          suggestions={rooms}
+          {...inputProps}
+        />
+      )}
     />
   );
 }

@@ -62,7 +62,7 @@ export function describeOutcome(
           : `${reviewItemsText} to review`,
       explanation:
         reviewItemCount > 0
-          ? `We sent ${reviewItemsText} to review. Items there count towards your total once you accept them.`
+          ? `We sent ${reviewItemsText} to review. Items there count toward your total once you accept them.`
           : 'This order went straight into your inventory.',
     };
   }

@@ -36,7 +36,7 @@ export function useExport(): Exporter {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function shareFile(file: SharedFile): void {
-    file.share().catch(() => showErrorToast('Couldn’t open sharing. Please try again.'));
+    file.share().catch(() => showErrorToast('Couldn’t open sharing. Try again.'));
   }
 
   function createProgressHandler(signal: AbortSignal): (progress: DownloadProgress) => void {

@@ -53,6 +53,13 @@ export function ConfirmationCard({
       </Text>
       {code !== null && <CopyableText name="code" text={code} variant="title" />}
       <ButtonRow>
+        <Button
+          label={hasOpenedUrl ? 'Done' : 'Dismiss'}
+          variant="neutral"
+          isCompact
+          isLoading={dismissal.isPending}
+          onPress={() => dismissal.mutate()}
+        />
         {url !== null && (
           <Button
             label="Confirm"
@@ -64,13 +71,6 @@ export function ConfirmationCard({
             }}
           />
         )}
-        <Button
-          label={hasOpenedUrl ? 'Done' : 'Dismiss'}
-          variant="neutral"
-          isCompact
-          isLoading={dismissal.isPending}
-          onPress={() => dismissal.mutate()}
-        />
       </ButtonRow>
     </Card>
   );

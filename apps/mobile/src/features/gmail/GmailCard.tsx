@@ -28,7 +28,10 @@ function summarizeConnection(
     case 'disconnected':
       return { subtitle: 'Not connected' };
     case 'error':
-      return { subtitle: 'We no longer have access', badge: { label: 'Stopped', tone: 'warning' } };
+      return {
+        subtitle: 'We no longer have access',
+        badge: { label: 'Stopped', tone: 'negative' },
+      };
     case 'connected':
       return {
         subtitle: `Last synced ${lastSyncAt ? formatters.formatRelativeTime(lastSyncAt) : 'never'}`,

@@ -17,9 +17,9 @@ export function GmailNotice(): ReactElement | null {
   if (status === 'error') {
     return (
       <Banner
-        tone="warning"
+        tone="negative"
         icon={MailWarning}
-        message="Imports stopped"
+        message="Gmail access ended"
         action={{ label: 'Reconnect Gmail', onPress: () => navigation.navigate('ConnectGmail') }}
       />
     );

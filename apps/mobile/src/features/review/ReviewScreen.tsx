@@ -61,7 +61,7 @@ function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactEleme
     );
   }
 
-  const hasBulkActions = reviewAssets.length > 1 && !reviewAssets.every(isPossibleReturn);
+  const hasBulkActions = reviewAssets.filter((asset) => !isPossibleReturn(asset)).length > 1;
   const footer = hasBulkActions && (
     <ButtonRow>
       <BulkDecisionButton reviewAssets={reviewAssets} decision="discard" />

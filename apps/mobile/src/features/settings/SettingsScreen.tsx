@@ -17,8 +17,8 @@ export function SettingsScreen(): ReactElement {
       <GmailCard />
       <ForwardingAddressCard />
       <PreferencesGroup />
-      <EmailImportGroup />
       <DataGroup />
+      <EmailImportGroup />
       <AccountGroup />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { calculateAssetValue, type CalendarDate, type PricedAsset } from '@inven
 import type { ReactElement } from 'react';
 import { AmountHeading, Badge, Card, Divider } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
-import { describeUnitValue, explainValue, VALUE_BASIS_LABELS } from './describeValue';
+import { describeUnitValue, describeValueBasis, explainValue } from './describeValue';
 import { ValueStats } from './ValueStats';
 
 type ValueSummaryCardProps = { asset: PricedAsset; today: CalendarDate };
@@ -14,7 +14,7 @@ export function ValueSummaryCard({ asset, today }: ValueSummaryCardProps): React
     <Card>
       <AmountHeading
         label={asset.name}
-        badge={<Badge label={VALUE_BASIS_LABELS[value.basis]} />}
+        badge={<Badge label={describeValueBasis(asset, value)} />}
         amount={formatters.formatEstimate({
           amountMinor: value.totalValueMinor,
           currency: asset.currency,

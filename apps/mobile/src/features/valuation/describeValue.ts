@@ -14,6 +14,12 @@ export const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
   manual: 'Set by you',
 };
 
+/** A category with a rate of 0 has the basis `depreciation`, but that label would mislead. */
+export function describeValueBasis({ category }: PricedAsset, { basis }: AssetValue): string {
+  const isConstant = basis === 'depreciation' && CATEGORY_RULES[category].annualRate === 0;
+  return isConstant ? 'Holds value' : VALUE_BASIS_LABELS[basis];
+}
+
 /** Returns "4 × $66", or null for a quantity of 1. */
 export function describeUnitValue(
   { quantity, currency }: PricedAsset,
