@@ -76,6 +76,7 @@ export { useDiscardConfirmation } from './sheets/useDiscardConfirmation';
 export { useSheet } from './sheets/useSheet';
 
 export { AmountHeading } from './text/AmountHeading';
+export { ExchangeRateNote } from './text/ExchangeRateNote';
 export { Footnote } from './text/Footnote';
 export { GroupLabel } from './text/GroupLabel';
 export { HeadlineAmount } from './text/HeadlineAmount';

@@ -13,8 +13,14 @@ function listLabelTexts(dates, markerIndex) {
   return labels.map(({ text }) => text);
 }
 
-test('labels each quarter of a year that ends at the marker', () => {
-  expect(listLabelTexts(['2026-01-08', '2027-01-08'], 1)).toEqual(['Jan', 'Apr', 'Jul', 'Oct']);
+test('labels every second month of a year that ends at the marker', () => {
+  expect(listLabelTexts(['2026-01-08', '2027-01-08'], 1)).toEqual([
+    'Mar',
+    'May',
+    'Jul',
+    'Sep',
+    'Nov',
+  ]);
 });
 
 test('omits the first label when the marker would overlap it', () => {

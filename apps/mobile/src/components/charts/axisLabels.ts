@@ -3,7 +3,12 @@ import type { PlottedPoint } from './chartGeometry';
 
 // `minGap` is the least distance between the centers of two labels of that style, in points.
 const DAY_SCALE = { style: 'monthDay', fractions: [0, 0.5, 1], minGap: 68 } as const;
-const MONTH_SCALE = { style: 'month', fractions: [0, 0.25, 0.5, 0.75, 1], minGap: 56 } as const;
+// No label at 0: this chart starts at the screen's edge, which would shift that label.
+const MONTH_SCALE = {
+  style: 'month',
+  fractions: [1 / 6, 2 / 6, 3 / 6, 4 / 6, 5 / 6],
+  minGap: 44,
+} as const;
 const YEAR_SCALE = { style: 'shortMonthYear', fractions: [0, 0.5, 1], minGap: 80 } as const;
 const MAX_DAY_SCALE_SPAN_DAYS = 150;
 const MAX_MONTH_SCALE_SPAN_DAYS = 380;

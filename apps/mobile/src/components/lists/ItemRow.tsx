@@ -1,22 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { joinDetails } from '../../formatting/joinDetails';
 import { createThemedStyles, useHasLargeText, type ColorToken } from '../../theme';
 import { Checkbox } from '../controls/Checkbox';
 import { CheckIndicator } from '../controls/CheckIndicator';
 import { joinLabels } from '../text/joinLabels';
 import { Text } from '../text/Text';
+import { ItemSubtitle } from './ItemSubtitle';
 import { RowContainer } from './RowContainer';
 import { useRowStyles } from './useRowStyles';
 
 // The largest scale at which a nine-digit price fits one line of a 320 pt screen.
 const MAX_AMOUNT_FONT_SCALE = 1.5;
+// With less window width for each of its characters, the amount moves under the name.
+const MIN_WINDOW_WIDTH_PER_AMOUNT_CHARACTER = 30;
+// In a narrower window, a check mark replaces `leading`.
+const MIN_WINDOW_WIDTH_FOR_CHECK_AND_LEADING = 360;
 
 type ItemRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   /** A CategoryTile or a photo. */
   leading: ReactNode;
   name: string;
   subtitle?: string;
-  /** Allows a second line, for a subtitle that ends in an amount. */
+  /** Follows `subtitle`, and stays visible when that is truncated. */
+  subtitleSuffix?: string;
+  /** Wraps instead of truncating, for a subtitle that contains an amount. */
   isSubtitleWrapped?: boolean;
   amount?: string;
   amountCaption?: string;
@@ -37,6 +45,7 @@ export function ItemRow({
   leading,
   name,
   subtitle,
+  subtitleSuffix,
   isSubtitleWrapped = false,
   amount,
   amountCaption,
@@ -51,7 +60,11 @@ export function ItemRow({
   const rowStyles = useRowStyles();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const maxLineCount = hasLargeText ? 2 : 1;
+  const { width } = useWindowDimensions();
+  const hasLongAmount = (amount?.length ?? 0) * MIN_WINDOW_WIDTH_PER_AMOUNT_CHARACTER > width;
+  const isStacked = hasLargeText || hasLongAmount;
+  const hasLeading = isChecked === undefined || width >= MIN_WINDOW_WIDTH_FOR_CHECK_AND_LEADING;
+  const fullSubtitle = joinDetails(subtitle, subtitleSuffix);
   const isRowCheckbox = isChecked !== undefined && !onToggle;
 
   return (
@@ -64,32 +77,30 @@ export function ItemRow({
       <RowContainer
         {...containerProps}
         role={isRowCheckbox ? 'checkbox' : 'button'}
-        aria-label={joinLabels(name, subtitle, amount, amountCaption)}
+        aria-label={joinLabels(name, fullSubtitle, amount, amountCaption)}
         aria-checked={isRowCheckbox ? isChecked : undefined}
         style={styles.container}
       >
         <View style={[rowStyles.row, onToggle && styles.rowAfterCheckbox]}>
           {isRowCheckbox && <CheckIndicator isChecked={isChecked} />}
-          {leading}
+          {hasLeading && leading}
           <View
             style={[rowStyles.body, rowStyles.tallBody, styles.body, isFirst && styles.firstBody]}
           >
-            <View style={!hasLargeText && styles.columns}>
-              <View style={!hasLargeText && rowStyles.texts}>
-                <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+            <View style={!isStacked && styles.columns}>
+              <View style={!isStacked && rowStyles.texts}>
+                <Text variant="bodyStrong" numberOfLines={isStacked ? 2 : 1}>
                   {name}
                 </Text>
-                {subtitle !== undefined && (
-                  <Text
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={isSubtitleWrapped ? 2 : maxLineCount}
-                  >
-                    {subtitle}
-                  </Text>
+                {fullSubtitle !== '' && (
+                  <ItemSubtitle
+                    text={subtitle}
+                    suffix={subtitleSuffix}
+                    isWrapped={isSubtitleWrapped || hasLargeText}
+                  />
                 )}
               </View>
-              <View style={!hasLargeText && styles.amounts}>
+              <View style={!isStacked && styles.amounts}>
                 {amount !== undefined && (
                   <Text
                     variant="bodyStrong"

@@ -1,7 +1,7 @@
 import type { PricedAsset, Purchase } from '@inventory/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { ItemRow } from '../../components';
-import { joinDetails, useFormatters } from '../../formatting';
+import { useFormatters } from '../../formatting';
 import { useRootNavigation } from '../../navigation';
 import { AssetThumbnail } from './AssetThumbnail';
 
@@ -23,7 +23,8 @@ export function AssetRow({ asset, purchase, ...rowProps }: AssetRowProps): React
     <ItemRow
       leading={<AssetThumbnail asset={asset} />}
       name={asset.name}
-      subtitle={joinDetails(purchase?.merchant, dateText)}
+      subtitle={purchase?.merchant ?? undefined}
+      subtitleSuffix={rowProps.subtitle === undefined ? dateText : undefined}
       onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
       {...rowProps}
     />

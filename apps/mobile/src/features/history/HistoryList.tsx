@@ -3,7 +3,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GroupLabel, useListContentStyle, useRefreshControl } from '../../components';
+import {
+  ExchangeRateNote,
+  GroupLabel,
+  useListContentStyle,
+  useRefreshControl,
+} from '../../components';
 import { useFormatters } from '../../formatting';
 import { useCurrencyConversion, useSyncNow } from '../../sync';
 import { createThemedStyles } from '../../theme';
@@ -49,10 +54,13 @@ export function HistoryList({ assets, entries }: HistoryListProps): ReactElement
           {totals.saleCount > 0 && <SalesSummaryCard {...totals} />}
         </View>
       }
+      ListFooterComponent={<ExchangeRateNote rateDate={totals.received.rateDate} />}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md, paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.md },
 }));

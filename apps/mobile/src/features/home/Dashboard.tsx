@@ -1,6 +1,6 @@
 import { calculateInventoryTotals, listHoldings, type InventoryHistory } from '@inventory/core';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { MoneyTotalNote } from '../../components';
+import { ExchangeRateNote, MoneyTotalNote } from '../../components';
 import { RecapButton } from '../recap/RecapButton';
 import { ReviewBanner } from '../review/ReviewBanner';
 import { calculateWeeklyChange, type DashboardInput } from './dashboardFigures';
@@ -33,11 +33,7 @@ export function Dashboard({ assets, snapshots, today, conversion }: DashboardPro
       trailing={<RecapButton />}
       chart={<TotalValueChart input={deferredInput} />}
     >
-      <MoneyTotalNote
-        total={{ ...totals.value, rateDate: null }}
-        isEstimate
-        color="onHeroSecondary"
-      />
+      <MoneyTotalNote total={totals.value} isEstimate color="onHeroSecondary" />
       <WeeklyChange change={weeklyChange} />
     </HomeHero>
   );
@@ -52,7 +48,7 @@ export function Dashboard({ assets, snapshots, today, conversion }: DashboardPro
           <RecentAssetsSection assets={deferredInput.assets} />
         </>
       )}
-      <MoneyTotalNote total={{ ...totals.value, unconverted: [] }} align="center" />
+      <ExchangeRateNote rateDate={totals.value.rateDate} />
     </HomeLayout>
   );
 }

@@ -36,7 +36,7 @@ export function SpendingSection({ assets, conversion }: SpendingSectionProps): R
           centerValue={formatCompactAmount(total)}
           centerLabel="spent"
         />
-        <MoneyTotalNote total={{ ...total, rateDate: null }} />
+        <MoneyTotalNote total={total} />
       </Card>
     </>
   );

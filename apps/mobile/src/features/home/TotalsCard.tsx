@@ -18,7 +18,7 @@ export function TotalsCard({ totals }: { totals: InventoryTotals }): ReactElemen
           { label: 'Items', value: formatNumber(assetCount) },
         ]}
       />
-      <MoneyTotalNote total={{ ...paid, rateDate: null }} />
+      <MoneyTotalNote total={paid} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { MoneyTotalNote } from '../../components';
+import { View } from 'react-native';
+import { ExchangeRateNote } from '../../components';
 import { createThemedStyles } from '../../theme';
 import { ImportSkeleton } from '../gmail/ImportSkeleton';
 
@@ -9,7 +10,9 @@ export function InventoryListFooter({ rateDate }: { rateDate: CalendarDate | nul
   return (
     <>
       <ImportSkeleton />
-      <MoneyTotalNote total={{ unconverted: [], rateDate }} align="center" style={styles.note} />
+      <View style={styles.note}>
+        <ExchangeRateNote rateDate={rateDate} />
+      </View>
     </>
   );
 }

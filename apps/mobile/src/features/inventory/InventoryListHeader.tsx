@@ -21,12 +21,7 @@ export function InventoryListHeader({
       <StatusBanners />
       <ReviewBanner />
       <GroupLabel title={formatCount(assetCount, 'item')} value={formatEstimate(totalValue)} />
-      <MoneyTotalNote
-        total={{ ...totalValue, rateDate: null }}
-        isEstimate
-        align="right"
-        style={styles.note}
-      />
+      <MoneyTotalNote total={totalValue} isEstimate align="right" style={styles.note} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
   type RecapAssetList,
 } from '@inventory/core';
 import { useMemo, type ReactElement } from 'react';
-import { joinDetails, useFormatters } from '../../formatting';
+import { useFormatters } from '../../formatting';
 import { AssetPriceRow } from '../assetRows/AssetPriceRow';
 import { HistoryRow } from '../history/HistoryRow';
 import { RowSection } from './RowSection';
@@ -43,8 +43,10 @@ export function RecapAssetSections({
 
   const purchaseRows = findAssets(purchases).map((asset) => {
     const purchase = purchaseById.get(asset.purchaseId);
-    const subtitle = joinDetails(purchase?.merchant, formatDate(asset.purchaseDate, 'monthDay'));
-    return <AssetPriceRow key={asset.id} asset={asset} purchase={purchase} subtitle={subtitle} />;
+    const dateText = formatDate(asset.purchaseDate, 'monthDay');
+    return (
+      <AssetPriceRow key={asset.id} asset={asset} purchase={purchase} subtitleSuffix={dateText} />
+    );
   });
   const disposalRows = findAssets(disposals)
     .filter((asset) => isSoldAsset(asset) || isRemovedAsset(asset))

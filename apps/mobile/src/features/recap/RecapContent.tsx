@@ -1,7 +1,7 @@
 import { calculateRecap, type InventoryHistory, type Purchase, type Recap } from '@inventory/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Banner, Screen } from '../../components';
+import { Banner, ExchangeRateNote, Screen } from '../../components';
 import { useToday } from '../../session';
 import { useAccount, useCurrencyConversion, useSyncNow } from '../../sync';
 import { SyncBanners } from '../sync/SyncBanners';
@@ -69,6 +69,7 @@ export function RecapContent({
       {pageIndex <= LAST_WEEK_INDEX && <WarrantySection assets={assets} today={today} />}
       <TotalsSection recap={recap} />
       <ReminderCard />
+      <ExchangeRateNote rateDate={recap.change.endValue.rateDate} />
     </Screen>
   );
 }

@@ -1,12 +1,8 @@
 import { CATEGORY_LABELS } from '@inventory/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CategoryTile, ItemRow } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
 import { calculateRowTotalMinor, replaceCurrency, type ReceiptRow } from './receiptRows';
-
-/** On a narrower screen, the name needs the tile's width. */
-const MIN_WIDTH_FOR_TILE = 360;
 
 type ReceiptItemRowProps = {
   row: ReceiptRow;
@@ -17,7 +13,6 @@ type ReceiptItemRowProps = {
 
 export function ReceiptItemRow({ row, currency, ...handlers }: ReceiptItemRowProps): ReactElement {
   const { formatPrice } = useFormatters();
-  const hasTile = useWindowDimensions().width >= MIN_WIDTH_FOR_TILE;
   const { name, category, quantity, unitPrice, isIncluded } = row;
   const total = { amountMinor: calculateRowTotalMinor(row, currency), currency };
   const quantityText =
@@ -27,7 +22,7 @@ export function ReceiptItemRow({ row, currency, ...handlers }: ReceiptItemRowPro
   return (
     <ItemRow
       {...handlers}
-      leading={hasTile && <CategoryTile category={category} />}
+      leading={<CategoryTile category={category} />}
       name={name}
       subtitle={joinDetails(
         quantityText,

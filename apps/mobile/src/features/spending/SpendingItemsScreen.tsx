@@ -2,15 +2,17 @@ import {
   compareText,
   filterSpendingAssets,
   listSpendingAssets,
+  sumSpending,
   type Asset,
   type Purchase,
 } from '@inventory/core';
 import { useMemo, type ReactElement } from 'react';
-import { Card, NavigationHeader, Screen } from '../../components';
+import { View } from 'react-native';
+import { Card, ExchangeRateNote, NavigationHeader, Screen } from '../../components';
 import { useFormatters } from '../../formatting';
 import type { RootScreenProps, RootStackParamList } from '../../navigation';
 import { useToday } from '../../session';
-import { combineQueries, useAssets, usePurchaseById } from '../../sync';
+import { combineQueries, useAssets, useCurrencyConversion, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { AssetPriceList } from '../assetRows/AssetPriceList';
 import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
@@ -32,6 +34,7 @@ function SpendingItemList({
   const styles = useStyles();
   const { formatCount } = useFormatters();
   const today = useToday();
+  const conversion = useCurrencyConversion();
   const groupAssets = useMemo(() => {
     const periodAssets = listSpendingAssets(assets, period, today);
     return filterSpendingAssets(periodAssets, purchaseById, filter).sort(
@@ -40,6 +43,7 @@ function SpendingItemList({
         compareText(first.name, second.name),
     );
   }, [assets, purchaseById, period, filter, today]);
+  const total = useMemo(() => sumSpending(groupAssets, conversion), [groupAssets, conversion]);
   const countText = `Spent on ${formatCount(groupAssets.length, 'item')}`;
   const label = filter.type === 'interval' ? countText : `${countText} ${describePeriod(period)}`;
 
@@ -48,9 +52,12 @@ function SpendingItemList({
       assets={groupAssets}
       purchaseById={purchaseById}
       header={
-        <Card style={styles.total}>
-          <SpendingTotal label={label} assets={groupAssets} />
-        </Card>
+        <View style={styles.header}>
+          <Card>
+            <SpendingTotal label={label} total={total} />
+          </Card>
+          <ExchangeRateNote rateDate={total.rateDate} />
+        </View>
       }
     />
   );
@@ -71,5 +78,5 @@ export function SpendingItemsScreen({ route }: RootScreenProps<'SpendingItems'>)
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  total: { marginTop: spacing.xs, marginBottom: spacing.md },
+  header: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.md },
 }));

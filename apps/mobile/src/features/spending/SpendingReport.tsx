@@ -9,7 +9,7 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipRow, Footnote, useListContentStyle } from '../../components';
+import { Chip, ChipRow, ExchangeRateNote, Footnote, useListContentStyle } from '../../components';
 import { useRootNavigation } from '../../navigation';
 import { useCurrencyConversion } from '../../sync';
 import { createThemedStyles } from '../../theme';
@@ -48,6 +48,7 @@ export function SpendingReport({
     (maxMinor, { total }) => Math.max(maxMinor, total.amountMinor),
     1,
   );
+  const rateDate = groups.find(({ total }) => total.rateDate !== null)?.total.rateDate ?? null;
 
   function showItems(filter: SpendingFilter): void {
     navigation.navigate('SpendingItems', { period, filter });
@@ -88,7 +89,10 @@ export function SpendingReport({
       )}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Footnote>Includes items you’ve sold or no longer have, but not returns.</Footnote>
+        <>
+          <Footnote>Includes items you no longer have, except returns.</Footnote>
+          <ExchangeRateNote rateDate={rateDate} />
+        </>
       }
       ListFooterComponentStyle={styles.footer}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -99,5 +103,5 @@ export function SpendingReport({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.lg, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.md },
+  footer: { gap: spacing.xs, paddingTop: spacing.md },
 }));

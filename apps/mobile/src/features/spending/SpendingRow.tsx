@@ -45,7 +45,7 @@ export function SpendingRow({
             hexColor={filter.type === 'category' ? categoryColors[filter.category] : undefined}
             accessibilityLabel={`${label}, compared with the largest amount`}
           />
-          <MoneyTotalNote total={{ ...total, rateDate: null }} />
+          <MoneyTotalNote total={total} />
         </>
       }
     />

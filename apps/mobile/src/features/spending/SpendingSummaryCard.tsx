@@ -1,5 +1,6 @@
 import {
   calculateSpendingTimeline,
+  sumSpending,
   type CalendarDate,
   type PricedAsset,
   type SpendingFilter,
@@ -28,6 +29,7 @@ export function SpendingSummaryCard({
   const formatters = useFormatters();
   const { formatCount, formatDate, formatPrice } = formatters;
   const conversion = useCurrencyConversion();
+  const total = useMemo(() => sumSpending(periodAssets, conversion), [periodAssets, conversion]);
   const { unit, intervals } = useMemo(
     () => calculateSpendingTimeline(periodAssets, period, today, conversion),
     [periodAssets, period, today, conversion],
@@ -54,10 +56,7 @@ export function SpendingSummaryCard({
 
   return (
     <Card>
-      <SpendingTotal
-        label={`Spent on ${formatCount(periodAssets.length, 'item')}`}
-        assets={periodAssets}
-      />
+      <SpendingTotal label={`Spent on ${formatCount(periodAssets.length, 'item')}`} total={total} />
       <BarChart title={`Spending by ${unit}`} bars={bars} onSelect={selectBar} />
     </Card>
   );

@@ -1,16 +1,13 @@
-import { sumSpending, type Asset } from '@inventory/core';
-import { useMemo, type ReactElement } from 'react';
+import type { MoneyTotal } from '@inventory/core';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeadlineAmount, MoneyTotalNote, Text } from '../../components';
 import { useFormatters } from '../../formatting';
-import { useCurrencyConversion } from '../../sync';
 
-type SpendingTotalProps = { label: string; assets: readonly Asset[] };
+type SpendingTotalProps = { label: string; total: MoneyTotal };
 
-export function SpendingTotal({ label, assets }: SpendingTotalProps): ReactElement {
+export function SpendingTotal({ label, total }: SpendingTotalProps): ReactElement {
   const { formatPrice } = useFormatters();
-  const conversion = useCurrencyConversion();
-  const total = useMemo(() => sumSpending(assets, conversion), [assets, conversion]);
   const amountText = formatPrice(total);
 
   return (
