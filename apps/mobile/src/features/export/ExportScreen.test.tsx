@@ -50,6 +50,17 @@ test('shares a PDF report by default', async () => {
   expect(Buffer.from(bytes).toString('latin1')).toMatch(/^%PDF-.*%%EOF\n$/s);
 });
 
+test('History leads to a claim for the stolen items', async () => {
+  const removal = { status: 'removed', removalReason: 'stolen', removalDate: '2026-12-01' };
+  const stolenAsset = buildAsset({ purchaseDate: '2026-01-08', ...removal });
+  await renderSignedInApp({ assets: [stolenAsset, buildAsset()] });
+  await pressTab('History');
+
+  await pressButton(/^Prepare a claim/);
+
+  expect(await screen.findByText('Stolen, lost or damaged · 1')).toBeOnTheScreen();
+});
+
 test('a claim has the items that were just marked as stolen', async () => {
   const { device } = await startBurglaryClaim();
 

@@ -13,6 +13,7 @@ import { useFormatters } from '../../formatting';
 import { useCurrencyConversion, useSyncNow } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { SyncBanners } from '../sync/SyncBanners';
+import { ClaimRow } from './ClaimRow';
 import type { HistoryEntry } from './historyEntries';
 import { HistoryRow } from './HistoryRow';
 import { SalesSummaryCard } from './SalesSummaryCard';
@@ -52,6 +53,7 @@ export function HistoryList({ assets, entries }: HistoryListProps): ReactElement
         <View style={styles.header}>
           <SyncBanners />
           {totals.saleCount > 0 && <SalesSummaryCard {...totals} />}
+          <ClaimRow assets={assets} />
         </View>
       }
       ListFooterComponent={<ExchangeRateNote rateDate={totals.received.rateDate} />}

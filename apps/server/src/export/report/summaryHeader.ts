@@ -15,7 +15,9 @@ const TILE_RADIUS = 12;
 /** The first block of the report. Its background extends to the edges of the page. */
 export function createHero({ document, claim, title, locale, contentWidth }: ReportContext): Block {
   const { scope, lossDate } = claim.request;
-  const subtitle = joinParts(getScopeLabel(scope), formatQuantity(claim.items.length, 'item'));
+  // The report's reader never saw the selection, so its label would mean nothing.
+  const scopeLabel = scope.type === 'selection' ? null : getScopeLabel(scope);
+  const subtitle = joinParts(scopeLabel, formatQuantity(claim.items.length, 'item'));
   const headingParagraphs = [
     { text: title, style: TEXT_STYLES.display },
     { text: subtitle, style: TEXT_STYLES.heroSubtitle },
