@@ -1,5 +1,6 @@
 import { writeDemoReceipts } from '@inventory/dev-server/demo/demoReceipts';
 import { OVERSIZED_ITEM, OVERSIZED_ORDER } from '../edgeCaseOrders';
+import { retryWithStalledQuery } from '../queryFaults';
 import type { Scenario } from '../scenario';
 import { deleteInventory } from '../seedInventory';
 import { buildLaptopOrder, CHAIRS_ORDER, openOnlyItem, scrollToText } from '../singleItemScenario';
@@ -104,8 +105,9 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'detail-loading',
-    deviceState: { stalledQueryPattern: 'document from snapshots' },
+    deviceState: { failingQueryPattern: 'document from snapshots' },
     ...openOnlyItem(buildLaptopOrder()),
+    interact: retryWithStalledQuery,
   },
   {
     name: 'detail-error',

@@ -1,5 +1,6 @@
 import type { PushRequest, PushResponse } from '@inventory/core';
 import { FOREIGN_CURRENCY_ORDERS, OVERSIZED_ORDER } from '../edgeCaseOrders';
+import { openWithFailingQuery } from '../queryFaults';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const SEARCH_LABEL = 'Search items, shops or notes';
@@ -119,7 +120,7 @@ const inventoryScenarios: Scenario[] = [
   },
   {
     name: 'inventory-error',
-    deviceState: { failingQueryPattern: 'document from purchases' },
+    interact: (context) => openWithFailingQuery(context, 'Inventory'),
     expectedText: 'Can’t show your items',
   },
 ];

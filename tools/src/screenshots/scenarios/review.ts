@@ -1,6 +1,8 @@
 import type { PurchaseSource } from '@inventory/core';
 import type { DemoItem, DemoOrder } from '@inventory/dev-server/demo/demoOrder';
+import { REVIEW_ORDERS } from '@inventory/dev-server/demo/orders/reviewOrders';
 import { OVERSIZED_ITEM, OVERSIZED_ORDER } from '../edgeCaseOrders';
+import { openWithFailingQuery, retryWithStalledQuery } from '../queryFaults';
 import type { Scenario } from '../scenario';
 
 const REVIEW_TAPS = ['Inventory', 'Review'];
@@ -92,6 +94,20 @@ export const scenarios: Scenario[] = [
     name: 'review-done',
     hasDemoInventory: true,
     taps: [...REVIEW_TAPS, 'Discard all', 'Discard 3'],
-    expectedText: 'Undo',
+    expectedText: 'All done',
+  },
+  {
+    name: 'review-error',
+    orders: REVIEW_ORDERS,
+    interact: (context) => openWithFailingQuery(context, 'Review'),
+    expectedText: 'Can’t show the items to review',
+  },
+  {
+    name: 'review-loading',
+    orders: REVIEW_ORDERS,
+    async interact(context) {
+      await openWithFailingQuery(context, 'Review');
+      await retryWithStalledQuery(context);
+    },
   },
 ];

@@ -1,4 +1,5 @@
 import { FOREIGN_CURRENCY_ORDERS, OVERSIZED_ORDER } from '../edgeCaseOrders';
+import { openWithFailingQuery, retryWithStalledQuery } from '../queryFaults';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -34,5 +35,19 @@ export const scenarios: Scenario[] = [
     orders: [{ ...OVERSIZED_ORDER, daysAgo: 200 }],
     taps: ['See all', '3 months'],
     expectedText: 'Nothing spent',
+  },
+  {
+    name: 'spending-error',
+    hasDemoInventory: true,
+    interact: (context) => openWithFailingQuery(context, 'See all'),
+    expectedText: 'Can’t show your spending',
+  },
+  {
+    name: 'spending-loading',
+    hasDemoInventory: true,
+    async interact(context) {
+      await openWithFailingQuery(context, 'See all');
+      await retryWithStalledQuery(context);
+    },
   },
 ];
