@@ -140,6 +140,15 @@ describe('an import', () => {
     expect(await importFile(user, csv)).toMatchObject({ itemCount: 1, reviewItemCount: 0 });
   });
 
+  test('applies a date order that was selected after the preview', async () => {
+    const upload = await uploadImportFile(user, buildCsv('Desk,120,03/04/2022'));
+    await upload.requestPreview();
+
+    await upload.requestCommit({ dateOrder: 'month_first' });
+
+    expect(await listAssets()).toMatchObject([{ purchaseDate: '2022-03-04' }]);
+  });
+
   test('is refused while the date order is unanswered', async () => {
     const upload = await uploadImportFile(user, buildCsv('Desk,120,03/04/2022'));
 

@@ -14,13 +14,13 @@ import Joi from 'joi';
 import { getAuthenticatedUserId } from '../auth/authentication';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../http/parseInput';
+import { createConversionCache } from './conversionCache';
 import { listRecentImports } from './importRepository';
 import {
   commitImport,
   createDraft,
   previewImport,
   revertImport,
-  type ImportDependencies,
   type ImportKey,
 } from './importService';
 
@@ -49,9 +49,8 @@ function parseImportKey(request: Request): ImportKey {
   };
 }
 
-export function createImportRouter(
-  dependencies: ImportDependencies & Pick<Dependencies, 'rateLimiter'>,
-): Router {
+export function createImportRouter(serverDependencies: Dependencies): Router {
+  const dependencies = { ...serverDependencies, conversionCache: createConversionCache() };
   const router = Router();
   const readBody = express.raw({ type: () => true, limit: MAX_IMPORT_BYTES });
   const limitRate: RequestHandler = async (request, _response, next) => {

@@ -16,6 +16,7 @@ import { ingestPurchases, previewPurchases } from '../purchases/ingestPurchases'
 import { cleanShortText } from '../purchases/storableText';
 import { undoImport } from '../purchases/undoImport';
 import { runUserTransaction, type UserScope } from '../sync/userTransaction';
+import type { ConversionCache } from './conversionCache';
 import { deleteDraft, findDraft, replaceDraft } from './draftRepository';
 import { createImportPreview } from './importPreview';
 import { deleteImport, findImport, insertImport } from './importRepository';
@@ -27,7 +28,7 @@ const DEFAULT_FILE_NAME = 'Imported file';
 export type ImportDependencies = Pick<
   Dependencies,
   'database' | 'cipher' | 'clock' | 'rateTable' | 'importParser'
->;
+> & { conversionCache: ConversionCache };
 
 export type ImportKey = { userId: string; importId: string };
 
@@ -52,20 +53,25 @@ export async function createDraft(
 }
 
 async function convertDraft(
-  { database, cipher, clock, importParser }: ImportDependencies,
+  { database, cipher, clock, importParser, conversionCache }: ImportDependencies,
   userId: string,
   draft: StoredDraft,
-  options: ImportOptions,
+  { minimumItemPrice, ...options }: ImportOptions,
 ): Promise<ConvertedTable> {
   const user = await getUser(database, userId);
-  const table = await importParser
-    .convertImportContent(cipher.decrypt(draft.encryptedContent), {
-      ...options,
-      homeCurrency: user.homeCurrency,
-      timeZone: getUserTimeZone(user),
-      today: getUserDate(user, clock.getNow()),
-    })
-    .catch(throwApiError);
+  const conversionOptions = {
+    ...options,
+    homeCurrency: user.homeCurrency,
+    timeZone: getUserTimeZone(user),
+    today: getUserDate(user, clock.getNow()),
+  };
+  const table = await conversionCache.getOrConvert(
+    JSON.stringify([draft.id, conversionOptions]),
+    () =>
+      importParser
+        .convertImportContent(cipher.decrypt(draft.encryptedContent), conversionOptions)
+        .catch(throwApiError),
+  );
   if (!table) {
     const message = `Table not found: tableIndex=${options.tableIndex}`;
     throw new ApiError('invalid_request', message, { field: 'tableIndex' });

@@ -24,7 +24,7 @@ const AMOUNT_FIELDS: ColumnField[] = [
   'saleTotal',
 ];
 
-export type ConversionOptions = ImportOptions & {
+export type ConversionOptions = Omit<ImportOptions, 'minimumItemPrice'> & {
   homeCurrency: string;
   timeZone: string;
   today: CalendarDate;
@@ -107,13 +107,12 @@ export function createValueParser(table: ItemTable, options: ConversionOptions):
 
   function selectCurrency(rowCandidates: string[] | undefined, hasPrice: boolean): string {
     const candidates = narrowCandidates(rowCandidates, tableCurrencies);
-    const [commonestCurrency = options.homeCurrency] = candidates;
+    const [firstCandidate = options.homeCurrency] = candidates;
     if (candidates.length === 1) {
-      return commonestCurrency;
+      return firstCandidate;
     }
     const isHomeCandidate = candidates.includes(options.homeCurrency);
-    const currency =
-      options.currency ?? (isHomeCandidate ? options.homeCurrency : commonestCurrency);
+    const currency = options.currency ?? (isHomeCandidate ? options.homeCurrency : firstCandidate);
     if (hasPrice) {
       ambiguities.currency ??= currency;
     }
