@@ -7,9 +7,9 @@ import {
   isPricedAsset,
   PURCHASE_SOURCE_LABELS,
   REMOVAL_REASON_LABELS,
+  VALUE_BASIS_LABELS,
   type Asset,
   type CalendarDate,
-  type ValueBasis,
 } from '@inventory/core';
 import { stringify } from 'csv-stringify/sync';
 import { escapeTextCell } from '../tabular/textCell';
@@ -75,12 +75,6 @@ const COLUMN_KEYS = [
   'itemId',
   'purchaseId',
 ] as const;
-
-const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
-  depreciation: 'Depreciation',
-  market_cap: 'Market price',
-  manual: 'Your value',
-};
 
 type CsvRecord = Record<(typeof COLUMN_KEYS)[number], string | null>;
 

@@ -8,6 +8,12 @@ export const MAX_MARKET_PRICE_AGE_DAYS = 30;
 
 export type ValueBasis = 'depreciation' | 'market_cap' | 'manual';
 
+export const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
+  depreciation: 'Depreciation',
+  market_cap: 'Market cap',
+  manual: 'Set by you',
+};
+
 /** Amounts are in minor units of the asset's currency. */
 export type AssetValue = {
   basis: ValueBasis;

@@ -1,8 +1,7 @@
-import type { AssetValueChange, PricedAsset } from '@inventory/core';
+import { VALUE_BASIS_LABELS, type AssetValueChange, type PricedAsset } from '@inventory/core';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../formatting';
 import { AssetRow } from '../assetRows/AssetRow';
-import { VALUE_BASIS_LABELS } from '../valuation/describeValue';
 
 type ValueChangeRowProps = { asset: PricedAsset; change: AssetValueChange };
 

@@ -2,17 +2,11 @@ import {
   calculateAmountPaid,
   CATEGORY_LABELS,
   CATEGORY_RULES,
+  VALUE_BASIS_LABELS,
   type AssetValue,
   type PricedAsset,
-  type ValueBasis,
 } from '@inventory/core';
 import type { Formatters } from '../../formatting';
-
-export const VALUE_BASIS_LABELS: Record<ValueBasis, string> = {
-  depreciation: 'Depreciation',
-  market_cap: 'Market cap',
-  manual: 'Set by you',
-};
 
 /** A category with a rate of 0 has the basis `depreciation`, but that label would mislead. */
 export function describeValueBasis({ category }: PricedAsset, { basis }: AssetValue): string {
