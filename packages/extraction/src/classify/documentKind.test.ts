@@ -77,3 +77,7 @@ test.each([
 ])('classifies %j below the subject "Your receipt" as %s', (text, expectedKind) => {
   expect(classifyDocument('Your receipt', readPlainText(text))).toBe(expectedKind);
 });
+
+test('a tracking button makes a stated purchase unknown', () => {
+  expect(classifyBody('Thanks for your order\nTrack package')).toBe('unknown');
+});

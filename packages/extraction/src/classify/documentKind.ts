@@ -86,6 +86,20 @@ function verifyPurchaseSubject(lines: Line[]): DocumentKind {
   return kind === 'reversal' || (kind === 'other' && hasTrackingNumber(lines)) ? kind : 'purchase';
 }
 
+/** A tracking number shows a shipment. A tracking button only puts a stated purchase in doubt. */
+function verifyBodyKind(kind: DocumentKind, lines: Line[]): DocumentKind {
+  if (kind === 'reversal') {
+    return kind;
+  }
+  if (hasTrackingNumber(lines)) {
+    return 'other';
+  }
+  if (lines.some(({ key }) => TRACKING_LINKS.matchesWhole(key))) {
+    return kind === 'purchase' ? 'unknown' : 'other';
+  }
+  return kind;
+}
+
 /** Classifies by the first statement in the subject or, failing that, in the opening lines. */
 export function classifyDocument(subject: string, documentLines: Line[]): DocumentKind {
   const lines = documentLines.filter(isTextLine);
@@ -93,9 +107,5 @@ export function classifyDocument(subject: string, documentLines: Line[]): Docume
   if (subjectKind) {
     return subjectKind === 'purchase' ? verifyPurchaseSubject(lines) : subjectKind;
   }
-  const bodyKind = classifyBody(lines);
-  const isShipment =
-    (bodyKind !== 'reversal' && hasTrackingNumber(lines)) ||
-    (bodyKind === 'unknown' && lines.some(({ key }) => TRACKING_LINKS.matchesWhole(key)));
-  return isShipment ? 'other' : bodyKind;
+  return verifyBodyKind(classifyBody(lines), lines);
 }

@@ -3,8 +3,8 @@ import type { ExtractionResult } from '@inventory/core';
 import { classifyDocument, type DocumentKind } from '../classify/documentKind';
 import { createExtractedItems } from '../items/extractedItems';
 import { readOrderMarkup } from '../markup/orderMarkup';
-import type { Line } from '../normalize/line';
 import { selectBestOrders } from './bestOrders';
+import type { Message } from './forwardedMessage';
 import { listMessageParts } from './messageParts';
 import { convertMarkupToOrder, readOrders, type Order } from './orders';
 import { MAX_ORDER_COUNT } from './orderSections';
@@ -12,11 +12,15 @@ import { isPurchase } from './purchaseEvidence';
 import type { ExtractionOptions, TextDocument } from './textDocument';
 import { restoreTruncatedNames } from './truncatedNames';
 
-function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): ExtractionResult {
+function createResult(
+  order: Order,
+  kind: DocumentKind,
+  { subject, lines }: Pick<Message, 'subject' | 'lines'>,
+): ExtractionResult {
   const { merchant, orderDate, transactionId, currency, totals } = order;
   // Shipping notices add up too, so the user confirms a purchase that the document does not state.
   const agreement = kind === 'unknown' ? 'unverified' : order.agreement;
-  const items = restoreTruncatedNames(order.items, documentLines);
+  const items = restoreTruncatedNames(order.items, lines);
   return {
     isPurchase: kind !== 'reversal',
     isReversal: kind === 'reversal',
@@ -26,10 +30,7 @@ function createResult(order: Order, kind: DocumentKind, documentLines: Line[]): 
     currency,
     subtotalMinor: totals.subtotalMinor,
     totalMinor: totals.totalMinor,
-    items: createExtractedItems(
-      { items, agreement },
-      { merchant, lines: order.lines, isOnlineOrder: true },
-    ),
+    items: createExtractedItems({ items, agreement }, { merchant, lines: order.lines, subject }),
   };
 }
 
@@ -62,10 +63,11 @@ export function extractFromText(
   const orders = selectBestOrders(ordersByPart, markupOrders);
 
   const lines = parts.flatMap((part) => part.lines);
-  const statedKind = classifyDocument(parts[0]?.subject ?? '', lines);
+  const subject = parts[0]?.subject ?? '';
+  const statedKind = classifyDocument(subject, lines);
   const kind = statedKind === 'unknown' ? (markups[0]?.kind ?? statedKind) : statedKind;
   if (kind === 'reversal' || orders.some((order) => isPurchase(kind, order))) {
-    return orders.map((order) => createResult(order, kind, lines));
+    return orders.map((order) => createResult(order, kind, { subject, lines }));
   }
   return [createNonPurchaseResult(orders[0]?.merchant ?? null, homeCurrency)];
 }

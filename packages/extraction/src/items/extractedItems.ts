@@ -74,7 +74,8 @@ export function createExtractedItems(
   const namedItems = items.filter(({ name }) => name !== '' && !isOrderPlaceholder(name));
   const itemNames = namedItems.map(({ name }) => name);
   const orderNature = findOrderNature(itemNames, context);
-  const needsProductName = !!context.isOnlineOrder && orderNature === 'unknown';
+  // Unlike a till receipt, an email about goods mentions shipping or returns.
+  const needsProductName = context.subject !== undefined && orderNature === 'unknown';
   return namedItems.map((item) => {
     const { name, unitPriceMinor, quantity } = item;
     const { category, isMatched } = categorizeItem({

@@ -12,3 +12,9 @@ test.each([
     expectedNature,
   );
 });
+
+test('an email whose subject names a service is likely for services', () => {
+  const context = { merchant: null, lines: [], subject: 'Your booking is confirmed' };
+
+  expect(findOrderNature(['Adult'], context)).toBe('likelyServices');
+});

@@ -1,4 +1,4 @@
-import { categorizeItem, isFoodName } from '@inventory/core';
+import { categorizeItem, isFoodName, isProductName } from '@inventory/core';
 
 import { compileLabels } from '../labels/labels';
 import { countWords, createKey } from '../labels/phraseSet';
@@ -31,9 +31,10 @@ function removeDuration(key: string): string {
   return DURATION_UNITS.removePhrases(key).replace(/ \d+$/, '');
 }
 
-/** Matches "Laptop warranty", "Warranty 3 years", "Labor - brakes" and "Installation of oven". */
+/** Matches "Laptop warranty", "Warranty 3 years", "Labor - 2 hours" and "Installation of oven". */
 function isServiceName(name: string): boolean {
-  const [firstPart = ''] = name.split(/ - |: | of /);
+  // In "Lifetime guarantee - steel pan", the text before the dash advertises a product.
+  const [firstPart = ''] = name.split(isProductName(name) ? / of / : / - |: | of /);
   const headKey = getHeadKey(firstPart);
   return (
     SERVICE_NOUNS.matchesEnd(removeDuration(headKey)) &&

@@ -23,12 +23,19 @@ function isItemAmount(token: Token | undefined): boolean {
   return token?.kind === 'price' || (token?.kind === 'summary' && token.summaryKind === 'discount');
 }
 
+function isUnitPrice(token: Token | undefined): boolean {
+  return token?.kind === 'price' && token.basis === 'unit';
+}
+
 /** Reads "Total: $18.00" as the price of the item that it directly follows. */
 function convertItemTotalsToPrices(tokens: Token[]): Token[] {
   const lastSummaryIndex = tokens.findLastIndex(({ kind }) => kind === 'summary');
   const firstSubtotalIndex = tokens.findIndex(isSubtotalToken);
+  const lastSubtotalIndex = tokens.findLastIndex(isSubtotalToken);
   return tokens.map((token, index) => {
-    const isInItemList = index < firstSubtotalIndex && isItemAmount(tokens[index - 1]);
+    const isInItemList =
+      (index < firstSubtotalIndex && isItemAmount(tokens[index - 1])) ||
+      (index < lastSubtotalIndex && isUnitPrice(tokens[index - 1]));
     const isItemTotal =
       token.kind === 'summary' &&
       index < lastSummaryIndex &&

@@ -47,6 +47,24 @@ test.each([
       ['Desk lamp<br>Qty: 1<br>Sale $35.00', 'Total $30.00'],
     ],
   ],
+  [
+    'a subtotal beside each unit price',
+    [
+      ['Stoneware mug'],
+      ['Unit price: $9.00', 'Subtotal: $18.00'],
+      ['Qty: 2'],
+      ['Desk lamp'],
+      ['Unit price: $30.00', 'Subtotal: $30.00'],
+      ['Qty: 1'],
+    ],
+  ],
+  [
+    'a coupon code between two prices',
+    [
+      ['Stoneware mug × 2', '$20.00<br>SPRING: -$2.00<br>$18.00'],
+      ['Desk lamp', '$30.00'],
+    ],
+  ],
 ])('reads a list with %s', (_, rows) => {
   const html = buildTable(...rows, ['Subtotal', '$48.00'], ['Total', '$48.00']);
 

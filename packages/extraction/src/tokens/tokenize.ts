@@ -60,7 +60,10 @@ function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
     ? [{ kind: 'quantity', quantity: labelled.quantity, line }]
     : [];
   const prices = splitTrailingPrices(labelled?.rest ?? removePriceRemark(line), line, amountFormat);
-  return [...tokenizeText(prices.rest, line), ...quantityTokens, ...prices.tokens];
+  // The one word before a negative amount is a coupon code.
+  const isCouponCode = prices.tokens[0]?.kind === 'summary' && /^\S+(?: \()?$/.test(prices.rest);
+  const textTokens = isCouponCode ? [] : tokenizeText(prices.rest, line);
+  return [...textTokens, ...quantityTokens, ...prices.tokens];
 }
 
 function tokenizeLine(line: Line, amountFormat: AmountFormat): Token[] {

@@ -123,9 +123,9 @@ export const ELECTRONICS_LEXICON: Lexicon = {
     Sigma, SimpliSafe, Skullcandy, Slingbox, SmallRig, Sonance, Sonos, Sony, Soundcore, Spigen,
     StarTech, SteelSeries, Sunpak, Swann, Synology, Tamron, Targus, TCL, Tech21, Technics, Tenda,
     Thermaltake, Thrustmaster, Tiffen, TiVo, Toshiba, TP-Link, Transcend, TRENDnet, Tripp Lite,
-    Turtle Beach, Twelve South, UAG, Ubiquiti, UGREEN, Ultimate Ears, Uniden, Verbatim, Victrola,
-    ViewSonic, Vivitar, Vivo, Vizio, Wacom, WD, Western Digital, Wyze, Xiaomi, Xolo, XP-Pen, ZAGG,
-    Zebronics, Zeiss, Zotac, ZTE, Zyxel
+    Turtle Beach, Twelve South, UAG, Ubiquiti, UGREEN, Ultimate Ears, Uniden, UniFi, Verbatim,
+    Victrola, ViewSonic, Vivitar, Vivo, Vizio, Wacom, WD, Western Digital, Wyze, Xiaomi, Xolo,
+    XP-Pen, ZAGG, Zebronics, Zeiss, Zotac, ZTE, Zyxel
   `,
   merchants: `
     Adorama, B&H, Back Market, Best Buy, Coolblue, Croma, Crutchfield, Currys, Cyberport, DigiKey,

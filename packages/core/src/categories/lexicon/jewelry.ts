@@ -6,14 +6,14 @@ export const JEWELRY_LEXICON: Lexicon = {
     anklet, armlet, bangle, body chain, box chain, bracelet, bridal set, brooch, charm bead, choker,
     chronograph, chuda, cuban link, cuff link, cufflink, curb chain, dangle charm, datejust,
     ear cuff, earing, earring, eternity band, figaro chain, g-shock, gemstone, gold band,
-    gold chain, huggie, jewel set, jewellery, jewellery box, jewelry, jewelry box, jhumka, jhumki,
-    kada, kamarband, labret, lapel pin, link chain, locket, loose diamond, maang tikka, mangalsutra,
-    medallion, necklace, necklace set, nose pin, nose ring, nose stud, oyster perpetual, pendant,
-    pendant set, piercing, plated chain, pocket watch, ring, rope chain, rosary, rudraksha,
-    seamaster, septum, signet, silver band, silver chain, snake chain, speedmaster, stud earring,
-    submariner, tennis bracelet, tennis necklace, tiara, tie bar, tie clip, tie pin, tie tack,
-    timepiece, toe ring, tungsten band, waist chain, watch, watch band, watch box, watch strap,
-    watch winder, wedding band, wristwatch
+    gold chain, huggie, huggie hoop, jewel set, jewellery, jewellery box, jewelry, jewelry box,
+    jhumka, jhumki, kada, kamarband, labret, lapel pin, link chain, locket, loose diamond,
+    maang tikka, mangalsutra, medallion, necklace, necklace set, nose pin, nose ring, nose stud,
+    oyster perpetual, pearl huggies, pendant, pendant set, piercing, plated chain, pocket watch,
+    ring, rope chain, rosary, rudraksha, seamaster, septum, signet, silver band, silver chain,
+    snake chain, speedmaster, stud earring, submariner, tennis bracelet, tennis necklace, tiara,
+    tie bar, tie clip, tie pin, tie tack, timepiece, toe ring, tungsten band, waist chain, watch,
+    watch band, watch box, watch strap, watch winder, wedding band, wristwatch
   `,
   genericProducts: `
     chain, charm, cuff, diamond, hoop, jewel, pearl, solitaire, stud

@@ -81,14 +81,14 @@ export const OFFICE_LEXICON: Lexicon = {
     Clairefontaine, Classmate, Copic, Day-Timer, Deflecto, Derwent, Diamine, Dixon, Dymo, Edding,
     Elmer's, Epson, Esselte, ExcelMark, Expo, Faber-Castell, Fellowes, Field Notes, Filofax,
     Fisher Space Pen, Five Star, Franklin Covey, GBC, Globe-Weis, Hallmark, Hammermill, Herlitz,
-    HON, JAM Paper, Kaweco, Kokuyo, Kyocera, Lamy, Leitz, Leuchtturm1917, Lexmark, Lorell, Maped,
-    Mead, Moleskine, Montblanc, Mr. Sketch, Neenah, Noodler's, Officemate, P-touch, Paper Mate,
-    Paperblanks, Parker, Pelikan, Pendaflex, Pentel, Peter Pauper, Pilot, Platinum Pen, Post-it,
-    Prismacolor, Quality Park, Quartet, Rapesco, Rhodia, Ricoh, Rite in the Rain, Roaring Spring,
-    Rocketbook, Rotring, Safco, Sailor Pen, Sakura, Samsill, Sanford, Scotch, Sharpie, Sheaffer,
-    Smead, Southworth, Sparco, Speedball, Stabilo, Staedtler, Swingline, Teacher Created Resources,
-    Tesa, Texas Instruments, Ticonderoga, Tombow, Trend Enterprises, Trodat, TWSBI, Uni-ball,
-    Waterman, Westcott, Wilson Jones, X-Acto, Xerox, Zebra Pen
+    Hobonichi, HON, JAM Paper, Kaweco, Kokuyo, Kyocera, Lamy, Leitz, Leuchtturm1917, Lexmark,
+    Lorell, Maped, Mead, Moleskine, Montblanc, Mr. Sketch, Neenah, Noodler's, Officemate, P-touch,
+    Paper Mate, Paperblanks, Parker, Pelikan, Pendaflex, Pentel, Peter Pauper, Pilot, Platinum Pen,
+    Post-it, Prismacolor, Quality Park, Quartet, Rapesco, Rhodia, Ricoh, Rite in the Rain,
+    Roaring Spring, Rocketbook, Rotring, Safco, Sailor Pen, Sakura, Samsill, Sanford, Scotch,
+    Sharpie, Sheaffer, Smead, Southworth, Sparco, Speedball, Stabilo, Staedtler, Swingline,
+    Teacher Created Resources, Tesa, Texas Instruments, Ticonderoga, Tombow, Trend Enterprises,
+    Trodat, TWSBI, Uni-ball, Waterman, Westcott, Wilson Jones, X-Acto, Xerox, Zebra Pen
   `,
   merchants: `
     Bureau Vallée, JetPens, Office Depot, OfficeMax, Officeworks, Paper Source, Quill, Ryman, Uline
