@@ -1,6 +1,6 @@
 import { createCategoryCorrection } from '@inventory/core';
 import { buildAsset, buildAttachment, buildPurchase } from '@inventory/core/test';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openInventoryItem } from '../../../test/assetInteractions';
 import {
   HARDWARE_RECEIPT_LINES,
@@ -176,6 +176,17 @@ describe('Receipt mode', () => {
     await pressButton('Done');
 
     expect(await screen.findByRole('button', { name: 'Tent, Sports, $250.00' })).toBeOnTheScreen();
+  });
+
+  test('suggests the shop of an earlier purchase', async () => {
+    const purchases = [buildPurchase({ merchant: 'Corner Toys' })];
+    const { device } = await renderSignedInApp({ purchases });
+    await photographReceipt(device, []);
+
+    fireEvent(await screen.findByLabelText('Bought from'), 'focus');
+    await pressButton('Corner Toys');
+
+    expect(await screen.findByLabelText('Bought from')).toHaveDisplayValue('Corner Toys');
   });
 
   test('reuses a category that the user corrected', async () => {
