@@ -1,4 +1,4 @@
-import { normalizeText, type ImportFormat } from '@inventory/core';
+import type { ImportFormat } from '@inventory/core';
 import {
   findTable,
   getCell,
@@ -15,10 +15,12 @@ import { isPrivateColumn } from './privateColumns';
 const MAX_CELL_LENGTH = 2000;
 const MIN_RECOGNIZED_HEADER_COUNT = 2;
 const NUMERIC_CELL_PATTERN = /^\P{L}*\d\P{L}*$/u;
+/** A delimiter and then a line break: a stray quote has joined several rows into one name. */
+const JOINED_ROWS_PATTERN = /[,;\t|]\S.*\n/;
 
 export type ItemRow = TableRow & {
   sheetName: string | null;
-  /** True when an unquoted delimiter has shifted the row's cells. `cells` is then empty. */
+  /** True when a stray delimiter or quote has shifted the row's cells. `cells` is then empty. */
   hasExtraCells: boolean;
   /** Valid only while the name and merchant columns are the guessed ones. */
   classification?: NameClassification;
@@ -77,7 +79,9 @@ export function createItemTable(
   const retainedIndexes = listRetainedColumns(table, format);
 
   function createItemRow(row: TableRow): ItemRow {
-    const hasExtraCells = row.cells.slice(table.headers.length).some(Boolean);
+    const name = getCell(row, table.columnIndexes.name).slice(0, MAX_CELL_LENGTH);
+    const hasExtraCells =
+      row.cells.slice(table.headers.length).some(Boolean) || JOINED_ROWS_PATTERN.test(name);
     const cells = hasExtraCells
       ? []
       : retainedIndexes.map((index) => getCell(row, index).slice(0, MAX_CELL_LENGTH));

@@ -21,6 +21,7 @@ test.each([
 test.each([
   ['missing_name', ',5,1,2022-02-14,USD'],
   ['extra_cells', 'Desk,1,299,1,2022-02-14,USD'],
+  ['extra_cells', '"Desk,5,1,2022-02-14,USD\nTV 55",300,1,2022-02-14,USD'],
   ['invalid_amount', 'Desk,ask Sam,1,2022-02-14,USD'],
   ['negative_amount', 'Desk,-5,1,2022-02-14,USD'],
   ['invalid_quantity', 'Desk,5,some,2022-02-14,USD'],
