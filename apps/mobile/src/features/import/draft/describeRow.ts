@@ -2,7 +2,7 @@ import type { ImportRow, RowProblem, RowProblemCode } from '@inventory/core';
 
 const DESCRIBE_BY_PROBLEM_CODE: Record<RowProblemCode, (cell: string) => string> = {
   missing_name: () => 'It has no name.',
-  extra_cells: () => 'It has more cells than there are headings. Look for a stray comma.',
+  extra_cells: () => 'It has more cells than there are headings. Look for a stray comma or quote.',
   invalid_amount: (cell) => `“${cell}” isn’t a price.`,
   negative_amount: (cell) => `“${cell}” is negative, like a refund.`,
   invalid_quantity: (cell) => `“${cell}” isn’t a quantity.`,
