@@ -5,6 +5,8 @@ import { extractFromItemPhoto } from './extractItemPhoto';
 
 type Photo = { rows?: string[]; boxes?: OcrLine[]; labels?: ImageLabel[]; homeCurrency?: string };
 
+const TEXTURE_ROWS = ['wa 3  oh  Me op 2', 'rr ral he iF', 'a  fa yy  8 1 Tn'];
+
 function extractItem({ rows = [], boxes = [], labels = [], homeCurrency = 'USD' }: Photo) {
   const page = buildReceiptPage(rows);
   page.lines.push(...boxes);
@@ -31,6 +33,27 @@ describe('identity', () => {
     const item = extractItem({ rows: ['AC120V 60Hz', 'Model No.:  KX-200', 'S/N', '4A7712093'] });
 
     expect(item).toMatchObject({ modelNumber: 'KX-200', serialNumber: '4A7712093' });
+  });
+
+  test.each([
+    [['MODEL NO.     SERIAL NO.', 'KX-200        4A7712093']],
+    [['Model/Modelo: KX-200', 'Serial No./No. de série: 4A7712093']],
+    [['Type: B12', 'E-Nr. KX-200', 'Serien-Nr. 4A7712093']],
+  ])('reads both numbers from the plate %j', (rows) => {
+    expect(extractItem({ rows })).toMatchObject({
+      modelNumber: 'KX-200',
+      serialNumber: '4A7712093',
+    });
+  });
+
+  test('does not read a voltage below an empty label as the model number', () => {
+    expect(extractItem({ rows: ['DESK LAMP', 'Model', '220-240V'] })?.modelNumber).toBeUndefined();
+  });
+
+  test('names a textured object by its image label', () => {
+    const labels = [{ text: 'sneaker', confidence: 0.9 }];
+
+    expect(extractItem({ rows: [...TEXTURE_ROWS, 'GE', 'LAMP'], labels })?.name).toBe('Sneakers');
   });
 
   test('prefers a printed product name to an image label', () => {
@@ -90,10 +113,34 @@ describe('price', () => {
     expect(extractItem({ boxes })?.unitPriceMinor).toBe(2499);
   });
 
-  test("selects a book's price for the user's country", () => {
-    const item = extractItem({ rows: ['$18.00 US  $24.00 CAN'], homeCurrency: 'CAD' });
+  test('reads the large digits of a shelf tag as a price with cents', () => {
+    const boxes = [{ text: '2870', x: 300, y: 20, width: 160, height: 70 }];
 
-    expect(item?.unitPriceMinor).toBe(2400);
+    expect(extractItem({ rows: ['DESK LAMP', 'Pr/kg 63,78'], boxes })?.unitPriceMinor).toBe(2870);
+  });
+
+  test('reads no price from digits in a texture', () => {
+    expect(extractItem({ rows: [...TEXTURE_ROWS, '£8 25', '£82', '3166113'] })).toBeUndefined();
+  });
+
+  describe.each([
+    '$18.00 US  $24.00 CAN',
+    '$18.00 US $24.00 CAN',
+    'U.S. $18.00 / Canada $24.00',
+    'CAN $24.00 USA $18.00',
+  ])('of a book marked "%s"', (priceRow) => {
+    test.each([
+      ['USD', 1800],
+      ['CAD', 2400],
+    ])('follows the home currency %s', (homeCurrency, expectedPriceMinor) => {
+      const item = extractItem({ rows: ['ISBN 1-234-56789-X', priceRow], homeCurrency });
+
+      expect(item?.unitPriceMinor).toBe(expectedPriceMinor);
+    });
+  });
+
+  test("does not give a book's Canadian price to a user in another country", () => {
+    expect(extractItem({ rows: ['ISBN 1-234-56789-X', '$24.00  CAL'] })?.unitPriceMinor).toBeNull();
   });
 
   test.each(['12.30', 'Output 5.00 V', '$2499', '$10 off', '£82', '41 27', 'US 10.5 UK 9 EUR 44'])(

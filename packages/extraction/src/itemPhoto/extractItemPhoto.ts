@@ -10,11 +10,12 @@ import {
 import type { ExtractionOptions } from '../email/textDocument';
 import { createKey } from '../labels/phraseSet';
 import { listTextBoxes } from '../receipt/boxes';
-import { buildPrintedRows, joinCells } from '../receipt/rows/printedRows';
+import { buildPrintedRows, joinCells, listColumnFields } from '../receipt/rows/printedRows';
 import { findModelNumber, findSerialNumber, hasIsbn } from './identifiers';
 import { findDepictedObject, type DepictedObject } from './imageLabels';
 import { readPrintedName } from './printedName';
 import { findPrintedPrice } from './printedPrice';
+import { isMostlyTexture } from './texture';
 
 type Identity = Pick<ExtractedItem, 'name' | 'category' | 'brand' | 'modelNumber' | 'serialNumber'>;
 
@@ -31,13 +32,20 @@ function composeName(prefixes: (string | undefined)[], description = ''): string
   return [...newPrefixes, description].join(' ').trim();
 }
 
+/** A rating plate can print its labels above their values, so those pairs come first. */
+function createPhotoText(boxes: OcrLine[]): string {
+  const rows = buildPrintedRows(boxes);
+  const columnFields = rows.flatMap((row, index) => listColumnFields(row, rows[index + 1]));
+  return [...columnFields, ...rows.map(joinCells)].join('\n');
+}
+
 /** Printed text is better evidence than image labels, which also describe the background. */
 function identifyItem(boxes: OcrLine[], labels: ImageLabel[], hasPrice: boolean): Identity {
-  const text = buildPrintedRows(boxes).map(joinCells).join('\n');
+  const text = createPhotoText(boxes);
   if (hasIsbn(text)) {
     return BOOK;
   }
-  const { brand, productName, headline } = readPrintedName(boxes);
+  const { brand, productName, headline } = readPrintedName(isMostlyTexture(boxes) ? [] : boxes);
   const modelNumber = findModelNumber(text, brand !== undefined);
   const object = productName === undefined ? findDepictedObject(labels) : undefined;
   const description = productName ?? object?.name ?? (hasPrice ? headline : undefined);

@@ -18,11 +18,32 @@ const SMALL_PRINT_WORDS = extendLabels(
   com, patent*, ingredients, recycl*, visit`,
 );
 const MAX_NAME_WORD_COUNT = 8;
+const MIN_DISTINCT_BRAND_LENGTH = 4;
 const NAME_PATTERN = /^[\p{L}\d][\p{L}\d &'’.,%"+-]*$/u;
+const BATCH_CODE_PATTERN = /^\d{3}[A-Z\d]{2,}\d /;
 const SENTENCE_PATTERN = / \p{Ll}.* \p{Ll}/u;
 const CAPITALIZED_WORD_PATTERN = /\p{Lu}(?:\p{Lu}{3}|\p{Ll}{3})/u;
 
-function namesProduct(text: string): boolean {
+/** Inside a longer line, a brand such as "GE" is more often a fragment of another word. */
+function findPrintedBrand(text: string): string | null {
+  const brand = findBrand(text.replace(/\bfor .*/i, ''));
+  const isDistinct =
+    brand !== null &&
+    (brand.length >= MIN_DISTINCT_BRAND_LENGTH || createKey(text).startsWith(createKey(brand)));
+  return isDistinct ? brand : null;
+}
+
+function isNameText(text: string): boolean {
+  return (
+    NAME_PATTERN.test(text) &&
+    CAPITALIZED_WORD_PATTERN.test(text) &&
+    countWords(text) <= MAX_NAME_WORD_COUNT &&
+    !SENTENCE_PATTERN.test(text) &&
+    !BATCH_CODE_PATTERN.test(text)
+  );
+}
+
+function hasProductTerm(text: string): boolean {
   const name = createKey(text).replace(createKey(findBrand(text) ?? ''), '');
   return categorizeItem({ name }).isMatched;
 }
@@ -32,15 +53,10 @@ export function readPrintedName(boxes: OcrLine[]): PrintedName {
     .toSorted((first, second) => second.height - first.height)
     .map(({ text }) => text.replace(/[®™*|]/g, '').trim())
     .filter((text) => !SMALL_PRINT_WORDS.matchesPart(createKey(text)));
-  const names = texts
-    .filter((text) => NAME_PATTERN.test(text) && CAPITALIZED_WORD_PATTERN.test(text))
-    .filter((text) => countWords(text) <= MAX_NAME_WORD_COUNT && !SENTENCE_PATTERN.test(text))
-    .map(capitalizeName);
+  const names = texts.filter(isNameText).map(capitalizeName);
   return {
-    brand: texts
-      .map((text) => findBrand(text.replace(/\bfor .*/i, '')))
-      .find((brand) => brand !== null),
-    productName: names.find(namesProduct),
+    brand: texts.map(findPrintedBrand).find((brand) => brand !== null),
+    productName: names.find(hasProductTerm),
     headline: names[0],
   };
 }

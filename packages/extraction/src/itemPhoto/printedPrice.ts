@@ -7,12 +7,15 @@ import { createKey, hasLetter } from '../labels/phraseSet';
 import { createLine, type Line } from '../normalize/line';
 import { getCenterY, getRightX } from '../receipt/boxes';
 import { extendLabels } from '../receipt/vocabulary';
-import { joinSuperscriptCents } from './superscriptCents';
+import { normalizeCountryPrices } from './countryPrices';
+import { hasIsbn } from './identifiers';
+import { joinSuperscriptCents, splitShelfPrice } from './superscriptCents';
+import { isMostlyTexture } from './texture';
 
 type Candidate = Money & { height: number };
 
 /** The text on either side of an amount, up to the next amount. */
-type Surroundings = { before: string; after: string };
+type AmountContext = { before: string; after: string };
 
 const PRICE_LABELS = compileLabels('priceLabel');
 const OTHER_AMOUNT_LABELS = extendLabels(
@@ -20,18 +23,14 @@ const OTHER_AMOUNT_LABELS = extendLabels(
   'unit price, per, kg, pr, deposit, pfand, au kilo, le litre',
 );
 const OTHER_AMOUNT_SUFFIX_PATTERN = /^ ?(?:(?:\/|per |pro )(?! ?(?:ea|st|pc))|off\b|a month)/i;
-/** A barcode's digits or a unit price show that the photo is of a price tag. */
-const PRICE_TAG_PATTERN = /\d{7}|\/ ?(?:kg|lb|oz|stk)\b/i;
+const BARCODE_PATTERN = /\d{7}|\d{5} \d{5}/;
+const UNIT_PRICE_PATTERN = /(?:\/ ?|\b(?:per|pro|pr\.?) )(?:kg|lb|oz|l|ltr|stk)\b|\bunit price\b/i;
 const SEPARATOR_PATTERN = /[.,]\d{2,3}$/;
 /** "EUR 42" is a shoe size, and "$2499" and "$7" can be prices whose small cents were misread. */
 const AMBIGUOUS_AMOUNT_PATTERN = /^[A-Z]{3}|^[$€£](?:\d|\d{4,})$/;
-const CODE_BY_COUNTRY: Record<string, string> = { US: 'USD', USA: 'USD', CAN: 'CAD', CDN: 'CAD' };
+/** As a multiple of the text's height. */
+const MAX_WORD_GAP = 3;
 const MIN_PROMINENT_HEIGHT_FRACTION = 0.7;
-
-/** Books print one price for each country, as in "$20.00 US $27.00 CAN". */
-function replaceCountries(text: string): string {
-  return text.replace(/\b[A-Z]{2,3}\b(?!\$)/g, (word) => CODE_BY_COUNTRY[word] ?? word);
-}
 
 /** OCR returns "WAS" and its amount as separate boxes. */
 function joinAdjacentWords(box: OcrLine, wordBoxes: OcrLine[]): string {
@@ -41,7 +40,7 @@ function joinAdjacentWords(box: OcrLine, wordBoxes: OcrLine[]): string {
       other.height > box.height / 2,
   );
   const isNear = (firstX: number, secondX: number): boolean =>
-    Math.abs(firstX - secondX) < box.height * 2;
+    Math.abs(firstX - secondX) < box.height * MAX_WORD_GAP;
   const left = rowBoxes.find((other) => isNear(getRightX(other), box.x));
   const right = rowBoxes.find((other) => isNear(other.x, getRightX(box)));
   return `${left?.text ?? ''} ${box.text} ${right?.text ?? ''}`;
@@ -49,7 +48,7 @@ function joinAdjacentWords(box: OcrLine, wordBoxes: OcrLine[]): string {
 
 function isSellingPrice(
   { mark, digits }: PrintedAmount,
-  { before, after }: Surroundings,
+  { before, after }: AmountContext,
   isPriceTag: boolean,
 ): boolean {
   const labelKey = createKey(before);
@@ -79,23 +78,40 @@ function listPrices(line: Line, homeCurrency: string, isPriceTag: boolean): Mone
   });
 }
 
-/** Returns the selling price in the largest print, and never a former or a unit price. */
-export function findPrintedPrice(boxes: OcrLine[], homeCurrency: string): Money | null {
-  const isPriceTag = boxes.some(({ text }) => PRICE_TAG_PATTERN.test(text));
+function listCandidates(boxes: OcrLine[], homeCurrency: string): Candidate[] {
+  const legibleTexts = isMostlyTexture(boxes) ? [] : boxes.map(({ text }) => text);
+  const isShelfTag = legibleTexts.some((text) => UNIT_PRICE_PATTERN.test(text));
+  const isPriceTag = isShelfTag || legibleTexts.some((text) => BARCODE_PATTERN.test(text));
+  const joinedBoxes = legibleTexts.length > 0 ? joinSuperscriptCents(boxes) : boxes;
   const wordBoxes = boxes.filter(({ text }) => !/\d/.test(text));
-  const candidates = joinSuperscriptCents(boxes)
+  return (isShelfTag ? splitShelfPrice(joinedBoxes) : joinedBoxes)
     .filter(({ text }) => /\d/.test(text))
-    .flatMap((box, rowIndex): Candidate[] => {
-      const text = replaceCountries(joinAdjacentWords(box, wordBoxes));
+    .flatMap((box, rowIndex) => {
+      const text = normalizeCountryPrices(joinAdjacentWords(box, wordBoxes));
       const line = createLine(text, { rowIndex, cellIndex: rowIndex });
       return listPrices(line, homeCurrency, isPriceTag).map((price) => ({
         ...price,
         height: box.height,
       }));
     });
-  const minHeight =
-    Math.max(...candidates.map(({ height }) => height)) * MIN_PROMINENT_HEIGHT_FRACTION;
-  const prominent = candidates.filter(({ height }) => height >= minHeight);
-  const price = prominent.find(({ currency }) => currency === homeCurrency) ?? prominent[0];
+}
+
+/** A book has a price for each country. The Canadian one applies only to a Canadian user. */
+function listBookPrices(candidates: Candidate[], homeCurrency: string): Candidate[] {
+  return candidates.filter(({ currency }) => currency === homeCurrency || currency !== 'CAD');
+}
+
+function listLargestPrices(candidates: Candidate[]): Candidate[] {
+  const maxHeight = Math.max(...candidates.map(({ height }) => height));
+  return candidates.filter(({ height }) => height >= maxHeight * MIN_PROMINENT_HEIGHT_FRACTION);
+}
+
+/** Returns the selling price, in `homeCurrency` if printed, and never a former or a unit price. */
+export function findPrintedPrice(boxes: OcrLine[], homeCurrency: string): Money | null {
+  const candidates = listCandidates(boxes, homeCurrency);
+  const prices = boxes.some(({ text }) => hasIsbn(text))
+    ? listBookPrices(candidates, homeCurrency)
+    : listLargestPrices(candidates);
+  const price = prices.find(({ currency }) => currency === homeCurrency) ?? prices[0];
   return price ? { amountMinor: price.amountMinor, currency: price.currency } : null;
 }

@@ -29,6 +29,7 @@ function canMerge(first: PrintedRow, second: PrintedRow): boolean {
 export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
   const pairs = listNeighbors(boxes, NEIGHBOR_COUNT)
     .map(([upper, lower]) => ({ upper, lower, offset: getCenterY(lower) - getCenterY(upper) }))
+    .filter(({ upper, lower }) => !overlapHorizontally(upper, lower))
     .sort((first, second) => first.offset - second.offset);
   const rowByBox = new Map(boxes.map((box) => [box, [box]]));
   for (const { upper, lower } of pairs) {
@@ -42,6 +43,17 @@ export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
   return [...new Set(rowByBox.values())].sort(
     (first, second) => calculateRowY(first) - calculateRowY(second),
   );
+}
+
+/** Returns "label: value" for each cell of `labelRow` that is above a cell of `valueRow`. */
+export function listColumnFields(labelRow: PrintedRow, valueRow: PrintedRow = []): string[] {
+  if (labelRow.length < 2 || labelRow.some(({ text }) => /\d/.test(text))) {
+    return [];
+  }
+  return labelRow.flatMap((label) => {
+    const value = valueRow.find((cell) => overlapHorizontally(label, cell));
+    return value ? `${label.text}: ${value.text}` : [];
+  });
 }
 
 export function joinCells(row: PrintedRow): string {
