@@ -1,12 +1,13 @@
-import { sumValues } from '../collections';
 import { isPricedText, listAmounts, type ReceiptRow } from './rows/receiptRow';
 import type { RowKind } from './rows/rowKind';
+import { STREET_WORDS } from './vocabulary';
 
 /** `summary` runs from the subtotal or the total to the end of the receipt. */
 export type Sections = { header: ReceiptRow[]; body: ReceiptRow[]; summary: ReceiptRow[] };
 
 const CLOSING_KINDS: RowKind[] = ['total', 'payment', 'change'];
 const MAX_ROW_COUNT_ABOVE_PRICE = 3;
+const TOWN_PATTERN = /^\d{4,5} \p{L}\D+$/u;
 
 /** A cashier can print a subtotal and scan more items, so the last one ends the body. */
 function findSummaryIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
@@ -25,27 +26,42 @@ function findSummaryIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
   return startIndex === -1 ? endIndex : Math.min(startIndex, endIndex);
 }
 
+/** A postcode and a town look like an item's code and name, but follow a street. */
+function isTown({ line }: ReceiptRow, previousRow: ReceiptRow | undefined): boolean {
+  return TOWN_PATTERN.test(line.text) && STREET_WORDS.matchesPart(previousRow?.line.key ?? '');
+}
+
 /** The first item's name can be above its price, but not above the header's last field. */
 function findBodyIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
   const lastFieldIndex = rows
     .slice(0, firstPriceIndex)
-    .findLastIndex(({ kind }, index) => kind === 'metadata' || index === 0);
+    .findLastIndex(
+      (row, index) => index === 0 || row.kind === 'metadata' || isTown(row, rows[index - 1]),
+    );
   return Math.max(lastFieldIndex + 1, firstPriceIndex - MAX_ROW_COUNT_ABOVE_PRICE);
 }
 
-/** In an unknown language, the total is the first amount that equals the sum of those above. */
+/** Returns the index of the first amount that equals the sum of those before it, or -1. */
+function findSumIndex(amountsMinor: number[]): number {
+  let sumMinor = 0;
+  for (const [index, amountMinor] of amountsMinor.entries()) {
+    const [tenderedMinor = 0, changeMinor = 0] = amountsMinor.slice(index + 1, index + 3);
+    const isPaid = changeMinor > 0 && tenderedMinor - changeMinor === amountMinor;
+    // The second amount can also be another item at the same price.
+    if (amountMinor === sumMinor && (index > 1 || isPaid)) {
+      return index;
+    }
+    sumMinor += amountMinor;
+  }
+  return -1;
+}
+
+/** In an unknown language, only its amount identifies the total. */
 function markUnlabelledTotal(rows: ReceiptRow[]): ReceiptRow[] {
   if (rows.some(({ kind }) => CLOSING_KINDS.includes(kind))) {
     return rows;
   }
-  const amounts = listAmounts(rows, 'text');
-  const totalRow = rows.filter(isPricedText).find(({ amountMinor }, index) => {
-    const [tenderedMinor = 0, changeMinor = 0] = amounts.slice(index + 1);
-    // The second amount can also be another item at the same price.
-    const isDistinct =
-      index > 1 || (changeMinor > 0 && tenderedMinor - changeMinor === amountMinor);
-    return isDistinct && amountMinor === sumValues(amounts.slice(0, index));
-  });
+  const totalRow = rows.filter(isPricedText)[findSumIndex(listAmounts(rows, 'text'))];
   return rows.map((row) => (row === totalRow ? { ...row, kind: 'total' } : row));
 }
 

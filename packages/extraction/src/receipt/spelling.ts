@@ -1,8 +1,10 @@
 /** The labels on which the structure of a receipt depends. */
 const STRUCTURAL_WORDS = `total totale totaal subtotal subtotale subtotaal summe zwischensumme
   gesamt charge balance discount savings coupon rabatt rounding mastercard ruckgeld regular return
-  change`.split(/\s+/);
+  change invoice receipt rechnung`.split(/\s+/);
 const MIN_CORRECTED_WORD_LENGTH = 4;
+const SPACED_LETTERS_PATTERN = /\b(?:[a-z] ){3,}[a-z]\b/g;
+const MISREAD_LETTER_PATTERN = /[05](?<=\b[a-z]+.)(?=[a-z]*\b)/g;
 
 const LETTER_BY_LOOKALIKE: Record<string, string> = {
   0: 'o',
@@ -17,11 +19,11 @@ const LETTER_BY_LOOKALIKE: Record<string, string> = {
 
 /** Returns true when at most one character was replaced, added or lost. */
 export function isWithinOneEdit(first: string, second: string): boolean {
-  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
-  const lengthDifference = longer.length - shorter.length;
+  const lengthDifference = Math.abs(first.length - second.length);
   if (lengthDifference > 1) {
     return false;
   }
+  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
   let index = 0;
   while (index < shorter.length && shorter[index] === longer[index]) {
     index += 1;
@@ -36,14 +38,21 @@ function correctWord(word: string): string {
   return STRUCTURAL_WORDS.find((label) => isWithinOneEdit(word, label)) ?? word;
 }
 
-/** Restores misread labels in `key`: "tctal" becomes "total". */
+function replaceLookalike(character: string): string {
+  return LETTER_BY_LOOKALIKE[character] ?? character;
+}
+
+/** Restores the labels in `key`: "tctal" and "t o t a l" become "total", and "ca5h" "cash". */
 export function correctLabelSpelling(key: string): string {
-  return key.split(' ').map(correctWord).join(' ');
+  return key
+    .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replaceAll(' ', ''))
+    .replace(MISREAD_LETTER_PATTERN, replaceLookalike)
+    .split(' ')
+    .map(correctWord)
+    .join(' ');
 }
 
 /** Returns a key that is equal for words whose characters look alike, such as "food" and "f00d". */
 export function createShapeKey(key: string): string {
-  const replaceLookalikes = (word: string): string =>
-    word.replace(/./g, (character) => LETTER_BY_LOOKALIKE[character] ?? character);
-  return key.replace(/\b\p{L}\S*/gu, replaceLookalikes);
+  return key.replace(/\b\p{L}\S*/gu, (word) => word.replace(/./g, replaceLookalike));
 }

@@ -22,10 +22,15 @@ function readRows(printedRows: PrintedRow[], homeCurrency: string): Receipt {
   const rows = parseRows(printedRows, currency);
   const sections = splitIntoSections(rows);
   const totals = findReceiptTotals(sections);
+  const fieldRows = [
+    ...sections.header,
+    ...sections.body.filter(({ kind, line }) => kind !== 'text' || line.amounts.length === 0),
+    ...sections.summary,
+  ];
   return {
     merchant: findReceiptMerchant(sections),
     orderDate: findReceiptDate(lines, currency),
-    transactionId: findReceiptId(lines),
+    transactionId: findReceiptId(fieldRows.map(({ cells }) => cells)),
     currency,
     totals,
     // The footer advertises plans and memberships, which say nothing about this purchase.

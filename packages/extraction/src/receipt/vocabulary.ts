@@ -11,7 +11,9 @@ export function extendLabels(listNames: (keyof Language)[], ...phraseLists: stri
 
 export const SUBTOTAL_LABELS = extendLabels(
   ['subtotal'],
-  'subtot, subttl, sub ttl, net sales, gross amount, gross amt, zw summe, zwsumme, nettowarenwert',
+  `subtot, subttl, sub ttl, net sales, gross amount, gross amt, untaxed amount, total excl*,
+  sales excl*, amount excl*, amt excl*`,
+  'zw summe, zwsumme, nettowarenwert, delsumma, ara toplam, harga jual',
 );
 
 export const AMOUNT_DUE_LABELS = createPhraseSet(
@@ -23,26 +25,32 @@ export const AMOUNT_DUE_LABELS = createPhraseSet(
 
 export const TOTAL_LABELS = extendLabels(
   ['grandTotal', 'total'],
-  'tot, ttl, balance, bal, bonsumme, totalt, summa, suma, sum, i alt, yhteensä, jumlah, 合計, 合计',
+  `tot, ttl, balance, bal, bonsumme, totalt, summa, suma, sum, i alt, yhteensä, razem, celkem,
+  összesen, toplam, jumlah, 合計, 合计`,
 );
 
 export const TAX_LABELS = extendLabels(
   ['tax'],
   'tax1, tax2, taxable, cgst, sgst, igst, cess, sst, tps, tvq, tvh, mws, moms, mva, ptu, ppn',
+  'vatable, imponible, imponibile, opodatk*, alv, dph, kdv, topkdv',
 );
 
 export const PAYMENT_LABELS = extendLabels(
   ['payment'],
   `tend, tender*, received, debit, credit, card, charge, master, mcard, maestro, eftpos, eft,
-  amount, interac, contactless, upi, ebt`,
-  `bar, bargeld, barzahlung, gegeben, geg, betrag, karte, ec, girocard, kreditkarte,
+  nets, twint, interac, contactless, upi, ebt`,
+  `bar, bargeld, barzahlung, gegeben, geg, karte, ec, girocard, kreditkarte,
   kartenzahlung, espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin,
-  pinnen, contant, kontant, kort, tunai`,
+  pinnen, contant, kontant, kort, tunai, bankomat, bankkort, dankort, dinheiro, cartão,
+  multibanco, gotówka, karta, hotovost, nakit, kredi`,
 );
+
+/** A card slip's label for the payment. In "total amount", the other word decides. */
+export const AMOUNT_LABELS = createPhraseSet('amount, betrag');
 
 export const CHANGE_LABELS = createPhraseSet(
   `change, rückgeld, rueckgeld, zurück, wechselgeld, rendu, monnaie, cambio, resto, wisselgeld,
-  terug, kembali, baki`,
+  terug, troco, reszta, kembali, baki`,
 );
 
 export const ROUNDING_LABELS = createPhraseSet(
@@ -69,7 +77,8 @@ export const REMARK_LABELS = extendLabels(
   final price, your price, our price, net price, member price, unit price, price after,
   total includes, total qty, tot qty, total quantity, items sold, item count, number of items,
   points, qualifying, opening balance, closing balance, remaining balance, card balance`,
-  'normalpreis, alter preis, originalpreis, punkte, prix initial, dont, normale prijs',
+  `normalpreis, alter preis, neuer preis, originalpreis, avp, punkte, prix initial, nouveau prix,
+  dont, normale prijs`,
 );
 
 /** Labels of the store's, the till's and the customer's details. */
@@ -104,6 +113,13 @@ export const COLUMN_WORDS = extendLabels(
   'ea, each, nos, pkt, pce, sr, zr, zrl, rm, rs, rp, eur, euro',
   ...CURRENCY_CODES,
 );
+
+/** These are units after a quantity, and parts of a name elsewhere. */
+export const PACKAGING_UNITS = createPhraseSet(
+  'box, set, sets, roll, rolls, pair, pairs, tin, btl, ctn, doz, mtr, ream, lgth',
+);
+
+export const CODE_LABELS = extendLabels(['productCode'], 'ean, upc, plu, pzn, rfid, isbn');
 
 export const FOOD_DEPARTMENTS = createPhraseSet(
   `grocery, groceries, produce, dairy, bakery, deli, meat, seafood, frozen, frozen foods,

@@ -7,14 +7,16 @@ export const INTRODUCTIONS = extendLabels(
   ['merchantIntroduction'],
   'sold by, welcome to, willkommen bei, bienvenue chez, bienvenido a, benvenuti da, welkom bij',
 );
+const OWNER_LABELS = createPhraseSet('inh, inhaber*, proprietor, owned by');
+const DOCUMENT_TITLES = extendLabels(['receiptId'], 'tax invoice, sales receipt');
 const TRADE_WORDS = createPhraseSet(
   `market, supermarket, wholesale, warehouse, store, shop, outlet, pharmacy, hardware, enterprise,
   trading, marketing, centre, center`,
 );
 
-const LEGAL_FORM = String.raw`(?:s\wn\.? ?)?bhd|s/b|gmbh|(?:(?:pty|pte|pvt)\.? )?ltd|limited|llc|inc|plc`;
+const LEGAL_FORM = String.raw`(?:s\wn\.? ?)?bhd|s/b|gmbh|(?:(?:pty|pte|pvt)\.? )?ltd|limited|llc|inc|plc|ltda|s\.a\. de|sp\. z`;
 // These are also ordinary abbreviations, so they count only at the end of a name.
-const SHORT_LEGAL_FORM = String.raw`ag|kg|se|e\.k|b\.?v|s\.?[al]\.?[su]?|sarl|s\.?r\.?l|s\.p\.a`;
+const SHORT_LEGAL_FORM = String.raw`ag|kg|se|e\.k|b\.?v|s\.?[al]\.?[su]?|sarl|s\.?r\.?l|s\.p\.a|ohg|oy|ab|a[./]?s|aps|s\.r\.o|corp`;
 const LEGAL_FORM_PATTERN = new RegExp(
   String.raw`[ ,]+(?:\([\w .]{1,20}\) ?)?(?:${LEGAL_FORM}|(?:${SHORT_LEGAL_FORM})(?=\W*$| &))\b.*`,
   'i',
@@ -49,13 +51,21 @@ function isPlausibleName(name: string): boolean {
   );
 }
 
+function isField(row: ReceiptRow): boolean {
+  const { key } = row.line;
+  return (
+    OWNER_LABELS.matchesStart(key) ||
+    (row.kind === 'metadata' && !hasLegalForm(row) && !INTRODUCTIONS.matchesPart(key))
+  );
+}
+
 /** Returns the shop name that `row` could be, without a greeting, legal form or branch number. */
 export function readLetterheadName(row: ReceiptRow): string | null {
-  const isField =
-    row.kind === 'metadata' && !hasLegalForm(row) && !INTRODUCTIONS.matchesPart(row.line.key);
-  const name = removeIntroduction(findMaximum(row.cells, ({ text }) => text.length)?.text ?? '')
+  const cells = row.cells.filter(({ text }) => !DOCUMENT_TITLES.matchesWhole(createKey(text)));
+  const isBesideTitle = row.line.rowIndex === 0 && cells.length < row.cells.length;
+  const name = removeIntroduction(findMaximum(cells, ({ text }) => text.length)?.text ?? '')
     .replace(LEGAL_FORM_PATTERN, '')
     .replace(BRANCH_NUMBER_PATTERN, '')
     .replace(DECORATION_PATTERN, '');
-  return !isField && isPlausibleName(name) ? name : null;
+  return (isBesideTitle || !isField(row)) && isPlausibleName(name) ? name : null;
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@inventory/core';
+import { groupBy, type CalendarDate } from '@inventory/core';
 
 import { findMaximum, sumValues } from '../../collections';
 import { findDate } from '../../dates/dates';
@@ -23,6 +23,7 @@ const PLAUSIBLE_YEAR_PATTERN = /^(?:19[89]|20[0-4])/;
 function normalizeDates(text: string): string {
   return text
     .replace(/N0V|0CT/gi, (month) => month.replace('0', 'O'))
+    .replace(/-(?=\d\d:\d\d)/, ' ')
     .replace(/(?<=\d) ?([/.]) ?(?=\d)/g, '$1')
     .replace(/\b(\d{1,2})[ /]?([a-z]{3})[ /']{0,2}(\d\d)(?![\d:,.]| \d{4})/i, '$1-$2-$3')
     .replace(/(\d{4})年 ?(\d\d?)月 ?(\d\d?)日/, ' $1-$2-$3 ');
@@ -52,7 +53,7 @@ export function findReceiptDate(lines: Line[], currency: string): CalendarDate |
   const candidates = lines.flatMap(
     (line, index) => readCandidate(line, lines[index - 1]?.key ?? '', isMonthFirst) ?? [],
   );
-  const sumScores = ({ date }: Candidate): number =>
-    sumValues(candidates.filter((other) => other.date === date).map(({ score }) => score));
-  return findMaximum(candidates, sumScores)?.date ?? null;
+  const groups = [...groupBy(candidates, ({ date }) => date).values()];
+  const bestGroup = findMaximum(groups, (group) => sumValues(group.map(({ score }) => score)));
+  return bestGroup?.[0]?.date ?? null;
 }

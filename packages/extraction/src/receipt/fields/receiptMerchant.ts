@@ -31,8 +31,12 @@ function getTextHeight({ cells }: ReceiptRow): number {
   return calculateMedian(cells.map(({ height }) => height));
 }
 
-function selectName(candidateRows: ReceiptRow[], allRows: ReceiptRow[]): string | undefined {
-  const mentions = listMentions(allRows).map(createCompactKey);
+function selectName(
+  candidateRows: ReceiptRow[],
+  allRows: ReceiptRow[],
+  mentionKeys: string[],
+): string | undefined {
+  const mentions = mentionKeys.map(createCompactKey);
   const minLargeHeight = calculateMedian(allRows.map(getTextHeight)) * LARGE_TEXT_RATIO;
   const candidates = candidateRows.flatMap((row) => {
     const name = readLetterheadName(row);
@@ -62,17 +66,25 @@ function listRowsAboveAddress(rows: ReceiptRow[]): ReceiptRow[] {
   return addressIndex === -1 ? rows : rows.slice(0, addressIndex);
 }
 
+/** OCR reads a textured background as rows of fragments, which do not count. */
+function listLetterheadRows(header: ReceiptRow[]): ReceiptRow[] {
+  const legibleRows = header.filter(({ line }) => /\p{Lu}\p{L}{3}|\d{3}/u.test(line.text));
+  const nextRow = legibleRows[LETTERHEAD_ROW_COUNT];
+  return nextRow ? header.slice(0, header.indexOf(nextRow)) : header;
+}
+
 /** A logo is often illegible, so the footer is searched too. */
 export function findReceiptMerchant({ header, body, summary }: Sections): string | null {
   const rows = [...header, ...body, ...summary];
-  const letterhead = header.slice(0, LETTERHEAD_ROW_COUNT);
+  const letterhead = listLetterheadRows(header);
+  const mentions = listMentions(rows.filter(({ line }) => line.amounts.length === 0));
   return (
-    findKnownRetailer(letterhead, listMentions(rows)) ??
-    selectName(listRowsAboveAddress(letterhead), rows) ??
-    selectName(header.filter(hasLegalForm), rows) ??
+    findKnownRetailer(letterhead, mentions) ??
+    selectName(listRowsAboveAddress(letterhead), rows, mentions) ??
+    selectName(header.filter(hasLegalForm), rows, mentions) ??
     findEmbeddedRetailer(summary) ??
     findWebsiteName(rows) ??
-    selectName(summary.filter(hasLegalForm), rows) ??
+    selectName(summary.filter(hasLegalForm), rows, mentions) ??
     null
   );
 }

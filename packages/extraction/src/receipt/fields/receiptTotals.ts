@@ -61,6 +61,19 @@ function findFinalTotal(rows: ReceiptRow[]): ReceiptRow | undefined {
   });
 }
 
+/** OCR drops minus signs, so the rounding is applied in both directions. */
+function applyRounding(rows: ReceiptRow[], totalMinor: number): number[] {
+  return listAmounts(rows, 'rounding')
+    .filter((roundingMinor) => roundingMinor > 0 && roundingMinor <= MAX_ROUNDING_MINOR)
+    .flatMap((roundingMinor) => [totalMinor - roundingMinor, totalMinor + roundingMinor]);
+}
+
+function listRoundedTotals(rows: ReceiptRow[]): number[] {
+  const roundingIndex = rows.findIndex(({ kind }) => kind === 'rounding');
+  const unroundedMinor = listAmounts(rows.slice(0, roundingIndex + 1), 'total').at(-1);
+  return unroundedMinor === undefined ? [] : applyRounding(rows, unroundedMinor);
+}
+
 /** Any one amount can be misread, so the total is the amount with the most evidence. */
 function selectTotal({ body, summary }: Sections): number | null {
   const rows = listRowsBeforePayment(summary);
@@ -81,6 +94,7 @@ function selectTotal({ body, summary }: Sections): number | null {
     Math.abs(amountMinor - itemSumMinor) <= itemSumMinor * MAX_TAX_RATE;
   const evidence: Evidence[] = [
     ...directEvidence,
+    { amountsMinor: listRoundedTotals(rows), weight: 3 },
     { amountsMinor: [itemSumMinor], weight: 1.25 },
     { amountsMinor: candidates.filter(isNearItemSum), weight: 1.25 },
     { amountsMinor: listAmounts(summary, 'text'), weight: 1 },
@@ -124,7 +138,11 @@ export function findReceiptTotals(sections: Sections): ReceiptTotals {
   return {
     ...totals,
     // The items add up to the total before cash rounding.
-    expectedSumsMinor: [...totals.expectedSumsMinor, ...listAmounts(rows, 'total').slice(0, 1)],
+    expectedSumsMinor: [
+      ...totals.expectedSumsMinor,
+      ...listAmounts(rows, 'total').slice(0, 1),
+      ...applyRounding(rows, amountMinor),
+    ],
     confirmedSumMinor: findConfirmedSum(sections.summary, amountMinor),
   };
 }

@@ -8,40 +8,56 @@ export const GROCERS = splitNames(
   Vons, Food Lion, WinCo, ShopRite, Stop & Shop, Hy-Vee, Loblaws, Sobeys, No Frills, Tesco,
   Sainsbury's, Asda, Morrisons, Waitrose, Aldi, Lidl, Rewe, Edeka, Kaufland, Billa, Migros,
   Carrefour, Auchan, E.Leclerc, Intermarché, Monoprix, Mercadona, Eroski, Esselunga, Conad,
-  Albert Heijn, Delhaize, Colruyt, Woolworths, Coles, 7-Eleven`,
+  Albert Heijn, Delhaize, Colruyt, Woolworths, Coles, 7-Eleven, Marktkauf, Netto Marken-Discount,
+  Tegut, Harris Teeter, Hannaford, Giant Eagle, Winn-Dixie, Pingo Doce, Biedronka, FairPrice`,
 );
+
+const DISTINCTIVE_NON_FOOD_RETAILERS = splitNames(
+  `The Home Depot, Lowe's, Ace Hardware, Harbor Freight, Best Buy, Micro Center, GameStop,
+  Office Depot, OfficeMax, TJ Maxx, Marshalls, Kohl's, Macy's, Nordstrom Rack, Nordstrom,
+  JCPenney, Old Navy, Banana Republic, Forever 21, Hobby Lobby, Barnes & Noble,
+  Dick's Sporting Goods, Bass Pro Shops, Foot Locker, AutoZone, Bed Bath & Beyond,
+  Bath & Body Works, Crate & Barrel, Sephora, Ulta Beauty, Canadian Tire, Sport Chek`,
+  `H&M, C&A, Zara, Uniqlo, Primark, Decathlon, Intersport, JYSK, Toys R Us, Argos, Currys,
+  John Lewis, B&Q, Screwfix, Toolstation, Wickes, Homebase, Halfords, Waterstones, Dunelm,
+  Matalan, TK Maxx, Sports Direct, JD Sports`,
+  `Media Markt, OBI, Bauhaus, Hornbach, Hagebau, Hellweg, Deichmann, Takko, Hugendubel, Fielmann,
+  Peek & Cloppenburg, XXXLutz, Leroy Merlin, Castorama, Brico Dépôt, Fnac, Darty, Conforama,
+  Kiabi, Worten, Bershka, MediaWorld, Unieuro, Euronics, Blokker, Karwei, Clas Ohlson, Biltema,
+  Elgiganten`,
+  'Bunnings, JB Hi-Fi, Officeworks, Harvey Norman, Mitre 10, Croma, Reliance Digital',
+);
+const AMBIGUOUS_NON_FOOD_RETAILERS = splitNames(
+  `Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona, Next, Saturn,
+  Conrad, Douglas, KiK, Boulanger, Mango, Gamma, Praxis, Myer, Wayfair, Newegg, Zalando`,
+);
+
+/** Chains that sell no food except snacks at the till. */
+export const NON_FOOD_RETAILERS = [
+  ...DISTINCTIVE_NON_FOOD_RETAILERS,
+  ...AMBIGUOUS_NON_FOOD_RETAILERS,
+];
 
 /** Names that identify a chain even when a branch or a slogan follows them. */
 export const DISTINCTIVE_RETAILERS = [
   ...GROCERS,
+  ...DISTINCTIVE_NON_FOOD_RETAILERS,
   ...splitNames(
-    `Walmart, Costco, Sam's Club, The Home Depot, Lowe's, Menards, Ace Hardware, Harbor Freight,
-    Best Buy, Micro Center, GameStop, Office Depot, OfficeMax, CVS Pharmacy, Walgreens, Rite Aid,
-    TJ Maxx, Marshalls, HomeGoods, Kohl's, Macy's, Nordstrom Rack, Nordstrom, JCPenney, Old Navy,
-    Banana Republic, Dollar Tree, Dollar General, Family Dollar, Five Below, Big Lots, Hobby Lobby,
-    Barnes & Noble, Dick's Sporting Goods, Bass Pro Shops, Foot Locker, PetSmart, Petco, AutoZone,
-    Bed Bath & Beyond, Bath & Body Works, Crate & Barrel, Sephora, Ulta Beauty, Meijer, Fred Meyer,
-    Tractor Supply, Canadian Tire, Shoppers Drug Mart, Dollarama, London Drugs, Sport Chek`,
-    `IKEA, H&M, C&A, Zara, Uniqlo, Primark, Muji, Daiso, Miniso, Decathlon, Intersport, JYSK,
-    Toys R Us, Argos, Currys, John Lewis, Marks & Spencer, B&Q, Screwfix, Wickes, Homebase,
-    Halfords, Superdrug, WHSmith, Waterstones, Poundland, Wilko, Dunelm, TK Maxx, Sports Direct,
-    JD Sports`,
-    `Media Markt, Rossmann, OBI, Bauhaus, Hornbach, Hagebau, Deichmann, Galeria, Karstadt, Tchibo,
-    TEDi, Fressnapf, XXXLutz, Leroy Merlin, Castorama, Brico Dépôt, Fnac, Darty, Conforama, Kiabi,
-    Galeries Lafayette, El Corte Inglés, Worten, Bershka, MediaWorld, Unieuro, Euronics, HEMA,
-    Kruidvat, Blokker, Karwei, Clas Ohlson, Biltema, Elgiganten`,
-    `Bunnings, Kmart, Big W, JB Hi-Fi, Officeworks, Harvey Norman, Chemist Warehouse, Mitre 10,
-    Watsons, AEON, Croma, Reliance Digital, DMart`,
+    `Walmart, Costco, Sam's Club, Menards, CVS Pharmacy, Walgreens, Rite Aid, HomeGoods,
+    Dollar Tree, Dollar General, Family Dollar, Five Below, Big Lots, PetSmart, Petco, Meijer,
+    Fred Meyer, Tractor Supply, Shoppers Drug Mart, Dollarama, London Drugs`,
+    `IKEA, Muji, Daiso, Miniso, Marks & Spencer, Superdrug, WHSmith, Poundland, Home Bargains,
+    Wilko, Rossmann, Galeria, Karstadt, Tchibo, TEDi, Fressnapf, Galeries Lafayette,
+    El Corte Inglés, HEMA, Kruidvat`,
+    'Kmart, Big W, Chemist Warehouse, Watsons, AEON, Mydin, Parkson, DMart',
   ),
 ];
 
 /** Names that are also words, places or people, and so identify a chain only on their own. */
-export const AMBIGUOUS_RETAILERS = splitNames(
-  `Target, Ross, Gap, Apple, Staples, Michaels, Burlington, Sears, REI, Nike, Winners, Rona,
-  Boots, Next, Saturn, Conrad, dm, Müller, Douglas, KiK, Action, Boulanger, Mango, Gamma,
-  Praxis, Myer,
-  Amazon, Wayfair, Newegg, Zalando, Flipkart`,
-);
+export const AMBIGUOUS_RETAILERS = [
+  ...AMBIGUOUS_NON_FOOD_RETAILERS,
+  ...splitNames('Target, Boots, dm, Müller, Action, Amazon, Flipkart'),
+];
 
 /** Short names, and slogans that are printed as text below a logo. */
 export const RETAILER_BY_ALIAS: Record<string, string> = {
@@ -51,5 +67,6 @@ export const RETAILER_BY_ALIAS: Record<string, string> = {
   'How doers': 'The Home Depot',
   'More saving. More doing': 'The Home Depot',
   'Expect more. Pay less': 'Target',
+  'Dress for less': 'Ross',
   'Every little helps': 'Tesco',
 };

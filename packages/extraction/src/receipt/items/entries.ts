@@ -10,11 +10,12 @@ export type Side = 'above' | 'below';
 const PRICE_COLUMN_TOLERANCE = 0.16;
 
 function splitIntoEntries(body: ReceiptRow[], itemRows: ReceiptRow[]): Entry[] {
-  const indexes = itemRows.map((row) => body.indexOf(row));
-  return itemRows.map((row, position) => ({
+  const indexByRow = new Map(body.map((row, index) => [row, index]));
+  const indexes = itemRows.map((row) => indexByRow.get(row));
+  return itemRows.map((row, itemIndex) => ({
     row,
-    above: body.slice((indexes[position - 1] ?? -1) + 1, indexes[position]),
-    below: body.slice((indexes[position] ?? 0) + 1, indexes[position + 1]),
+    above: body.slice((indexes[itemIndex - 1] ?? -1) + 1, indexes[itemIndex]),
+    below: body.slice((indexes[itemIndex] ?? 0) + 1, indexes[itemIndex + 1]),
   }));
 }
 
@@ -29,7 +30,9 @@ export function proposeEntries(body: ReceiptRow[]): Entry[][] {
   const leftX = Math.min(...body.flatMap(({ cells }) => cells.map(({ x }) => x)));
   const rightX = Math.max(...pricedRows.map(getAmountRightX));
   const minPriceX = rightX - (rightX - leftX) * PRICE_COLUMN_TOLERANCE;
-  const alignedRows = pricedRows.filter((row) => getAmountRightX(row) >= minPriceX);
+  const isAligned = (row: ReceiptRow): boolean =>
+    isPricedText(row) && getAmountRightX(row) >= minPriceX;
+  const alignedRows = body.filter(isAligned);
   const hasIllegiblePrice = ({ kind, hasName, line, cells }: ReceiptRow): boolean =>
     kind === 'text' &&
     (hasName || line.amounts.length > 0) &&
@@ -38,7 +41,7 @@ export function proposeEntries(body: ReceiptRow[]): Entry[][] {
     alignedRows,
     alignedRows.filter(({ hasName }) => hasName),
     pricedRows,
-    body.filter((row) => alignedRows.includes(row) || hasIllegiblePrice(row)),
+    body.filter((row) => isAligned(row) || hasIllegiblePrice(row)),
   ];
   const selectionByKey = new Map(
     selections.map((rows) => [rows.map(({ line }) => line.rowIndex).join(), rows]),

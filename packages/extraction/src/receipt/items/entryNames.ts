@@ -37,10 +37,13 @@ function joinNames(rows: ReceiptRow[]): string {
   return rows.map(({ name }) => name).join(' ');
 }
 
+function isKnownProduct(name: string): boolean {
+  return categorizeItem({ name }).isMatched;
+}
+
 /** A till prints every name on the same side of its amount, so the side with more names wins. */
 function selectNameSide(entries: Entry[]): Side {
-  const scoreName = (name: string): number =>
-    name === '' ? 0 : 2 + Number(categorizeItem({ name }).isMatched);
+  const scoreName = (name: string): number => (name === '' ? 0 : 2 + Number(isKnownProduct(name)));
   const namelessEntries = entries.filter(({ row }) => !row.hasName);
   const scoreSide = (side: Side): number =>
     sumValues(namelessEntries.map((entry) => scoreName(joinNames(findNameRows(entry, side)))));
@@ -60,7 +63,10 @@ function listOwnRows(entry: Entry, nameSide: Side, endsWithAmount: boolean): Rec
     return nameRows.length > 0 ? nameRows : [listPriceRow ?? row];
   }
   const rowsAbove = findNameRows(entry, 'above');
-  const startsAbove = !startsItem(row) && (endsWithAmount || rowsAbove.some(startsItem));
+  // After a code, text that names no known product is a size or a colour.
+  const startsAbove = startsItem(row)
+    ? endsWithAmount && !isKnownProduct(row.name) && isKnownProduct(joinNames(rowsAbove))
+    : endsWithAmount || rowsAbove.some(startsItem);
   return startsAbove ? [...rowsAbove, row] : [row];
 }
 

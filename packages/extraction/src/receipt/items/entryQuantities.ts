@@ -21,7 +21,7 @@ function dividesAmount(count: number | null | undefined, { amountMinor }: Receip
 }
 
 /** Returns the quantity with which the unit price on `detailRow` gives the amount of `itemRow`. */
-function proveQuantity(detailRow: ReceiptRow, itemRow: ReceiptRow): number | undefined {
+function deriveQuantity(detailRow: ReceiptRow, itemRow: ReceiptRow): number | undefined {
   const { kind, multiplier, hasName, amountMinor } = detailRow;
   const isBareAmount = !hasName && detailRow !== itemRow;
   const unitPriceMinor = multiplier?.unitPriceMinor ?? (isBareAmount ? amountMinor : null);
@@ -32,8 +32,8 @@ function proveQuantity(detailRow: ReceiptRow, itemRow: ReceiptRow): number | und
   return ratio === multiplier?.count || dividesAmount(ratio, itemRow) ? ratio : undefined;
 }
 
-function findProvenQuantity(entry: Entry, side: Side): number | undefined {
-  return entry[side].map((row) => proveQuantity(row, entry.row)).find(isQuantity);
+function findDerivedQuantity(entry: Entry, side: Side): number | undefined {
+  return entry[side].map((row) => deriveQuantity(row, entry.row)).find(isQuantity);
 }
 
 /** Reads columns such as "2 14.99", in either order and among discount and tax columns. */
@@ -84,18 +84,19 @@ function getStatedQuantity({ kind, multiplier, statedQuantity }: ReceiptRow): nu
 
 /** Returns each entry's quantity. A weight or a length counts as one unit. */
 export function listEntryQuantities(entries: Entry[], currency: string): number[] {
-  const countProofs = (side: Side): number =>
-    entries.filter((entry) => findProvenQuantity(entry, side)).length;
-  const side = countProofs('above') > countProofs('below') ? 'above' : 'below';
+  const countDerivedQuantities = (side: Side): number =>
+    entries.filter((entry) => findDerivedQuantity(entry, side)).length;
+  const side =
+    countDerivedQuantities('above') > countDerivedQuantities('below') ? 'above' : 'below';
   const leadingNumbers = entries.map(findLeadingNumber);
   const hasPrefixes = hasQuantityPrefixes(leadingNumbers);
   return entries.map((entry, index) => {
     const { row } = entry;
     const candidates = [
-      proveQuantity(row, row),
+      deriveQuantity(row, row),
       getStatedQuantity(row),
       findColumnQuantity(row, currency),
-      findProvenQuantity(entry, side),
+      findDerivedQuantity(entry, side),
       ...entry[side].filter(({ hasName }) => !hasName).map(getStatedQuantity),
       hasPrefixes && dividesAmount(leadingNumbers[index], row) ? leadingNumbers[index] : null,
     ];

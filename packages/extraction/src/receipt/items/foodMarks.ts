@@ -10,11 +10,21 @@ const FOOD_FLAG_PATTERN =
   /\.\d\d ?(?:F[A-Z]?|[NT] ?F)$|\d{9} ?K?(?:F[A-Z]?|[NT]F) |\bNF \$|^E \d{4}/;
 const WEIGHT_PRICE_PATTERN = /\/ ?(?:kg|[l1I]b)\b/i;
 
-export function findFoodMark({ row, below }: Entry, body: ReceiptRow[]): FoodMark {
+/** Maps each row to the nearest department heading above it. */
+export function indexDepartments(body: ReceiptRow[]): Map<ReceiptRow, ReceiptRow | undefined> {
+  const departmentByRow = new Map<ReceiptRow, ReceiptRow | undefined>();
+  let department: ReceiptRow | undefined;
+  for (const row of body) {
+    department = row.kind === 'department' ? row : department;
+    departmentByRow.set(row, department);
+  }
+  return departmentByRow;
+}
+
+export function findFoodMark({ row, below }: Entry, department: ReceiptRow | undefined): FoodMark {
   if (FOOD_FLAG_PATTERN.test(row.line.text)) {
     return 'food';
   }
-  const department = body.slice(0, body.indexOf(row)).findLast(({ kind }) => kind === 'department');
   if (department) {
     return FOOD_DEPARTMENTS.matchesStart(department.line.key) ? 'likelyFood' : 'nonFood';
   }

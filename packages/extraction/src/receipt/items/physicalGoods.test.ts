@@ -43,3 +43,15 @@ test('decides an unknown name by its department', () => {
 
   expect(names).toEqual(['BRNT ZLQ']);
 });
+
+test('treats a food name as a product at a chain that sells no food', () => {
+  const { items } = extractRows('OLD NAVY', 'SOCKS | 5.00', 'ESPRESSO | 39.00');
+
+  expect(items[1]).toMatchObject({ name: 'Espresso', isPhysical: true });
+});
+
+test('treats a cheap snack as food at a chain that sells no food', () => {
+  const { items } = extractRows('OLD NAVY', 'JEANS | 39.00', 'ORANGE JUICE | 2.00');
+
+  expect(items[1]).toMatchObject({ name: 'Orange Juice', isPhysical: false });
+});

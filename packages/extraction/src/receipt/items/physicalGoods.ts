@@ -4,7 +4,7 @@ import type { OrderContext } from '../../items/orderNature';
 import { isPhysicalItem } from '../../items/physicalItems';
 import { createKey, createPhraseSet } from '../../labels/phraseSet';
 import { calculateMedian } from '../boxes';
-import { GROCERS } from '../fields/retailers';
+import { GROCERS, NON_FOOD_RETAILERS } from '../fields/retailers';
 import type { FoodMark } from './foodMarks';
 
 export type MarkedItem = { item: ExtractedItem; foodMark: FoodMark };
@@ -12,8 +12,9 @@ export type MarkedItem = { item: ExtractedItem; foodMark: FoodMark };
 const TILL_CHARGES = createPhraseSet(
   `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life,
   levy, eco fee, recycl* fee, service charge, cashback, cash back, lottery, kitten food,
-  puppy food`,
-  '*pfand, leergut, tragetasche, consigne, eco part*, ecotaxe, statiegeld',
+  puppy food, labor, labour, year protection, yr protection, geek squad, core charge`,
+  `*pfand, leergut, tragetasche, plusgarantie, consigne, eco part*, ecotaxe, extension garantie,
+  statiegeld`,
 );
 /** Goods of a supermarket's household aisles, which the category lexicon does not cover. */
 const HOUSEHOLD_GOODS = createPhraseSet(
@@ -37,7 +38,7 @@ const MAX_FOOD_PRICE_RATIO = 5;
 /** Returns the mark of the items that have none of their own. */
 function findDefaultMark(markedItems: MarkedItem[], { merchant, lines }: OrderContext): FoodMark {
   const foodCount = markedItems.filter(
-    ({ item, foodMark }) => foodMark === 'food' || isFoodName(item.name),
+    ({ item, foodMark }) => ['food', 'likelyFood'].includes(foodMark) || isFoodName(item.name),
   ).length;
   if (foodCount === 0) {
     return 'none';
@@ -70,9 +71,14 @@ export function markPhysicalGoods(
 ): ExtractedItem[] {
   const defaultMark = findDefaultMark(markedItems, context);
   const medianPriceMinor = calculateMedian(markedItems.map(({ item }) => item.unitPriceMinor ?? 0));
+  const sellsNoFood = NON_FOOD_RETAILERS.includes(context.merchant ?? '') && markedItems.length > 1;
   const inferMark = ({ name, unitPriceMinor }: ExtractedItem): FoodMark => {
-    const isExpensive = (unitPriceMinor ?? 0) > medianPriceMinor * MAX_FOOD_PRICE_RATIO;
-    return defaultMark === 'likelyFood' && isExpensive && !isFoodName(name)
+    const priceRatio = (unitPriceMinor ?? 0) / medianPriceMinor;
+    // Such a shop's only food is a cheap snack, so "espresso" or "cherry" is a model or a colour.
+    if (sellsNoFood && defaultMark === 'none' && priceRatio >= 1 && isFoodName(name)) {
+      return 'nonFood';
+    }
+    return defaultMark === 'likelyFood' && priceRatio > MAX_FOOD_PRICE_RATIO && !isFoodName(name)
       ? 'nonFood'
       : defaultMark;
   };

@@ -5,7 +5,7 @@ import { TOTAL_LABELS } from '../vocabulary';
 import { proposeEntries, type Entry } from './entries';
 import { listEntryNames } from './entryNames';
 import { listEntryQuantities } from './entryQuantities';
-import { findFoodMark, type FoodMark } from './foodMarks';
+import { findFoodMark, indexDepartments, type FoodMark } from './foodMarks';
 
 /** An item with the amount paid for all its units, which is null when it is illegible. */
 export type PaidRow = {
@@ -15,12 +15,12 @@ export type PaidRow = {
   foodMark: FoodMark;
 };
 
-/** One interpretation of a receipt's body. With `needsProof`, it is valid only if it adds up. */
-export type Reading = { rows: PaidRow[]; needsProof: boolean };
+/** One interpretation of a receipt's body. An unusual one has `requiresExactSum`. */
+export type Reading = { rows: PaidRow[]; requiresExactSum: boolean };
 
 type AmountRule = {
   readAmount: (entry: Entry, quantity: number, currency: string) => number | null;
-  needsProof: boolean;
+  requiresExactSum: boolean;
 };
 
 function getPrintedAmount({ row }: Entry): number | null {
@@ -51,29 +51,33 @@ function multiplyUnitPrice({ row }: Entry, quantity: number, currency: string): 
 
 /** The ways in which a till shows what was paid for an item, the most common first. */
 const AMOUNT_RULES: AmountRule[] = [
-  { readAmount: subtractSignedDiscounts, needsProof: false },
-  { readAmount: getPrintedAmount, needsProof: false },
-  { readAmount: subtractDiscounts, needsProof: false },
-  { readAmount: getLastAmount, needsProof: true },
-  { readAmount: multiplyUnitPrice, needsProof: true },
+  { readAmount: subtractSignedDiscounts, requiresExactSum: false },
+  { readAmount: getPrintedAmount, requiresExactSum: false },
+  { readAmount: subtractDiscounts, requiresExactSum: false },
+  { readAmount: getLastAmount, requiresExactSum: true },
+  { readAmount: multiplyUnitPrice, requiresExactSum: true },
 ];
 
-export function listReadings(body: ReceiptRow[], currency: string): Reading[] {
-  return proposeEntries(body).flatMap((entries) => {
+/** Yields the readings lazily, the most common first, because the first one usually adds up. */
+export function* generateReadings(body: ReceiptRow[], currency: string): Generator<Reading> {
+  const departmentByRow = indexDepartments(body);
+  for (const entries of proposeEntries(body)) {
     const names = listEntryNames(entries);
     const quantities = listEntryQuantities(entries, currency);
     const items = entries.map((entry, index) => ({
       entry,
       name: names[index] ?? '',
       quantity: quantities[index] ?? 1,
-      foodMark: findFoodMark(entry, body),
+      foodMark: findFoodMark(entry, departmentByRow.get(entry.row)),
     }));
-    return AMOUNT_RULES.map(({ readAmount, needsProof }) => ({
-      rows: items.map(({ entry, ...item }) => ({
-        ...item,
-        amountMinor: readAmount(entry, item.quantity, currency),
-      })),
-      needsProof,
-    }));
-  });
+    for (const { readAmount, requiresExactSum } of AMOUNT_RULES) {
+      const rows = items.map(({ entry, name, quantity, foodMark }) => ({
+        name,
+        quantity,
+        foodMark,
+        amountMinor: readAmount(entry, quantity, currency),
+      }));
+      yield { rows, requiresExactSum };
+    }
+  }
 }

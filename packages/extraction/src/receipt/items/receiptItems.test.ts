@@ -51,6 +51,20 @@ describe('names', () => {
     expect(items).toEqual([['Cordless Drill with Two Batteries and Case', 1, 8900]]);
   });
 
+  test('joins a name to the colour beside the amount below it', () => {
+    const items = extractReceiptItems(
+      'Shirt',
+      '0412345 Black | 9.00',
+      'Jeans',
+      '0412346 Blue | 24.99',
+    );
+
+    expect(items).toEqual([
+      ['Shirt Black', 1, 900],
+      ['Jeans Blue', 1, 2499],
+    ]);
+  });
+
   test('does not join a department heading to a name', () => {
     const items = extractReceiptItems('DESK LAMP | 24.99', 'HOME ESSENTIALS', 'BATH TOWEL | 9.00');
 
@@ -73,6 +87,9 @@ describe('quantities', () => {
     [['BATH TOWEL | 27.00', '3 @ $9.00 ea']],
     [['3 Stk x 9,00', 'BATH TOWEL | 27,00 1']],
     [['BATH TOWEL', '3,000 * 9,00 | 27,00']],
+    [['BATH TOWEL', '3 BOX  9.00 | 27.00']],
+    [['BATH TOWEL', '3 @ 1/9.00 | 27.00']],
+    [['BATH TOWEL', '3 St  EAN 40063813 | 27,00']],
     [['BATH TOWEL', '0412346  3X9.00 | 27.00']],
   ])('reads 3 at 9.00 from %j', (rows) => {
     expect(extractReceiptItems(...rows)).toEqual([['Bath Towel', 3, 900]]);

@@ -4,7 +4,7 @@ import { reconcileItems, type Reconciliation } from '../../reconcile/reconcile';
 import type { ReceiptTotals } from '../fields/receiptTotals';
 import { isPricedText, listAmounts, type ReceiptRow } from '../rows/receiptRow';
 import type { FoodMark } from './foodMarks';
-import { listReadings, type PaidRow, type Reading } from './readings';
+import { generateReadings, type PaidRow, type Reading } from './readings';
 import { repairRows } from './repairs';
 import { removeVoidedRows } from './voids';
 
@@ -23,20 +23,31 @@ function calculateDeviation(rows: PaidRow[], { expectedSumsMinor }: ReceiptTotal
   return Math.min(...expectedSumsMinor.map((expectedMinor) => Math.abs(sumMinor - expectedMinor)));
 }
 
+function hasEveryAmount(rows: PaidRow[]): boolean {
+  return rows.every(({ amountMinor }) => amountMinor !== null);
+}
+
 /** Returns the reading that adds up, after at most one repair, or else the nearest one. */
-function selectReading(readings: Reading[], totals: ReceiptTotals): PaidRow[] {
-  const validReadings = readings
-    .filter(({ rows, needsProof }) => !needsProof || calculateDeviation(rows, totals) === 0)
-    .map(({ rows }) => rows);
-  const legibleReadings = validReadings.filter((rows) =>
-    rows.every((row) => row.amountMinor !== null),
-  );
-  const nearest = findMaximum(legibleReadings, (rows) => -calculateDeviation(rows, totals)) ?? [];
-  const { confirmedSumMinor } = totals;
-  if (calculateDeviation(nearest, totals) === 0 || confirmedSumMinor === null) {
-    return nearest;
+function selectReading(readings: Iterable<Reading>, totals: ReceiptTotals): PaidRow[] {
+  const candidates: PaidRow[][] = [];
+  for (const { rows, requiresExactSum } of readings) {
+    if (hasEveryAmount(rows) && calculateDeviation(rows, totals) === 0) {
+      return rows;
+    }
+    if (!requiresExactSum) {
+      candidates.push(rows);
+    }
   }
-  return validReadings.map((rows) => repairRows(rows, confirmedSumMinor)).find(Boolean) ?? nearest;
+  const { confirmedSumMinor } = totals;
+  const repairedRows =
+    confirmedSumMinor === null
+      ? undefined
+      : candidates.map((rows) => repairRows(rows, confirmedSumMinor)).find(Boolean);
+  return (
+    repairedRows ??
+    findMaximum(candidates.filter(hasEveryAmount), (rows) => -calculateDeviation(rows, totals)) ??
+    []
+  );
 }
 
 /** Among several items, a last one that costs as much as all of them is a misread subtotal. */
@@ -55,7 +66,7 @@ export function readReceiptItems(
   currency: string,
 ): ReceiptItems {
   const itemRows = removeMisreadSubtotal(removeVoidedRows(body), totals);
-  const rows = selectReading(listReadings(itemRows, currency), totals);
+  const rows = selectReading(generateReadings(itemRows, currency), totals);
   return {
     ...reconcileItems(rows.length > 0 ? [rows.map(convertToItemRow)] : [], totals),
     foodMarkByName: new Map(rows.map(({ name, foodMark }) => [name, foodMark])),

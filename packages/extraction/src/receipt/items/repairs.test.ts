@@ -15,6 +15,10 @@ test('removes a currency symbol that was read as a digit', () => {
   expect(repairAmounts([83_000, 125], 3125)).toEqual([3000, 125]);
 });
 
+test('restores a leading "11" that was read as "1"', () => {
+  expect(repairAmounts([199, 2500], 3699)).toEqual([1199, 2500]);
+});
+
 test('calculates the only illegible amount', () => {
   expect(repairAmounts([null, 125], 3125)).toEqual([3000, 125]);
 });

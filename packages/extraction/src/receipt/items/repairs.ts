@@ -4,26 +4,15 @@ import type { PaidRow } from './readings';
 /** Returns `rows` with the row at `index` changed so that they add `differenceMinor`, or null. */
 type Repair = (rows: PaidRow[], index: number, differenceMinor: number) => PaidRow[] | null;
 
-const CONFUSED_DIGIT_PAIRS = [
-  '08',
-  '06',
-  '09',
-  '17',
-  '14',
-  '27',
-  '38',
-  '39',
-  '56',
-  '58',
-  '68',
-  '89',
-];
+const CONFUSED_DIGIT_PAIRS = '06 08 09 14 17 27 38 39 56 58 68 89'.split(' ');
 /** What $, £ and € are read as. */
 const MISREAD_SYMBOL_PATTERN = /^[2-68]/;
 
+/** OCR confuses similar digits, reads a currency symbol as a digit, and reads "11" as "1". */
 function isMisreading(readDigits: string, actualDigits: string): boolean {
   if (readDigits.length !== actualDigits.length) {
-    return readDigits.replace(MISREAD_SYMBOL_PATTERN, '') === actualDigits;
+    const hasMisreadSymbol = readDigits.replace(MISREAD_SYMBOL_PATTERN, '') === actualDigits;
+    return hasMisreadSymbol || actualDigits.replace(/^11/, '1') === readDigits;
   }
   const differences = Array.from(readDigits, (digit, index) => [digit, actualDigits[index]])
     .filter(([readDigit, actualDigit]) => readDigit !== actualDigit)

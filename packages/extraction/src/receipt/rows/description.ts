@@ -1,6 +1,6 @@
 import { createKey } from '../../labels/phraseSet';
 import { findLabelledQuantity } from '../../tokens/quantities';
-import { COLUMN_WORDS } from '../vocabulary';
+import { CODE_LABELS, COLUMN_WORDS, PACKAGING_UNITS } from '../vocabulary';
 import { parseDecimal } from './rowAmounts';
 
 /** A label's parts: "2 0041235 DESK LAMP 12.50" has a count, a code, a name, a column. */
@@ -50,16 +50,28 @@ function isPrefix(word: string, nextWord: string): boolean {
   return isFlag || isLeadingCode(word) || isCount || createKey(word) === '';
 }
 
+function isNeverName(word: string): boolean {
+  return createKey(word) === '' || word.endsWith('%') || isProductCode(word);
+}
+
+/** Returns true for the "BOX" of "2 BOX 8.80" and the "EAN" of "EAN 4006381333931". */
+function describesNumber(word: string, previousWord = '', nextWord = ''): boolean {
+  const isBetweenNumbers = /^[\d.]+$/.test(previousWord) && /\d[.,]\d\d$/.test(nextWord);
+  return (
+    (isBetweenNumbers && PACKAGING_UNITS.matchesWhole(createKey(word))) ||
+    (isProductCode(nextWord) && CODE_LABELS.matchesWhole(createKey(word)))
+  );
+}
+
 /** A number or a unit may end the name, as in "Surface Pro 6", unless it starts a cell. */
 function findColumnsIndex(words: string[], cellStarts: Set<string>): number {
-  const isNeverName = (word: string): boolean =>
-    createKey(word) === '' || word.endsWith('%') || isProductCode(word);
   const isTaxFlag = (word: string, index: number): boolean =>
     word.length === 1 ||
     (word.length === 2 && index > 0 && index === words.length - 1 && cellStarts.has(word));
   const mayBeColumn = (word: string, index: number): boolean =>
     isNeverName(word) ||
     isTaxFlag(word, index) ||
+    describesNumber(word, words[index - 1], words[index + 1]) ||
     COLUMN_NUMBER_PATTERN.test(word) ||
     COLUMN_WORDS.matchesWhole(createKey(word));
   const startsColumns = (word: string, index: number): boolean =>

@@ -21,6 +21,7 @@ const LABELS_BY_KIND: [LabelKind, PhraseSet][] = [
   ['tax', vocabulary.TAX_LABELS],
   ['payment', vocabulary.PAYMENT_LABELS],
   ['total', vocabulary.TOTAL_LABELS],
+  ['payment', vocabulary.AMOUNT_LABELS],
 ];
 /** Their labels can follow unknown words, as in "member savings". "Magnum bar" is no payment. */
 const QUALIFIED_KINDS: LabelKind[] = ['text', 'discount', 'tax', 'total', 'rounding'];
@@ -60,10 +61,13 @@ function isLabel(key: string, kind: LabelKind, labels: PhraseSet): boolean {
 export function findLabelKind(label: string): LabelKind | undefined {
   const key = correctLabelSpelling(createKey(label));
   const [kind, labels] = LABELS_BY_KIND.find(([, phrases]) => phrases.matchesPart(key)) ?? [];
+  if (!kind || !labels) {
+    return undefined;
+  }
   const [headKey = '', includedKey] = INCLUSIONS.splitKey(key);
   // "Total incl. VAT" is a total.
   if (kind === 'tax' && includedKey !== undefined && hasLetter(headKey)) {
     return findLabelKind(headKey) ?? kind;
   }
-  return labels && kind && isLabel(key, kind, labels) ? kind : undefined;
+  return isLabel(key, kind, labels) ? kind : undefined;
 }

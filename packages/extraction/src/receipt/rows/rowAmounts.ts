@@ -3,7 +3,7 @@ import type { Line } from '../../normalize/line';
 import type { NumberFormat } from './amountText';
 
 /** "3 @ 1.50". `count` is fractional for a weight, and null when only "1.50 each" is legible. */
-export type Multiplier = { count: number | null; unitPriceMinor: number };
+type Multiplier = { count: number | null; unitPriceMinor: number };
 
 export type RowAmounts = {
   /** The text that is left without the multiplier, the closing amount and its tax flags. */
@@ -23,7 +23,7 @@ type MultiplierMatch = {
 
 const COUNT = String.raw`(?<count>\d{1,3}(?:[.,]\d{1,3})?)`;
 const COUNT_BEFORE_PATTERN = new RegExp(
-  String.raw`(?<=^|[ (:])${COUNT} ?(?:\p{L}{1,6}\.?(?: |(?=[@*])))?(?:[x×*@à©®]|(?:at|@) 1 (?:for|\p{L}\p{L} ?/)|at) ?$`,
+  String.raw`(?<=^|[ (:])${COUNT} ?(?:\p{L}{1,6}\.?(?: |(?=[@*])))?(?:[x×*@à©®]|(?:at|@) 1(?: for| \p{L}\p{L} ?/|/)|at) ?$`,
   'iu',
 );
 const COUNT_AFTER_PATTERN = new RegExp(String.raw`^ ?[x×*] ?${COUNT}(?= |$)`, 'i');

@@ -32,8 +32,14 @@ const COLUMN_HEADERS = vocabulary.extendLabels(
 );
 
 const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
-const CONTACT_PATTERN =
-  /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|\S@\p{L}/u;
+/** A time, a telephone number or an email address. */
+const CONTACT_PATTERN = /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\S@\p{L}/u;
+/** American, British, and between a house number and a town. "S3 8GB" is a product's size. */
+const POSTCODE_PATTERNS = [
+  /\b[A-Z]{2},? \d{5}(?:-\d{4})?$/,
+  /\b[A-Z]{1,2}\d[A-Z\d]? \d(?!GB|TB|FT|LB)[ABD-HJLNP-UW-Z]{2}$/,
+  /\d, \d{4,5} \p{Lu}\p{L}{2}/u,
+];
 
 function hasDate(text: string): boolean {
   return findDate(text, { referenceDate: null, isMonthFirst: false }) !== null;
@@ -58,7 +64,12 @@ function isColumnHeader({ key }: Line): boolean {
 }
 
 export function isAddress({ text, key }: Line): boolean {
-  return CONTACT_PATTERN.test(text) || (/\d/.test(key) && vocabulary.STREET_WORDS.matchesPart(key));
+  const isStreet = /\d/.test(key) && vocabulary.STREET_WORDS.matchesPart(key);
+  return (
+    isStreet ||
+    CONTACT_PATTERN.test(text) ||
+    POSTCODE_PATTERNS.some((pattern) => pattern.test(text))
+  );
 }
 
 function classifyUnpricedRow(line: Line): RowKind {

@@ -31,10 +31,39 @@ test('pairs names and prices that OCR returns column by column', () => {
   expect(extractPage({ ...PAGE, lines }).items).toMatchObject(EXPECTED_ITEMS);
 });
 
-test.each(['1O.5O', '10. 50', 'S10.50', '$10 50', '10.501'])('reads "%s" as 10.50', (priceText) => {
+test.each([
+  '1O.5O',
+  '10. 50',
+  'S10.50',
+  '$10 50',
+  '10.501',
+  '10. .50',
+  '10.50 10.',
+  '10. 10.50',
+  '*10.50',
+])('reads "%s" as 10.50', (priceText) => {
   const [lamp] = extractReceiptItems(`DESK LAMP | ${priceText}`, 'MUG | 4.00');
 
   expect(lamp).toEqual(['Desk Lamp', 1, 1050]);
+});
+
+test.each(['1,299.00', '1 299,00', '1, 299. 00', '1,299,00'])(
+  'reads "%s" as 1299.00',
+  (priceText) => {
+    expect(extractReceiptItems(`SOFA | ${priceText}`)).toEqual([['Sofa', 1, 129_900]]);
+  },
+);
+
+test('does not read a quantity as the thousands of the price in the next column', () => {
+  expect(extractReceiptItems('MONITOR  2 | 478,00')).toEqual([['Monitor', 2, 23_900]]);
+});
+
+test('reads a price in pence', () => {
+  expect(extractReceiptItems('MUG | 99p', 'TOTAL | £0.99')).toEqual([['Mug', 1, 99]]);
+});
+
+test('reads whole prices above a total with decimals', () => {
+  expect(extractReceiptItems('MUG | 600', 'TOTAL | 600.00')).toEqual([['Mug', 1, 60_000]]);
 });
 
 test('pairs names and prices on a long receipt whose rows slant between upright margins', () => {
