@@ -21,6 +21,7 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
 export { LoadingState } from './feedback/LoadingState';
 export { ProgressBar } from './feedback/ProgressBar';
+export { SkeletonSummary } from './feedback/SkeletonSummary';
 export { showErrorToast, showToast } from './feedback/showToast';
 export { SkeletonRows } from './feedback/SkeletonRows';
 export type { Tone } from './feedback/tone';

@@ -69,7 +69,11 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'home-loading',
-    deviceState: { stalledQueryPattern: 'document from assets' },
+    hasDemoInventory: true,
+    async interact({ setDeviceState, launchApp }) {
+      await setDeviceState({ stalledQueryPattern: 'document from assets' });
+      await launchApp();
+    },
     expectedText: 'Your things are worth',
   },
   {

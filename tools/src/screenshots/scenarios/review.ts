@@ -97,6 +97,13 @@ export const scenarios: Scenario[] = [
     expectedText: 'All done',
   },
   {
+    name: 'review-offline',
+    hasDemoInventory: true,
+    taps: REVIEW_TAPS,
+    interact: ({ goOffline }) => goOffline(),
+    expectedText: 'You’re offline',
+  },
+  {
     name: 'review-error',
     orders: REVIEW_ORDERS,
     interact: (context) => openWithFailingQuery(context, 'Review'),

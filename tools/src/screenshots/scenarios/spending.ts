@@ -37,6 +37,13 @@ export const scenarios: Scenario[] = [
     expectedText: 'Nothing spent',
   },
   {
+    name: 'spending-offline',
+    hasDemoInventory: true,
+    taps: ['See all'],
+    interact: ({ goOffline }) => goOffline(),
+    expectedText: 'You’re offline',
+  },
+  {
     name: 'spending-error',
     hasDemoInventory: true,
     interact: (context) => openWithFailingQuery(context, 'See all'),

@@ -30,7 +30,7 @@ export function AssetLoader({ assetId, render }: AssetLoaderProps): ReactElement
   });
 
   if (query.status !== 'success') {
-    return <QueryFallbackScreen subject="this item" query={query} />;
+    return <QueryFallbackScreen subject="this item" query={query} hasSummary />;
   }
   const { asset, purchaseById, snapshots, photos } = query.data;
   if (asset === null || asset.status === 'discarded') {

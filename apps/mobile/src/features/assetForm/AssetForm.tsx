@@ -33,7 +33,7 @@ export type AssetFormProps = {
   saveLabel: string;
   initialValues: AssetFormValues;
   /** The field that has the keyboard focus when the form opens. */
-  focusedField?: 'name' | 'room';
+  focusedField?: 'name' | 'unitPrice' | 'room';
   /** The photo from which `initialValues` were extracted. */
   capture?: Capture;
   createMutations: (output: AssetFormOutput) => MutationInput[];
@@ -86,7 +86,7 @@ export function AssetForm({
       {capture && <ExtractionFailureBanner capture={capture} />}
       <NameSection form={form} autoFocus={focusedField === 'name'} />
       <CategorySection form={form} initialValues={initialValues} />
-      <PriceSection form={form} />
+      <PriceSection form={form} autoFocus={focusedField === 'unitPrice'} />
       {suggestedPrice && <PriceSuggestion form={form} price={suggestedPrice} />}
       <PurchaseDateSection form={form} />
       {capture && <RoomField form={form} />}

@@ -49,7 +49,7 @@ export function EditAssetForm({
       title={isReview ? 'Review item' : 'Edit item'}
       saveLabel={isReview ? 'Save and accept' : 'Save'}
       initialValues={{ ...createFormValues(draft, locale), isCategorySelected: !isReview }}
-      focusedField={focusedField}
+      focusedField={asset.unitPriceMinor === null ? 'unitPrice' : focusedField}
       createMutations={createMutations}
       onSaved={closeForm}
     />

@@ -4,14 +4,18 @@ import { AmountField, CurrencyField, FieldRow } from '../../components';
 import { ControlledField } from '../../forms';
 import type { FormSectionProps } from './useAssetForm';
 
-export function PriceSection({ form }: FormSectionProps): ReactElement {
+type PriceSectionProps = FormSectionProps & { autoFocus: boolean };
+
+export function PriceSection({ form, autoFocus }: PriceSectionProps): ReactElement {
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <FieldRow isSecondNarrow>
       <ControlledField
         form={form}
         name="unitPrice"
-        render={(field) => <AmountField {...field} label="Price each" currency={currency} />}
+        render={(field) => (
+          <AmountField {...field} label="Price each" currency={currency} autoFocus={autoFocus} />
+        )}
       />
       <ControlledField
         form={form}

@@ -1,7 +1,8 @@
 import { isAcceptedAsset } from '@inventory/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { EmptyState, NavigationHeader, Screen } from '../../components';
+import { Button, EmptyState, NavigationHeader, Screen } from '../../components';
+import type { RootScreenProps } from '../../navigation';
 import {
   combineQueries,
   useAssets,
@@ -13,7 +14,7 @@ import {
 import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
 import { RecapContent } from './RecapContent';
 
-export function RecapScreen(): ReactElement {
+export function RecapScreen({ navigation }: RootScreenProps<'Recap'>): ReactElement {
   const isFirstSyncPending = useIsFirstSyncPending();
   const query = combineQueries({
     recaps: useRecaps(),
@@ -30,8 +31,14 @@ export function RecapScreen(): ReactElement {
         <EmptyState
           icon={CalendarDays}
           title="No recap yet"
-          message="Add your first item, and each week you’ll see what you bought, what you sold and how your things changed in value."
-        />
+          message="Each week, see what you bought and sold, and how your things changed in value."
+        >
+          <Button
+            label="Add your first item"
+            variant="tonal"
+            onPress={() => navigation.navigate('AssetForm')}
+          />
+        </EmptyState>
       </Screen>
     );
   }

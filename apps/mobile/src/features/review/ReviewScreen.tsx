@@ -2,6 +2,7 @@ import type { Asset, Purchase } from '@inventory/core';
 import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -17,21 +18,25 @@ import { useToday } from '../../session';
 import { combineQueries, useAssets, usePurchaseById } from '../../sync';
 import { createThemedStyles } from '../../theme';
 import { QueryFallbackScreen } from '../sync/QueryFallbackScreen';
+import { SyncBanners } from '../sync/SyncBanners';
 import { BulkDecisionButton } from './BulkDecisionButton';
 import { ReviewCard } from './ReviewCard';
 import { isPossibleReturn, listReviewAssets } from './reviewQueue';
 
 const HEADER = <NavigationHeader title="Review" />;
 
-function ReviewIntroduction({ assetCount }: { assetCount: number }): ReactElement {
+function ReviewListHeader({ assetCount }: { assetCount: number }): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   return (
-    <Text color="textSecondary" style={styles.introduction}>
-      {assetCount === 1
-        ? 'We weren’t sure about this one. It doesn’t count toward your total until you accept it.'
-        : `We weren’t sure about these ${formatNumber(assetCount)}. They don’t count toward your total until you accept them.`}
-    </Text>
+    <View style={styles.header}>
+      <SyncBanners />
+      <Text color="textSecondary" style={styles.introduction}>
+        {assetCount === 1
+          ? 'We weren’t sure about this one. It doesn’t count toward your total until you accept it.'
+          : `We weren’t sure about these ${formatNumber(assetCount)}. They don’t count toward your total until you accept them.`}
+      </Text>
+    </View>
   );
 }
 
@@ -76,7 +81,7 @@ function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactEleme
         renderItem={({ item: asset }) => (
           <ReviewCard asset={asset} purchase={purchaseById.get(asset.purchaseId)} today={today} />
         )}
-        ListHeaderComponent={<ReviewIntroduction assetCount={reviewAssets.length} />}
+        ListHeaderComponent={<ReviewListHeader assetCount={reviewAssets.length} />}
         // The default would leave a card that Undo restores at the top outside the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
@@ -95,5 +100,6 @@ export function ReviewScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  header: { gap: spacing.sm },
   introduction: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
 }));

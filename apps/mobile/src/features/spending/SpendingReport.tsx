@@ -13,6 +13,7 @@ import { Chip, ChipRow, ExchangeRateNote, Footnote, useListContentStyle } from '
 import { useRootNavigation } from '../../navigation';
 import { useCurrencyConversion } from '../../sync';
 import { createThemedStyles } from '../../theme';
+import { SyncBanners } from '../sync/SyncBanners';
 import { SpendingRow } from './SpendingRow';
 import { SpendingSummaryCard } from './SpendingSummaryCard';
 
@@ -56,6 +57,7 @@ export function SpendingReport({
 
   const header = (
     <View style={styles.header}>
+      <SyncBanners />
       <SpendingSummaryCard
         periodAssets={periodAssets}
         period={period}

@@ -73,7 +73,9 @@ export function SpendingScreen(): ReactElement {
   const query = combineQueries({ assets: useAssets(), purchaseById: usePurchaseById() });
 
   if (query.status !== 'success') {
-    return <QueryFallbackScreen title="Spending" subject="your spending" query={query} />;
+    return (
+      <QueryFallbackScreen title="Spending" subject="your spending" query={query} hasSummary />
+    );
   }
   return <SpendingContent {...query.data} />;
 }
