@@ -23,7 +23,6 @@ export { LoadingState } from './feedback/LoadingState';
 export { ProgressBar } from './feedback/ProgressBar';
 export { SkeletonSummary } from './feedback/SkeletonSummary';
 export { showErrorToast, showToast } from './feedback/showToast';
-export { SkeletonRows } from './feedback/SkeletonRows';
 export type { Tone } from './feedback/tone';
 
 export { AmountField } from './fields/AmountField';
@@ -33,7 +32,6 @@ export { CurrencyField } from './fields/CurrencyField';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export { FieldRow } from './fields/FieldRow';
-export { PickerField } from './fields/PickerField';
 export { QuantityStepper } from './fields/QuantityStepper';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
