@@ -44,12 +44,15 @@ export async function findScopedRows(
 ): Promise<ScopedRows> {
   const targetAssets = await findRows(connection, 'assets', 'id', scope.assetIds);
   const purchaseIds = [...scope.purchaseIds, ...targetAssets.map(({ purchaseId }) => purchaseId)];
-  const purchases = await findRows(connection, 'purchases', 'id', purchaseIds);
-  const assets = await findRows(connection, 'assets', 'purchaseId', purchaseIds);
+  const [purchases, assets] = await Promise.all([
+    findRows(connection, 'purchases', 'id', purchaseIds),
+    findRows(connection, 'assets', 'purchaseId', purchaseIds),
+  ]);
   const assetIds = assets.map(({ id }) => id);
-  const snapshots = await findRows(connection, 'snapshots', 'assetId', assetIds);
-  const parentIds = [...purchaseIds, ...assetIds];
-  const attachments = await findRows(connection, 'attachments', 'parentId', parentIds);
+  const [snapshots, attachments] = await Promise.all([
+    findRows(connection, 'snapshots', 'assetId', assetIds),
+    findRows(connection, 'attachments', 'parentId', [...purchaseIds, ...assetIds]),
+  ]);
   return { purchases, assets, snapshots, attachments };
 }
 

@@ -30,12 +30,16 @@ export type Replica = {
 };
 
 async function readReplicaState(connection: SqlDatabase): Promise<ReplicaState> {
-  return {
-    ...(await getSyncState(connection)),
-    unsentChangeCount: (await countPendingMutations(connection)) + (await countUploads(connection)),
-    rejectedMutations: await listRejectedMutations(connection),
-    refusedUploads: await listRefusedUploads(connection),
-  };
+  const [syncState, mutationCount, uploadCount, rejectedMutations, refusedUploads] =
+    await Promise.all([
+      getSyncState(connection),
+      countPendingMutations(connection),
+      countUploads(connection),
+      listRejectedMutations(connection),
+      listRefusedUploads(connection),
+    ]);
+  const unsentChangeCount = mutationCount + uploadCount;
+  return { ...syncState, unsentChangeCount, rejectedMutations, refusedUploads };
 }
 
 export async function createReplica(database: LocalDatabase): Promise<Replica> {
