@@ -38,9 +38,11 @@ export function calculateMedian(values: number[]): number {
 /** Pairs each box with the `neighborCount` boxes that follow it from top to bottom. */
 export function listNeighbors(boxes: OcrLine[], neighborCount: number): [OcrLine, OcrLine][] {
   const sortedBoxes = boxes.toSorted((first, second) => getCenterY(first) - getCenterY(second));
-  return sortedBoxes.flatMap((upper, index) =>
-    sortedBoxes
-      .slice(index + 1, index + 1 + neighborCount)
-      .map((lower): [OcrLine, OcrLine] => [upper, lower]),
-  );
+  const pairs: [OcrLine, OcrLine][] = [];
+  for (const [index, upper] of sortedBoxes.entries()) {
+    for (const lower of sortedBoxes.slice(index + 1, index + 1 + neighborCount)) {
+      pairs.push([upper, lower]);
+    }
+  }
+  return pairs;
 }

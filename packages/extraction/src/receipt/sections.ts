@@ -1,6 +1,6 @@
 import { isPricedText, listAmounts, type ReceiptRow } from './rows/receiptRow';
 import type { RowKind } from './rows/rowKind';
-import { STREET_WORDS } from './vocabulary';
+import { STREET_WORDS, TAX_LABELS } from './vocabulary';
 
 /** `summary` runs from the subtotal or the total to the end of the receipt. */
 export type Sections = { header: ReceiptRow[]; body: ReceiptRow[]; summary: ReceiptRow[] };
@@ -9,12 +9,22 @@ const CLOSING_KINDS: RowKind[] = ['total', 'payment', 'change'];
 const MAX_ROW_COUNT_ABOVE_PRICE = 3;
 const TOWN_PATTERN = /^\d{4,5} \p{L}\D+$/u;
 
+/** Returns the index of a tax table's header, if only nameless rows follow it, or -1. */
+function findTaxTableIndex(rows: ReceiptRow[]): number {
+  const headerIndex = rows.findLastIndex((row) => !isPricedText(row) || row.hasName);
+  const header = rows[headerIndex];
+  const isTaxHeader = header?.kind === 'metadata' && TAX_LABELS.matchesPart(header.line.key);
+  return isTaxHeader ? headerIndex : -1;
+}
+
 /** A cashier can print a subtotal and scan more items, so the last one ends the body. */
 function findSummaryIndex(rows: ReceiptRow[], firstPriceIndex: number): number {
   const closingIndex = rows.findIndex(
     ({ kind }, index) => index > firstPriceIndex && CLOSING_KINDS.includes(kind),
   );
-  const endIndex = closingIndex === -1 ? rows.length : closingIndex;
+  const rowsBeforeTotal = closingIndex === -1 ? rows : rows.slice(0, closingIndex);
+  const taxTableIndex = findTaxTableIndex(rowsBeforeTotal);
+  const endIndex = taxTableIndex > firstPriceIndex ? taxTableIndex : rowsBeforeTotal.length;
   const isSubtotal = ({ kind }: ReceiptRow): boolean => kind === 'subtotal';
   const lastSubtotalIndex = rows.slice(0, endIndex).findLastIndex(isSubtotal);
   const lastPriceIndex = rows

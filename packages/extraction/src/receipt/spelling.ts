@@ -56,3 +56,10 @@ export function correctLabelSpelling(key: string): string {
 export function createShapeKey(key: string): string {
   return key.replace(/\b\p{L}\S*/gu, (word) => word.replace(/./g, replaceLookalike));
 }
+
+/** Restores the letters of words in capitals: "F00D MlXER" becomes "FOOD MIXER". */
+export function correctCapitals(text: string): string {
+  return text.replace(/\b[A-Z][A-Z0l]+[A-Z]\b/g, (word) =>
+    word.replaceAll('0', 'O').replaceAll('l', 'I'),
+  );
+}

@@ -12,9 +12,15 @@ import { readReceiptItems, type ReceiptItems } from './items/receiptItems';
 import { listLevelLayouts } from './rows/deskew';
 import { buildPrintedRows, joinCells, type PrintedRow } from './rows/printedRows';
 import { parseRows } from './rows/receiptRow';
-import { splitIntoSections } from './sections';
+import { splitIntoSections, type Sections } from './sections';
 
 export type Receipt = Order & ReceiptItems;
+
+/** Omits the items' prices and attributes, whose "Ref" identifies a product. */
+function listFieldRows({ header, body, summary }: Sections): PrintedRow[] {
+  const bodyRows = body.filter(({ kind, line }) => kind !== 'remark' && line.amounts.length === 0);
+  return [...header, ...bodyRows, ...summary].map(({ cells }) => cells);
+}
 
 function readRows(printedRows: PrintedRow[], homeCurrency: string): Receipt {
   const lines = convertRowsToLines(printedRows.map((row) => [joinCells(row)]));
@@ -22,15 +28,10 @@ function readRows(printedRows: PrintedRow[], homeCurrency: string): Receipt {
   const rows = parseRows(printedRows, currency);
   const sections = splitIntoSections(rows);
   const totals = findReceiptTotals(sections);
-  const fieldRows = [
-    ...sections.header,
-    ...sections.body.filter(({ kind, line }) => kind !== 'text' || line.amounts.length === 0),
-    ...sections.summary,
-  ];
   return {
     merchant: findReceiptMerchant(sections),
     orderDate: findReceiptDate(lines, currency),
-    transactionId: findReceiptId(fieldRows.map(({ cells }) => cells)),
+    transactionId: findReceiptId(listFieldRows(sections)),
     currency,
     totals,
     // The footer advertises plans and memberships, which say nothing about this purchase.

@@ -1,5 +1,5 @@
 import { CURRENCY_CODES } from '../amounts/currencyMarks';
-import { LANGUAGES } from '../labels/labels';
+import { compileLabels, LANGUAGES } from '../labels/labels';
 import type { Language } from '../labels/language';
 import { createPhraseSet, type PhraseSet } from '../labels/phraseSet';
 
@@ -43,6 +43,11 @@ export const PAYMENT_LABELS = extendLabels(
   kartenzahlung, espèces, cb, efectivo, tarjeta, entregado, contanti, contante, bancomat, pin,
   pinnen, contant, kontant, kort, tunai, bankomat, bankkort, dankort, dinheiro, cartão,
   multibanco, gotówka, karta, hotovost, nakit, kredi`,
+);
+
+/** They precede a "balance due" that is less than the total. */
+export const PREPAYMENT_LABELS = createPhraseSet(
+  'payments, deposit paid, deposit received, less deposit, down payment, anzahlung, acompte',
 );
 
 /** A card slip's label for the payment. In "total amount", the other word decides. */
@@ -118,6 +123,8 @@ export const COLUMN_WORDS = extendLabels(
 export const PACKAGING_UNITS = createPhraseSet(
   'box, set, sets, roll, rolls, pair, pairs, tin, btl, ctn, doz, mtr, ream, lgth',
 );
+
+export const QUANTITY_LABELS = compileLabels('quantityLabel');
 
 export const CODE_LABELS = extendLabels(['productCode'], 'ean, upc, plu, pzn, rfid, isbn');
 

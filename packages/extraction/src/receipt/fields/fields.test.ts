@@ -6,6 +6,11 @@ describe('total', () => {
   test.each([
     ['a subtotal', ['SUBTOTAL | 24.99', 'TOTAL TAX | 2.01', 'TOTAL | 27.00']],
     ['the cash tendered', ['TOTAL | 27.00', 'CASH | 50.00', 'CHANGE | 23.00']],
+    [
+      'the balance after a deposit',
+      ['TOTAL | 27.00', 'DEPOSIT PAID | -5.00', 'BALANCE DUE | 22.00'],
+    ],
+    ['the tax on the same row', ['TAX  2.01  BAL | 27.00']],
     ['total savings', ['TOTAL | 27.00', 'TOTAL SAVINGS | 5.00']],
     ['the total before rounding', ['TOTAL | 27.02', 'ROUNDING | -0.02', 'TOTAL | 27.00']],
     ['the total of a tax table', ['TOTAL | 27.00', 'GST SUMMARY', 'TOTAL  24.99 | 2.01']],

@@ -1,6 +1,7 @@
 import { findMaximum } from '../../collections';
 import { createKey, createPhraseSet } from '../../labels/phraseSet';
 import type { ReceiptRow } from '../rows/receiptRow';
+import { correctCapitals } from '../spelling';
 import { extendLabels } from '../vocabulary';
 
 export const INTRODUCTIONS = extendLabels(
@@ -46,6 +47,7 @@ function isPlausibleName(name: string): boolean {
     WORD_OR_INITIALS_PATTERN.test(name) &&
     !NOISE_PATTERN.test(name) &&
     !SLOGAN_PATTERN.test(name) &&
+    !INTRODUCTIONS.matchesEnd(createKey(name)) &&
     TRADE_WORDS.removePhrases(createKey(name)) !== '' &&
     name.replace(/[^\p{L} .&']/gu, '').length >= name.length * MIN_LETTER_FRACTION
   );
@@ -63,7 +65,8 @@ function isField(row: ReceiptRow): boolean {
 export function readLetterheadName(row: ReceiptRow): string | null {
   const cells = row.cells.filter(({ text }) => !DOCUMENT_TITLES.matchesWhole(createKey(text)));
   const isBesideTitle = row.line.rowIndex === 0 && cells.length < row.cells.length;
-  const name = removeIntroduction(findMaximum(cells, ({ text }) => text.length)?.text ?? '')
+  const longestText = findMaximum(cells, ({ text }) => text.length)?.text ?? '';
+  const name = removeIntroduction(correctCapitals(longestText))
     .replace(LEGAL_FORM_PATTERN, '')
     .replace(BRANCH_NUMBER_PATTERN, '')
     .replace(DECORATION_PATTERN, '');

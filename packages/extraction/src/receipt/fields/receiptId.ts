@@ -9,10 +9,11 @@ type Field = { printedText: string; text: string; key: string };
 /** The document's own number comes first, and the card terminal's references last. */
 const LABEL_TIERS = [
   createPhraseSet(
-    `receipt, rcpt, rec, invoice, inv, bill, doc, document, slip, cash sale, cash sales`,
+    `receipt, rcpt, rec, invoice, inv, bill, doc, document, slip, cash sale, cash sales, sale no,
+    sales no, docket, memo`,
     `belegnummer, bon, bonnr, bonnummer, kassenbon, rechnung, rechnungsnummer, rechnungsnr,
-    quittung, ticket, facture, factura, factura simplificada, documento, scontrino, factuur,
-    factuurnummer, fatura, folio, nfc e, kvitto, *kvittering, kuitti, doklad, fis`,
+    quittung, ticket, facture, factura, simplificada, boleta, documento, scontrino, factuur,
+    factuurnummer, fatura, folio, nfc e, kvitto*, *kvittering, kuitti, doklad, fis`,
   ),
   createPhraseSet('transaction, trans, tran, trn, trx, txn, transaktion, transactie'),
   extendLabels(['orderId', 'receiptId'], 'tc, rfn, check, chk'),

@@ -55,7 +55,7 @@ function findFinalTotal(rows: ReceiptRow[]): ReceiptRow | undefined {
     return (
       kind === 'total' &&
       amountMinor !== null &&
-      columns.every(Number.isInteger) &&
+      columns.every(({ value }) => Number.isInteger(value)) &&
       Math.abs(amountMinor - (previousTotalMinor ?? amountMinor)) <= MAX_ROUNDING_MINOR
     );
   });

@@ -3,6 +3,9 @@ import { convertMinorToMajor, MAX_QUANTITY } from '@inventory/core';
 import type { ReceiptRow } from '../rows/receiptRow';
 import type { Entry, Side } from './entries';
 
+/** `value` is `count` times a unit price, in major units. */
+type ColumnProduct = { count: number; value: number };
+
 /** A larger number that only divides the amount is more often a size or a department. */
 const MAX_INFERRED_QUANTITY = 24;
 /** The range of amount / (quantity x unit price) that a discount or a tax column explains. */
@@ -36,17 +39,29 @@ function findDerivedQuantity(entry: Entry, side: Side): number | undefined {
   return entry[side].map((row) => deriveQuantity(row, entry.row)).find(isQuantity);
 }
 
+/** In "12.00 2" either number can be the quantity, so the one without cents comes first. */
+function listColumnProducts({ columns, leadingNumber }: ReceiptRow): ColumnProduct[] {
+  const counts = [
+    ...columns.toSorted((first, second) => Number(first.hasCents) - Number(second.hasCents)),
+    { value: leadingNumber ?? 0, hasCents: false },
+  ];
+  return counts
+    .filter(({ value }) => isQuantity(value))
+    .flatMap((count) =>
+      columns
+        .filter((price) => price !== count)
+        .map((price) => ({ count: count.value, value: count.value * price.value })),
+    );
+}
+
 /** Reads columns such as "2 14.99", in either order and among discount and tax columns. */
 function findColumnQuantity(row: ReceiptRow, currency: string): number | undefined {
+  const lastColumn = row.columns.at(-1);
+  if (!lastColumn) {
+    return undefined;
+  }
   const amount = convertMinorToMajor(row.amountMinor ?? 0, currency);
-  const numbers = row.leadingNumber === null ? row.columns : [...row.columns, row.leadingNumber];
-  const products = numbers
-    .flatMap((count, countIndex) =>
-      row.columns
-        .filter((_, priceIndex) => priceIndex !== countIndex)
-        .map((price) => ({ count, value: count * price })),
-    )
-    .filter(({ count }) => isQuantity(count));
+  const products = listColumnProducts(row);
   const exactProduct = products.find(
     ({ count, value }) => Math.abs(value - amount) <= count * ROUNDING_TOLERANCE,
   );
@@ -54,9 +69,9 @@ function findColumnQuantity(row: ReceiptRow, currency: string): number | undefin
     ({ value }) => amount >= value * ADJUSTED_RATIO.min && amount <= value * ADJUSTED_RATIO.max,
   );
   // With one number left, it is the quantity, or a unit price whose quantity is illegible.
-  const lastColumn = row.columns.at(-1) ?? NaN;
-  const isUnitPrice = /\d[.,]\d\d\D*$/.test(row.label);
-  const inferredCount = isUnitPrice ? Number((amount / lastColumn).toFixed(4)) : lastColumn;
+  const inferredCount = lastColumn.hasCents
+    ? Number((amount / lastColumn.value).toFixed(4))
+    : lastColumn.value;
   return (
     (exactProduct ?? adjustedProduct)?.count ??
     (dividesAmount(inferredCount, row) ? inferredCount : undefined)

@@ -5,18 +5,16 @@ import type { OrderContext } from '../../items/orderNature';
 import { createKey } from '../../labels/phraseSet';
 import type { PricedItem } from '../../reconcile/reconcile';
 import { capitalizeName } from '../capitalization';
-import { createShapeKey } from '../spelling';
+import { correctCapitals, createShapeKey } from '../spelling';
 import { markPhysicalGoods } from './physicalGoods';
 import type { ReceiptItems } from './receiptItems';
 
 const ILLEGIBLE_NAME = 'Unnamed item';
+/** Punctuation or a tax flag, which is read as "x" when it is attached to a name in capitals. */
+const NAME_SUFFIX_PATTERN = /(?<=\p{Lu}{3})x$| <\w>|[ .,:;*+-]+$/gu;
 
 function cleanName(name: string): string {
-  const printedName = name
-    // A tax flag, read as "x" or "*", can be attached to a name in capitals.
-    .replace(/(?<=\p{Lu}{3})x$| <\w>|[ .,:;*+-]+$/gu, '')
-    .replace(/\b[A-Z]+0[A-Z0]*[A-Z]\b/g, (word) => word.replaceAll('0', 'O'));
-  return capitalizeName(printedName);
+  return capitalizeName(correctCapitals(name.replace(NAME_SUFFIX_PATTERN, '')));
 }
 
 /** A till prints one row for each scan, and OCR can read the rows differently. */

@@ -83,6 +83,7 @@ describe('quantities', () => {
     [['3 BATH TOWEL | 27.00']],
     [['3x BATH TOWEL | 27.00']],
     [['BATH TOWEL  3  9.00 | 27.00']],
+    [['BATH TOWEL  9.00  3 | 27.00']],
     [['BATH TOWEL  9,00 x 3 | 27,00 A']],
     [['BATH TOWEL | 27.00', '3 @ $9.00 ea']],
     [['3 Stk x 9,00', 'BATH TOWEL | 27,00 1']],
@@ -114,7 +115,7 @@ describe('quantities', () => {
   });
 });
 
-describe('discounts and voids', () => {
+describe('rows that are not items', () => {
   test.each(['Coupon | -5.00', '0000361/0412345 | 5.00-A', 'Coupon | (5.00)', 'Discount | 5.00'])(
     'subtracts "%s" when the total requires it',
     (discountRow) => {
@@ -126,6 +127,28 @@ describe('discounts and voids', () => {
 
   test('does not subtract a discount that the price includes', () => {
     const items = extractReceiptItems('DESK LAMP | 24.99', 'Discount | -5.00', 'TOTAL | 24.99');
+
+    expect(items).toEqual([LAMP]);
+  });
+
+  test('subtracts a closing discount from the item that it names', () => {
+    const items = extractReceiptItems(
+      'DESK LAMP | 29.99',
+      'BATH TOWEL | 9.00',
+      'SAVING DESK LAMP | -5.00',
+      'TOTAL | 33.99',
+    );
+
+    expect(items).toEqual([LAMP, TOWEL]);
+  });
+
+  test('ignores a tax table above the total', () => {
+    const items = extractReceiptItems(
+      'DESK LAMP | 24.99',
+      'VAT RATE  NET | VAT',
+      '20.00  24.99 | 5.00',
+      'TOTAL | 29.99',
+    );
 
     expect(items).toEqual([LAMP]);
   });

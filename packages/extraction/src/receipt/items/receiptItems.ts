@@ -4,6 +4,7 @@ import { reconcileItems, type Reconciliation } from '../../reconcile/reconcile';
 import type { ReceiptTotals } from '../fields/receiptTotals';
 import { isPricedText, listAmounts, type ReceiptRow } from '../rows/receiptRow';
 import type { FoodMark } from './foodMarks';
+import { moveNamedDiscounts } from './namedDiscounts';
 import { generateReadings, type PaidRow, type Reading } from './readings';
 import { repairRows } from './repairs';
 import { removeVoidedRows } from './voids';
@@ -65,7 +66,7 @@ export function readReceiptItems(
   totals: ReceiptTotals,
   currency: string,
 ): ReceiptItems {
-  const itemRows = removeMisreadSubtotal(removeVoidedRows(body), totals);
+  const itemRows = moveNamedDiscounts(removeMisreadSubtotal(removeVoidedRows(body), totals));
   const rows = selectReading(generateReadings(itemRows, currency), totals);
   return {
     ...reconcileItems(rows.length > 0 ? [rows.map(convertToItemRow)] : [], totals),

@@ -1,7 +1,10 @@
 import { createKey } from '../../labels/phraseSet';
 import { findLabelledQuantity } from '../../tokens/quantities';
-import { CODE_LABELS, COLUMN_WORDS, PACKAGING_UNITS } from '../vocabulary';
+import { CODE_LABELS, COLUMN_WORDS, PACKAGING_UNITS, QUANTITY_LABELS } from '../vocabulary';
 import { parseDecimal } from './rowAmounts';
+
+/** A quantity, or an amount in major units. */
+type Column = { value: number; hasCents: boolean };
 
 /** A label's parts: "2 0041235 DESK LAMP 12.50" has a count, a code, a name, a column. */
 export type Description = {
@@ -13,8 +16,8 @@ export type Description = {
   leadingNumber: number | null;
   /** The quantity in "Qty: 2" or "2 x Mug". */
   statedQuantity: number | null;
-  /** The numbers between the name and the closing amount, in major units. */
-  columns: number[];
+  /** The numbers between the name and the closing amount. */
+  columns: Column[];
 };
 
 const MAX_COLUMN_COUNT = 8;
@@ -29,6 +32,10 @@ const COLUMN_NUMBER_PATTERN = /^(?:[\p{Sc}@(*-]|RM|Rs\.?){0,2}(\d[\d.,]*)[\p{Sc}
 /** A unit price, which may follow a quantity and its unit. */
 const PRICE_COLUMNS_PATTERN = /^(?:\d+ (?:\p{L}+ )?)?\S*\d[.,]\d\d/u;
 const NAME_WORD_PATTERN = /(?:^| )[^\d ]*\p{L}{3}[^\d ]*(?: |$)|\p{L}{5}|\p{Lo}{2}/u;
+
+function isPunctuation(word: string): boolean {
+  return !/[\p{L}\d]/u.test(word);
+}
 
 function isProductCode(word: string): boolean {
   const digitCount = word.replace(/\D/g, '').length;
@@ -47,11 +54,11 @@ function isLeadingCode(word: string): boolean {
 function isPrefix(word: string, nextWord: string): boolean {
   const isCount = LEADING_NUMBER_PATTERN.test(word) && !MEASURE_UNIT_PATTERN.test(nextWord);
   const isFlag = word.length === 1 ? isLeadingCode(nextWord) : /^[A-Z]{2}:$/.test(word);
-  return isFlag || isLeadingCode(word) || isCount || createKey(word) === '';
+  return isFlag || isLeadingCode(word) || isCount || isPunctuation(word);
 }
 
 function isNeverName(word: string): boolean {
-  return createKey(word) === '' || word.endsWith('%') || isProductCode(word);
+  return isPunctuation(word) || word.endsWith('%') || isProductCode(word);
 }
 
 /** Returns true for the "BOX" of "2 BOX 8.80" and the "EAN" of "EAN 4006381333931". */
@@ -87,7 +94,11 @@ function findColumnsIndex(words: string[], cellStarts: Set<string>): number {
 
 /** @param cellStarts - The first word of each of the row's cells. */
 export function parseDescription(label: string, cellStarts: Set<string>): Description {
-  const labelled = COUNTED_UNIT_PATTERN.test(label) ? null : findLabelledQuantity(label);
+  // Few rows have such a label, and testing for it is much faster than the search.
+  const hasQuantityLabel =
+    QUANTITY_LABELS.matchesPart(createKey(label).replace(/\d/g, ' ')) &&
+    !COUNTED_UNIT_PATTERN.test(label);
+  const labelled = hasQuantityLabel ? findLabelledQuantity(label) : null;
   const multiplied = MULTIPLIED_NAME_PATTERN.exec(label);
   const words = (labelled?.rest ?? label.slice(multiplied?.[0].length)).split(' ').filter(Boolean);
   const columnsIndex = findColumnsIndex(words, cellStarts);
@@ -108,6 +119,6 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
       .filter((word) => !isProductCode(word))
       .flatMap((word) => COLUMN_NUMBER_PATTERN.exec(word)?.[1] ?? [])
       .slice(-MAX_COLUMN_COUNT)
-      .map(parseDecimal),
+      .map((digits) => ({ value: parseDecimal(digits), hasCents: /[.,]\d\d$/.test(digits) })),
   };
 }

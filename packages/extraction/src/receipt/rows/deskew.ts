@@ -15,6 +15,8 @@ type Skew = { slope: number; slopeChange: number };
 /** Two boxes that may share a row. `position` runs from -0.5 at the top to 0.5 at the bottom. */
 type BoxPair = { deltaX: number; deltaY: number; position: number };
 
+type Neighbors = [upper: OcrLine, lower: OcrLine][];
+
 type GetPosition = (box: OcrLine) => number;
 
 const MAX_SLOPE = 0.28;
@@ -34,16 +36,16 @@ function listSymmetricSteps(maximum: number, stepCount: number): number[] {
 }
 
 /** Returns the slope of rows that are perpendicular to the left margin. */
-function estimateRotation(boxes: OcrLine[]): number {
-  const slopes = listNeighbors(boxes, NEIGHBOR_COUNT).map(
+function estimateRotation(neighbors: Neighbors): number {
+  const slopes = neighbors.map(
     ([upper, lower]) => (upper.x - lower.x) / (getCenterY(lower) - getCenterY(upper)),
   );
   return calculateMedian(slopes.filter((slope) => Math.abs(slope) <= MAX_SLOPE));
 }
 
 /** Returns, for each box, its pairs with the boxes to its left. */
-function listRowPairs(boxes: OcrLine[], getPosition: GetPosition): BoxPair[][] {
-  const pairs = listNeighbors(boxes, NEIGHBOR_COUNT)
+function listRowPairs(neighbors: Neighbors, getPosition: GetPosition): BoxPair[][] {
+  const pairs = neighbors
     .filter(([upper, lower]) => !overlapHorizontally(upper, lower))
     .map(([upper, lower]) => ({
       rightBox: upper.x > lower.x ? upper : lower,
@@ -78,9 +80,8 @@ function listPossibleSlopes(boxes: OcrLine[]): number[] {
 }
 
 /** Evenly spaced rows also align when each price moves by one row, so there are several maxima. */
-function listLikelySkews(boxes: OcrLine[], getPosition: GetPosition, rotation: number): Skew[] {
+function listLikelySkews(boxes: OcrLine[], pairs: BoxPair[][], rotation: number): Skew[] {
   const maxOffset = calculateMedian(boxes.map(({ height }) => height)) * MAX_ALIGNMENT_OFFSET;
-  const pairs = listRowPairs(boxes, getPosition);
   const skews = listPossibleSlopes(boxes).flatMap((slope) => {
     const variants = SLOPE_CHANGES.map((slopeChange) => ({
       slope,
@@ -106,8 +107,10 @@ function deskewBoxes(boxes: OcrLine[]): OcrLine[][] {
   const pageHeight = Math.max(...boxes.map(getCenterY)) - top || 1;
   const getPosition: GetPosition = (box) => (getCenterY(box) - top) / pageHeight - 0.5;
   const centerX = calculateMedian(boxes.map(getCenterX));
-  const rotation = estimateRotation(boxes);
-  return listLikelySkews(boxes, getPosition, rotation).map(({ slope, slopeChange }) =>
+  const neighbors = listNeighbors(boxes, NEIGHBOR_COUNT);
+  const rotation = estimateRotation(neighbors);
+  const pairs = listRowPairs(neighbors, getPosition);
+  return listLikelySkews(boxes, pairs, rotation).map(({ slope, slopeChange }) =>
     boxes.map((box) => {
       const rowSlope = slope + slopeChange * getPosition(box);
       // The upright box around slanted text is higher than the text.

@@ -14,6 +14,7 @@ const LABELS_BY_KIND: [LabelKind, PhraseSet][] = [
   ['text', vocabulary.GIFT_CARD_LABELS],
   ['change', vocabulary.CHANGE_LABELS],
   ['total', vocabulary.AMOUNT_DUE_LABELS],
+  ['payment', vocabulary.PREPAYMENT_LABELS],
   ['rounding', vocabulary.ROUNDING_LABELS],
   ['discount', vocabulary.DISCOUNT_LABELS],
   ['remark', vocabulary.REMARK_LABELS],

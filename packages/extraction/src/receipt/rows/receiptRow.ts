@@ -13,7 +13,8 @@ function parseRow(cells: PrintedRow, rowIndex: number, format: NumberFormat): Re
   const amounts = readRowAmounts(line, format);
   const cellStarts = new Set(cells.flatMap(({ text }) => text.split(' ', 1)));
   const description = parseDescription(amounts.label, cellStarts);
-  return { ...amounts, ...description, kind: classifyRow(line, amounts, cells), line, cells };
+  // V8 adds properties much more slowly after a leading spread.
+  return { kind: classifyRow(line, amounts, cells), line, cells, ...amounts, ...description };
 }
 
 /** A total in large print is often recognized as two rows. */

@@ -1,5 +1,4 @@
 import { findDate } from '../../dates/dates';
-import { compileLabels } from '../../labels/labels';
 import type { Line } from '../../normalize/line';
 import { correctLabelSpelling } from '../spelling';
 import * as vocabulary from '../vocabulary';
@@ -25,12 +24,13 @@ const ATTRIBUTE_LABELS = vocabulary.extendLabels(
   ['attribute', 'productCode', 'quantityLabel'],
   'art, article, artikel, serial, imei, seriennr',
 );
-const QUANTITY_LABELS = compileLabels('quantityLabel');
 const COLUMN_HEADERS = vocabulary.extendLabels(
   ['nameLabel', 'quantityLabel', 'priceLabel', 'unitPriceLabel', 'lineTotalLabel', 'tax'],
   'desc, amt, disc, code, hsn, mrp, pos',
 );
 
+/** Other words of three letters are currency codes. */
+const LABEL_CELL_PATTERN = /\p{L}{4}|\b(?:TAX|BAL|TOT)$/u;
 const TIME_RANGE_PATTERN = /\d[.:][03]0 ?(?:-|to|bis) ?\d\d?[.:][03]0/;
 /** A time, a telephone number or an email address. */
 const CONTACT_PATTERN = /\d:\d\d|\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\S@\p{L}/u;
@@ -80,7 +80,7 @@ function classifyUnpricedRow(line: Line): RowKind {
   const labelKey = vocabulary.COLUMN_WORDS.removePhrases(listWords(key).join(' '));
   if (
     SUM_LABELS.matchesWhole(correctLabelSpelling(labelKey)) &&
-    !QUANTITY_LABELS.matchesPart(key)
+    !vocabulary.QUANTITY_LABELS.matchesPart(key)
   ) {
     return findLabelKind(labelKey) ?? 'total';
   }
@@ -97,9 +97,9 @@ function classifyUnpricedRow(line: Line): RowKind {
   return UNPRICED_KIND_BY_LABEL_KIND[findLabelKind(text) ?? 'text'] ?? 'remark';
 }
 
-/** An invoice can print a note to the left of its total. */
+/** A note or the tax can be printed to the left of the total. */
 function endsWithTotalCell(cells: PrintedRow): boolean {
-  const labelCells = cells.filter(({ text }) => /\p{L}{4}/u.test(text));
+  const labelCells = cells.filter(({ text }) => LABEL_CELL_PATTERN.test(text));
   return labelCells.length > 1 && findLabelKind(labelCells.at(-1)?.text ?? '') === 'total';
 }
 
