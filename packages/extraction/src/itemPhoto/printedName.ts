@@ -4,7 +4,7 @@ import { countWords, createKey } from '../labels/phraseSet';
 import { capitalizeName } from '../receipt/capitalization';
 import { extendLabels } from '../receipt/vocabulary';
 
-export type PrintedName = {
+type PrintedName = {
   brand: string | undefined;
   /** The largest line that names a known kind of product. */
   productName: string | undefined;

@@ -7,7 +7,7 @@ import { calculateMedian } from '../boxes';
 import { GROCERS, NON_FOOD_RETAILERS } from '../fields/retailers';
 import type { FoodMark } from './foodMarks';
 
-export type MarkedItem = { item: ExtractedItem; foodMark: FoodMark };
+type MarkedItem = { item: ExtractedItem; foodMark: FoodMark };
 
 const TILL_CHARGES = createPhraseSet(
   `deposit, crv, redemp*, redmp, bag fee, bag charge, carrier bag, checkout bag, bag for life,
