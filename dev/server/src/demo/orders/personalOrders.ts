@@ -51,7 +51,7 @@ export const PERSONAL_ORDERS: DemoOrder[] = [
     daysAgo: 2,
     transactionId: '111-2058847-9931460',
     room: 'Hallway',
-    items: [{ name: 'Hoka Clifton Running Shoes', category: 'clothing', unitPriceMinor: 15_000 }],
+    items: [{ name: 'Hoka Running Shoes', category: 'clothing', unitPriceMinor: 15_000 }],
   },
   {
     merchant: 'Nordstrom',
@@ -73,7 +73,7 @@ export const PERSONAL_ORDERS: DemoOrder[] = [
     items: [{ name: 'Leather Tote Bag', category: 'clothing', unitPriceMinor: 29_000 }],
   },
   {
-    merchant: 'Alder Street Jewelers',
+    merchant: 'Alder Jewelers',
     source: 'manual',
     daysAgo: 930,
     room: 'Bedroom',
