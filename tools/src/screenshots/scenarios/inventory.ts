@@ -68,11 +68,12 @@ const inventoryScenarios: Scenario[] = [
     name: 'inventory-swipe-confirmation',
     async interact(context) {
       await swipeRow(context);
+      // Chromium can discard a tap that follows a fast swipe, as the end of its fling.
       await context
         .getControl(ROW_NAME)
         .locator('xpath=ancestor::*[.//*[text()="Delete"]][1]')
         .getByText('Delete')
-        .tap();
+        .click();
     },
     expectedText: 'I no longer have it',
   },
