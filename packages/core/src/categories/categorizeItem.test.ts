@@ -72,6 +72,10 @@ describe('the head noun', () => {
     expect(getCategory('Samsung dishwasher')).toBe('home');
   });
 
+  test('does not outweigh a specialist brand', () => {
+    expect(getCategory('Playmobil dishwasher')).toBe('toys');
+  });
+
   test.each(['Dog bed', 'Bed for large dogs', 'Hundebett', 'Cama para perros'])(
     'takes the category of the qualifier in "%s"',
     (name) => {
@@ -98,6 +102,7 @@ describe('the form of a name', () => {
     ['Zorblax - Oatmeal / M', 'clothing'],
     ['Copper Ring (PS5)', 'electronics'],
     ['Ford Mustang 1:24', 'toys'],
+    ['CD player - Bluetooth - In-Dash', 'vehicle'],
     ['Zorblax 225/65R17', 'vehicle'],
   ])('identifies "%s" as %s', (name, expectedCategory) => {
     expect(getCategory(name)).toBe(expectedCategory);

@@ -15,3 +15,7 @@ test('returns the first of several brands', () => {
 test('returns null when a brand is only part of a word', () => {
   expect(findBrand('Pineapple slicer')).toBeNull();
 });
+
+test('finds a specialist brand', () => {
+  expect(findBrand('playmobil farm')).toBe('Playmobil');
+});

@@ -32,6 +32,8 @@ const MODEL_SCALE = /\b1: ?\d{2,3}\b(?!,)|\b1[/:] ?\d+ scale/i;
 const TIRE_SIZE = /\b\d{3}\/\d\d ?Z?R ?\d\d\b/;
 // "Fits 2012-2017"
 const MODEL_YEARS = /\b(for|fits?|with|select) (19|20)\d\d ?- ?(19|20)?\d\d\b/i;
+// Car stereos list many terms of other electronics before this one.
+const DASHBOARD_MOUNTING = /\b(in-dash|(single|double)[ -]din)\b/i;
 
 /** Evidence in how a name is written, for products whose words alone say little. */
 export const FORM_RULES: FormRule[] = [
@@ -52,6 +54,7 @@ export const FORM_RULES: FormRule[] = [
   { topic: 'clothing', score: 5, pattern: SIZE_VARIANT },
   { topic: 'electronics', score: 10, pattern: GAME_PLATFORM },
   { topic: 'toys', score: 8, pattern: MODEL_SCALE },
+  { topic: 'vehicle', score: 16, pattern: DASHBOARD_MOUNTING },
   { topic: 'vehicle', score: 6, pattern: TIRE_SIZE },
   { topic: 'vehicle', score: 4, pattern: MODEL_YEARS },
 ];

@@ -1,6 +1,6 @@
 import { rankTopics } from './rankTopics';
 
-// A head noun reaches this score. A brand, a generic noun or the form of a title does not by itself.
+// A head noun or a specialist brand reaches this score. Another brand or a generic noun does not.
 const MIN_PRODUCT_SCORE = 4.5;
 
 /** Returns true when the name alone shows a product, and does not merely suggest a category. */

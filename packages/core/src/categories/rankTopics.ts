@@ -7,6 +7,7 @@ import type { Term } from './termIndex';
 type TopicScore = { topic: Topic; score: number };
 
 const SCORE_BY_KIND: Record<TermKind, number> = {
+  specialistBrands: 7.5,
   brands: 3.5,
   qualifiers: 3,
   products: 2.5,

@@ -18,6 +18,8 @@ export const TERM_KINDS = [
   'hints',
   // Brands, in their display spelling.
   'brands',
+  // Brands that make goods of one topic only, whatever their nouns say: "Playmobil kitchen".
+  'specialistBrands',
   // Shops that specialize in the topic. They are evidence in a merchant's name only.
   'merchants',
 ] as const;
