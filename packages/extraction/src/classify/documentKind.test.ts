@@ -81,3 +81,7 @@ test.each([
 test('a tracking button makes a stated purchase unknown', () => {
   expect(classifyBody('Thanks for your order\nTrack package')).toBe('unknown');
 });
+
+test('a headline that contradicts a one-word subject makes the message unknown', () => {
+  expect(classifyDocument('Confirmation', readPlainText('You made a sale!'))).toBe('unknown');
+});

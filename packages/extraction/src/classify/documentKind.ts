@@ -81,9 +81,14 @@ function hasTrackingNumber(lines: Line[]): boolean {
 }
 
 /** Refund and shipping notices can have the subject of a purchase, such as "Your receipt". */
-function verifyPurchaseSubject(lines: Line[]): DocumentKind {
+function verifyPurchaseSubject(subject: string, lines: Line[]): DocumentKind {
   const kind = classifyHeadline(lines);
-  return kind === 'reversal' || (kind === 'other' && hasTrackingNumber(lines)) ? kind : 'purchase';
+  if (kind === 'reversal' || (kind === 'other' && hasTrackingNumber(lines))) {
+    return kind;
+  }
+  // A word such as "Confirmation" does not outweigh the headline, as "Order confirmed" does.
+  const isStatedPurchase = listStatedKinds(subject, BODY_RULES).includes('purchase');
+  return kind === 'other' && !isStatedPurchase ? 'unknown' : 'purchase';
 }
 
 /** A tracking number shows a shipment. A tracking button only puts a stated purchase in doubt. */
@@ -105,7 +110,7 @@ export function classifyDocument(subject: string, documentLines: Line[]): Docume
   const lines = documentLines.filter(isTextLine);
   const [subjectKind] = listStatedKinds(subject.replace(QUOTED_NAME_PATTERN, ' '), SUBJECT_RULES);
   if (subjectKind) {
-    return subjectKind === 'purchase' ? verifyPurchaseSubject(lines) : subjectKind;
+    return subjectKind === 'purchase' ? verifyPurchaseSubject(subject, lines) : subjectKind;
   }
   return verifyBodyKind(classifyBody(lines), lines);
 }

@@ -25,6 +25,7 @@ test('does not use the domain of a shop platform', () => {
 test.each([
   ['a logo', '<img alt="Larch Goods logo">'],
   ['a sentence', 'Thank you for shopping at Larch Goods. We are packing your order.'],
+  ['a signature', '<p>Welcome<p>The Larch Goods Team'],
   ['a copyright notice', '© 2020-2026 Larch Goods. All rights reserved.'],
 ])('reads the name from %s when there is no sender', (_, html) => {
   expect(findName(null, html)).toBe('Larch Goods');

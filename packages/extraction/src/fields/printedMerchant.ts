@@ -15,7 +15,8 @@ const PROPER_NAME_PATTERN =
   /^\p{Ll}?[\p{Lu}\d][^\s!:]*(?:(?<!\w{4}\.) (?:& )?\p{Lu}[^\s!:]*){0,4}/u;
 const COPYRIGHT_PATTERN = /(?:©|\(c\)|copyright)[\s©\d,–-]*(.*)/i;
 const LEGAL_NAME_PATTERN =
-  /^(?:[\p{Lu}&][^\s]* ){1,4}(?:Inc|LLC|Ltd|Limited|GmbH|AG|B\.?V|SAS)\b\.?/u;
+  /^(?:[\p{Lu}&][^\s]* ){1,4}(?:Inc|Co(?=\.)|LLC|Ltd|Limited|GmbH|AG|B\.?V|SAS)\b\.?/u;
+const SIGNATURE_PATTERN = /^The (.{1,40}) Team$/i;
 const PAYEE_AFTER_AMOUNT_PATTERN = /^ (?:to|an|à|a|aan) ([^(]+)/;
 
 function findNameAfter(phrases: PhraseSet, text: string): string | undefined {
@@ -58,7 +59,7 @@ function isLetterhead({ key, amounts }: Line): boolean {
   );
 }
 
-/** Tries the logo, a sentence, the copyright notice, a legal name and the first lines, in order. */
+/** Tries the logo, a sentence, the copyright, a legal name, the signature and the first lines. */
 export function findPrintedName(subject: string, lines: Line[]): string | undefined {
   const letterhead = lines.slice(0, LETTERHEAD_LINE_COUNT).filter(isLetterhead);
   const texts = [subject, ...lines.map(({ text }) => text)];
@@ -70,6 +71,7 @@ export function findPrintedName(subject: string, lines: Line[]): string | undefi
       return PROPER_NAME_PATTERN.exec(owner ?? '')?.[0];
     }),
     ...texts.map((text) => LEGAL_NAME_PATTERN.exec(text)?.[0]),
+    ...texts.map((text) => SIGNATURE_PATTERN.exec(text)?.[1]),
     ...letterhead.filter(isTextLine).map(({ text }) => text),
   ].find(isPlausibleName);
 }

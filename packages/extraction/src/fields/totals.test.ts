@@ -28,3 +28,7 @@ test('expects the total without its charges when no subtotal is printed', () => 
 test('counts a repeated charge once', () => {
   expect(readTotals('Tax $2.00', 'Total $32.00', 'Tax $2.00').expectedSumsMinor[0]).toBe(3_000);
 });
+
+test('does not take a negative card payment for a discount', () => {
+  expect(readTotals('Total $30.00', 'Visa -$30.00').expectedSumsMinor).toEqual([3_000]);
+});

@@ -3,6 +3,7 @@ import { findTransactionId } from './transactionId';
 test.each([
   ['Order #LG-1042 confirmed', 'LG-1042'],
   ['Your order number is 1042.', '1042'],
+  ['Order received - LG1042', 'LG1042'],
   ['Order No.1042', '1042'],
   ['Order number: 77', '77'],
   ['Bestellnr. 302-1111111-2222222', '302-1111111-2222222'],
@@ -34,4 +35,11 @@ test("prefers a payment service's transaction number", () => {
 
 test('does not take an exclamation for the label of the next line', () => {
   expect(findTransactionId(['Thanks for your order!', '24/7 support', 'Order #1042'])).toBe('1042');
+});
+
+test.each([
+  ['#a7Bc', 'a7Bc'],
+  ['ID: x1042', 'x1042'],
+])('finds an unlabelled ID on the line "%s"', (text, expectedId) => {
+  expect(findTransactionId(['Receipt', text])).toBe(expectedId);
 });

@@ -14,7 +14,8 @@ const ID_WITH_DIGIT = String.raw`(?<![\p{L}\d\p{Sc}])(?=[A-Za-z_./-]{0,12}\d)[^\
 const ID_OF_CAPITALS = String.raw`(?<=#|# |\p{Ll} ?: )[A-Z]{6,12}\b`;
 const ID_PATTERN = new RegExp(`${ID_WITH_DIGIT}|${ID_OF_CAPITALS}`, 'gu');
 const ABBREVIATED_QUALIFIER_PATTERN = /\b(n[or]\.)(?=\w)/gi;
-const UNLABELLED_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
+const SUBJECT_ID_PATTERN = /(?:^|[ ([])#([A-Z\d-]{0,20}\d{3}[A-Z\d-]{0,20})[)\]]?$/;
+const STANDALONE_ID_PATTERN = /^(?:#|ID: )(?=\D*\d)([A-Za-z\d-]{4,40})$/;
 const UPS_TRACKING_ID_PATTERN = /\b1Z[A-Z\d]{16}\b/;
 const MAX_LABEL_LENGTH = 50;
 /** A shorter ID needs a colon or a number sign, unlike the count in "Order 1 of 2". */
@@ -66,9 +67,11 @@ export function findFirstId(texts: string[], labels: PhraseSet): string | null {
   return null;
 }
 
-function findUnlabelledId(texts: string[]): string | null {
-  const candidates = texts.filter((text, index) => index === 0 || text.startsWith('#'));
-  return candidates.map((text) => UNLABELLED_ID_PATTERN.exec(text)?.[1]).find(Boolean) ?? null;
+function findUnlabelledId([subject = '', ...lineTexts]: string[]): string | null {
+  const match =
+    SUBJECT_ID_PATTERN.exec(subject) ??
+    lineTexts.map((text) => STANDALONE_ID_PATTERN.exec(text)).find(Boolean);
+  return match?.[1] ?? null;
 }
 
 export function hasTrackingId(texts: string[]): boolean {

@@ -25,6 +25,7 @@ test.each([
   ['low_confidence', {}, 'unverified'],
   ['low_confidence', { isLikelyCharge: true }, 'exact'],
   ['low_confidence', { name: 'Security camera (annual)' }, 'exact'],
+  ['low_confidence', { name: 'Larch Care for laptops' }, 'exact'],
   ['missing_price', { unitPriceMinor: null }, 'mismatch'],
   ['unknown_category', { name: 'Zephyrix' }, 'exact'],
 ])('gives the review reason %s to %j with %s agreement', (expectedReason, overrides, agreement) => {

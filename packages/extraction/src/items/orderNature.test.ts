@@ -18,3 +18,12 @@ test('an email whose subject names a service is likely for services', () => {
 
   expect(findOrderNature(['Adult'], context)).toBe('likelyServices');
 });
+
+test.each([
+  ['Zephyrix', 'likelyServices'],
+  ['Desk lamp', 'unknown'],
+])('classifies an email with a service and "%s" as %s', (name, expectedNature) => {
+  const context = { merchant: null, lines: [], subject: 'Your receipt' };
+
+  expect(findOrderNature(['Web hosting', name], context)).toBe(expectedNature);
+});

@@ -1,4 +1,4 @@
-import { isFoodName } from '@inventory/core';
+import { isFoodName, isProductName } from '@inventory/core';
 
 import { compileLabels } from '../labels/labels';
 import { createKey, createPhraseSet, type PhraseSet } from '../labels/phraseSet';
@@ -50,6 +50,16 @@ function isMealOrMostlyServices(itemNames: string[], { merchant, lines }: OrderC
   );
 }
 
+/** Unlike an email, a till receipt abbreviates its goods' names beyond recognition. */
+function hasServiceAndNoProduct(itemNames: string[], { subject }: OrderContext): boolean {
+  const physicalNames = itemNames.filter((name) => isPhysicalItem(name, 'unknown'));
+  return (
+    subject !== undefined &&
+    physicalNames.length < itemNames.length &&
+    !physicalNames.some(isProductName)
+  );
+}
+
 export function findOrderNature(itemNames: string[], context: OrderContext): OrderNature {
   const goodsCount = countMentions(context.lines, GOODS_CONTEXT);
   const isServiceSubject = SERVICE_CONTEXT.matchesPart(createKey(context.subject ?? ''));
@@ -67,5 +77,7 @@ export function findOrderNature(itemNames: string[], context: OrderContext): Ord
   if (goodsCount > 0) {
     return 'shippedGoods';
   }
-  return isMealOrMostlyServices(itemNames, context) ? 'likelyServices' : 'unknown';
+  const isLikely =
+    isMealOrMostlyServices(itemNames, context) || hasServiceAndNoProduct(itemNames, context);
+  return isLikely ? 'likelyServices' : 'unknown';
 }

@@ -9,6 +9,9 @@ test.each([
   'Dishwasher installation',
   'Installation of a dishwasher',
   'Labor - 2 hours',
+  'Labor - brake pads',
+  'Remove my old washing machine',
+  'Storage box (1 May 2026 - 31 May 2026)',
   'Warranty 3 years',
   'General admission',
   'Coffee beans',
@@ -37,4 +40,15 @@ test('an unknown name is not physical in a likely service receipt', () => {
 
 test('a known product is physical in a likely service receipt', () => {
   expect(isPhysicalItem('Tour hoodie', 'likelyServices')).toBe(true);
+});
+
+test.each(['Zephyrix (monthly)', 'Zephyrix, 1 year'])(
+  '"%s" is not physical in an order that mentions no shipping',
+  (name) => {
+    expect(isPhysicalItem(name, 'unknown')).toBe(false);
+  },
+);
+
+test('a name that only resembles a book title is not physical in a likely service receipt', () => {
+  expect(isPhysicalItem('The Zephyrix', 'likelyServices')).toBe(false);
 });

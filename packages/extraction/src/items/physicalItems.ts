@@ -1,5 +1,6 @@
-import { categorizeItem, isFoodName, isProductName } from '@inventory/core';
+import { isFoodName, isProductName } from '@inventory/core';
 
+import { findDate } from '../dates/dates';
 import { compileLabels } from '../labels/labels';
 import { countWords, createKey } from '../labels/phraseSet';
 
@@ -14,6 +15,7 @@ const NON_PHYSICAL_PRODUCTS = compileLabels('nonPhysicalProduct');
 const SERVICE_NOUNS = compileLabels('serviceNoun');
 const SERVICE_WORDS = compileLabels('serviceNoun', 'serviceWord');
 const AMBIGUOUS_SERVICE_WORDS = compileLabels('serviceWord');
+const SERVICE_REQUESTS = compileLabels('serviceRequest');
 const CONTAINERS = compileLabels('container');
 const DURATION_UNITS = compileLabels('durationUnit');
 const PREPOSITIONS = compileLabels('preposition');
@@ -33,13 +35,31 @@ function removeDuration(key: string): string {
 
 /** Matches "Laptop warranty", "Warranty 3 years", "Labor - 2 hours" and "Installation of oven". */
 function isServiceName(name: string): boolean {
-  // In "Lifetime guarantee - steel pan", the text before the dash advertises a product.
-  const [firstPart = ''] = name.split(isProductName(name) ? / of / : / - |: | of /);
+  // In "Lifetime guarantee - steel pan", the words before the dash advertise a product.
+  const [firstPart = ''] = name.split(
+    isProductName(name) ? /(?<=^\S+)(?: -|:) | of / : / - |: | of /,
+  );
   const headKey = getHeadKey(firstPart);
   return (
     SERVICE_NOUNS.matchesEnd(removeDuration(headKey)) &&
     countWords(headKey) <= MAX_SERVICE_NAME_WORD_COUNT
   );
+}
+
+/** Matches "Team plan", "Team (monthly)" and "Team, 1 year". */
+function hasServiceWording(name: string): boolean {
+  const key = createKey(name);
+  return (
+    SERVICE_WORDS.matchesPart(getHeadKey(name)) ||
+    SERVICE_WORDS.matchesEnd(key) ||
+    DURATION_UNITS.matchesEnd(key)
+  );
+}
+
+/** Matches "Storage (1 May 2026 - 31 May 2026)". */
+function hasBillingPeriod(name: string): boolean {
+  const hints = { referenceDate: null, isMonthFirst: false };
+  return name.split(/ [-–] /).filter((part) => findDate(part, hints)).length > 1;
 }
 
 function hasDigitalFormat(name: string): boolean {
@@ -49,7 +69,7 @@ function hasDigitalFormat(name: string): boolean {
 
 /** Returns false for digital goods, gift cards, services, warranties, tickets and food. */
 export function isPhysicalItem(name: string, orderNature: OrderNature): boolean {
-  if (orderNature === 'services' || hasDigitalFormat(name)) {
+  if (orderNature === 'services' || hasDigitalFormat(name) || hasBillingPeriod(name)) {
     return false;
   }
   const headKey = getHeadKey(name);
@@ -57,13 +77,12 @@ export function isPhysicalItem(name: string, orderNature: OrderNature): boolean 
   if (keyAfterProduct !== undefined) {
     return CONTAINERS.matchesStart(keyAfterProduct);
   }
-  if (isServiceName(name) || isFoodName(name)) {
+  if (isServiceName(name) || SERVICE_REQUESTS.matchesStart(headKey) || isFoodName(name)) {
     return false;
   }
   const hasServiceEvidence =
-    orderNature === 'likelyServices' ||
-    (orderNature === 'unknown' && SERVICE_WORDS.matchesPart(headKey));
-  return !hasServiceEvidence || categorizeItem({ name }).isMatched;
+    orderNature === 'likelyServices' || (orderNature === 'unknown' && hasServiceWording(name));
+  return !hasServiceEvidence || isProductName(name);
 }
 
 /** Returns true when only the user can tell whether "Camera (annual)" is physical. */
@@ -71,6 +90,7 @@ export function mayBeService(name: string, orderNature: OrderNature): boolean {
   return (
     orderNature === 'likelyServices' ||
     SERVICE_NOUNS.matchesPart(getHeadKey(name)) ||
+    AMBIGUOUS_SERVICE_WORDS.matchesEnd(getHeadKey(name)) ||
     AMBIGUOUS_SERVICE_WORDS.matchesEnd(removeDuration(createKey(name)))
   );
 }

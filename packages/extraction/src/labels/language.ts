@@ -1,6 +1,6 @@
 /**
  * The words of one language. Each value is a comma-separated list of phrases, which match whole
- * words and ignore case, accents and punctuation. `*` stands for the rest of a word.
+ * words and ignore case, accents and punctuation. `*` stands for a word or a part of one.
  */
 export type Language = {
   /** Twelve entries from January to December, each with its space-separated spellings. */
@@ -96,6 +96,8 @@ export type Language = {
   serviceNoun: string;
   /** Words for services that also occur in the names of goods. */
   serviceWord: string;
+  /** Starts the name of a service, as in "Remove my old washer". */
+  serviceRequest: string;
   /** Follows a service's name, as in "warranty 3 years". */
   durationUnit: string;
   /** Makes a good of a non-physical product, as in "gift card holder". */

@@ -19,3 +19,7 @@ test('removes the longest phrase first', () => {
 test('keeps the words around a removed phrase apart', () => {
   expect(createPhraseSet('tip').removePhrases('felt tip pens')).toBe('felt pens');
 });
+
+test('a wildcard between two words matches one word', () => {
+  expect(createPhraseSet('your * order').matchesWhole('your larch order')).toBe(true);
+});

@@ -28,6 +28,14 @@ export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
+function convertPhraseToPattern(phrase: string): string {
+  return phrase
+    .split(' ')
+    .map((word) => word.split(WILDCARD).map(createKey).join('[^ ]*'))
+    .filter((wordPattern) => wordPattern !== '')
+    .join(' ');
+}
+
 /** @param phraseLists - Comma-separated phrases, in the notation of `Language`. */
 export function createPhraseSet(...phraseLists: string[]): PhraseSet {
   const alternatives = phraseLists
@@ -35,7 +43,7 @@ export function createPhraseSet(...phraseLists: string[]): PhraseSet {
     .map((phrase) => phrase.trim())
     // The longest phrase is tried first, so that "unit price" is removed as one phrase.
     .sort((first, second) => second.length - first.length)
-    .map((phrase) => phrase.split(WILDCARD).map(createKey).join('[^ ]*'))
+    .map(convertPhraseToPattern)
     .join('|');
   const wholePattern = new RegExp(`^(?:${alternatives})$`);
   const startPattern = new RegExp(`^(?:${alternatives})(?= |$)`);

@@ -4,8 +4,9 @@ import { filterTokens, type Token, type TokenOfKind } from '../tokens/token';
 
 type CountedName = { name: string; quantity: number };
 
+const LEADING_COUNT_PATTERN = /^(?<count>[1-9]\d{0,2}) (?<name>.+)$/;
 const COUNTED_NAME_PATTERNS = [
-  /^(?<count>[1-9]\d{0,2}) (?<name>.+)$/,
+  LEADING_COUNT_PATTERN,
   /^(?<name>.+) (?<count>[1-9]\d{0,2})$/,
   /^(?<name>.+) \((?<count>[1-9]\d{0,2})\)$/,
 ];
@@ -43,16 +44,23 @@ function findUnlabelledQuantity(card: Token[], hasQuantityColumn: boolean): numb
   return (provenNumber ?? columnNumber)?.quantity;
 }
 
+/** A number that ends a name in a cell of its own is a model or a size, as in "Trowel 100". */
+function listCountPatterns({ line }: Token, card: Token[]): RegExp[] {
+  const priceLines = filterTokens(card, 'price').map((price) => price.line);
+  if (priceLines.includes(line)) {
+    return COUNTED_NAME_PATTERNS;
+  }
+  const isInPriceRow = priceLines.some(({ rowIndex }) => rowIndex === line.rowIndex);
+  return isInPriceRow ? [LEADING_COUNT_PATTERN] : [];
+}
+
 /** Reads a text row whose columns are one space apart, such as "2 Trowel 8.50 17.00". */
 function findCountInName(
   nameToken: TokenOfKind<'name'>,
   card: Token[],
   hasQuantityColumn: boolean,
 ): CountedName | undefined {
-  if (!filterTokens(card, 'price').some(({ line }) => line === nameToken.line)) {
-    return undefined;
-  }
-  const candidates = COUNTED_NAME_PATTERNS.flatMap((pattern) => {
+  const candidates = listCountPatterns(nameToken, card).flatMap((pattern) => {
     const { name, count } = pattern.exec(nameToken.name)?.groups ?? {};
     return name === undefined ? [] : { name, quantity: Number(count) };
   });

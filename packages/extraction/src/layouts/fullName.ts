@@ -1,8 +1,8 @@
-import { findBrand, isFoodName } from '@inventory/core';
+import { findBrand, isFoodName, isProductName } from '@inventory/core';
 
 import { compileLabels } from '../labels/labels';
 import { countWords } from '../labels/phraseSet';
-import { isCode, isVariant, namesKnownProduct, type NameToken } from './itemName';
+import { isCode, isInclusionNote, isVariant, namesKnownProduct, type NameToken } from './itemName';
 
 const DIGITAL_FORMATS = compileLabels('digitalFormat');
 
@@ -10,7 +10,14 @@ const MAX_BRAND_WORD_COUNT = 2;
 const MAX_MODEL_WORD_COUNT = 4;
 
 function isDescription(token: NameToken): boolean {
-  return !isVariant(token) && !isCode(token) && namesKnownProduct(token) && !isFoodName(token.name);
+  const isDetail = isVariant(token) || isCode(token) || isInclusionNote(token);
+  return !isDetail && namesKnownProduct(token) && !isFoodName(token.name);
+}
+
+/** Matches a brand or series such as "BILLY", and a part number such as "AB 12 345". */
+function needsDescription({ name }: NameToken): boolean {
+  const isPartNumber = /\d/.test(name) && !/\p{Ll}/u.test(name) && !isProductName(name);
+  return countWords(name) <= MAX_BRAND_WORD_COUNT || isPartNumber;
 }
 
 function isBrandAndModel(token: NameToken): boolean {
@@ -31,7 +38,7 @@ export function completeName(selected: NameToken, candidates: NameToken[]): stri
   if (format) {
     return `${selected.name}, ${format.name}`;
   }
-  if (next && countWords(selected.name) <= MAX_BRAND_WORD_COUNT && isDescription(next)) {
+  if (next && needsDescription(selected) && isDescription(next)) {
     return `${selected.name} ${next.name}`;
   }
   const hasModelAbove = previous && isBrandAndModel(previous) && findBrand(selected.name) === null;

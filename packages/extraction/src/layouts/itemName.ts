@@ -12,6 +12,7 @@ type NameSignal = { weight: number; isPresent: (candidate: NameToken, card: Toke
 
 const PRONOUNS = compileLabels('pronoun');
 const PREPOSITIONS = compileLabels('preposition');
+const INCLUSIONS = compileLabels('inclusion');
 const VARIANT_WORDS = compileLabels('variantWord');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'nameLabel');
 
@@ -61,6 +62,12 @@ export function isVariant({ name, line }: NameToken): boolean {
   );
 }
 
+/** Matches "Batteries included" and "Includes a download", which are notes below a name. */
+export function isInclusionNote({ name, line }: NameToken): boolean {
+  const hasOnePart = !/[,(]| - /.test(name);
+  return hasOnePart && (INCLUSIONS.matchesStart(line.key) || INCLUSIONS.matchesEnd(line.key));
+}
+
 export function isCode({ name }: NameToken): boolean {
   return !name.includes(' ') && /\d/.test(name);
 }
@@ -81,6 +88,7 @@ const NAME_SIGNALS: NameSignal[] = [
   { weight: 1.5, isPresent: followsImage },
   { weight: -3.5, isPresent: isVariant },
   { weight: -3, isPresent: isCode },
+  { weight: -4, isPresent: isInclusionNote },
   { weight: -4, isPresent: isSentence },
 ];
 

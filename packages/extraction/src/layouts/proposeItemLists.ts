@@ -44,7 +44,7 @@ function isQuantityHeader({ key }: Line): boolean {
 function isQuantityOfOne(token: Token, index: number, tokens: Token[]): boolean {
   const isOne =
     (token.kind === 'number' && token.quantity === 1) ||
-    (token.kind === 'name' && token.name.endsWith(' (1)'));
+    (token.kind === 'name' && /^1 | \(1\)$/.test(token.name));
   return isOne && tokens[index + 1]?.kind === 'price';
 }
 

@@ -14,6 +14,13 @@ test.each([
     ],
   ],
   [
+    'a count before the name',
+    [
+      ['2 Stoneware mug', '$18.00'],
+      ['1 Desk lamp', '$30.00'],
+    ],
+  ],
+  [
     'a count in the first cell',
     [['Ready at noon'], ['2', 'Stoneware mug', '$18.00'], ['1', 'Desk lamp', '$30.00']],
   ],
@@ -128,4 +135,16 @@ test.each(['Qty: 1', 'SKU: 7120'])('reads an item without a price from its field
   const text = joinLines('Desk lamp', field, 'Order total: $35.00');
 
   expect(extractItemTuples({ text })).toEqual([['Desk lamp', 1, null]]);
+});
+
+test('prefers a name to the note about what is included', () => {
+  const text = joinLines('Desk lamp', 'Two spare bulbs included  $30.00', 'Total $30.00');
+
+  expect(extractItemTuples({ text })).toEqual([['Desk lamp', 1, 3_000]]);
+});
+
+test('completes a part number with the description below it', () => {
+  const text = joinLines('Item: AB 12 345', 'Desk lamp', '$30.00', 'Total $30.00');
+
+  expect(extractItemTuples({ text })).toEqual([['AB 12 345 Desk lamp', 1, 3_000]]);
 });

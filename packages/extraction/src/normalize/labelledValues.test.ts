@@ -6,6 +6,7 @@ test.each([
   ['joins a label, a symbol and a number', ['Total', '€', '9,50'], ['Total: € 9,50']],
   ['joins a quantity label and its count', ['Qty', '2'], ['Qty: 2']],
   ['joins an attribute and its value', ['Size', '10'], ['Size: 10']],
+  ['drops a shipping method', ['Shipping', 'Express', '$9.50'], ['Shipping: $9.50']],
   ['drops a card number before the amount', ['Visa', '****1234', '$9.50'], ['Visa: $9.50']],
   [
     'keeps a header row apart from the first item',

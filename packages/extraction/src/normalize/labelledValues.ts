@@ -11,6 +11,7 @@ const CURRENCY_MARKS = new Set([...Object.keys(CURRENCIES_BY_SYMBOL), ...CURRENC
 const FREE_WORDS = compileLabels('free');
 const ATTRIBUTE_LABELS = compileLabels('attribute', 'productCode');
 const INCLUSIONS = compileLabels('inclusion');
+const SUMMARY_QUALIFIERS = compileLabels('summaryQualifier');
 const REMARKS = compileLabels('remark');
 const NUMBER_PATTERN = /^-?\d[\d., ]*$/;
 const MULTIPLIER_PATTERN = /[x×] ?\d+$|^\d+ ?[x×] /;
@@ -29,12 +30,13 @@ function joinNumberAndSign(number: Line, sign: Line): string | null {
   return joinSignAndNumber(sign, number);
 }
 
-/** Drops a remark such as "(2 items)" or "****1234" between a totals label and its amount. */
+/** Drops a remark such as "(2 items)", "Ground" or "****1234" between a label and its amount. */
 function dropLabelRemark(label: Line, remark: Line): string | null {
   const isRemark =
     remark.text.startsWith('(') ||
     INCLUSIONS.matchesStart(remark.key) ||
     INCLUSIONS.matchesEnd(remark.key) ||
+    (SUMMARY_QUALIFIERS.matchesWhole(remark.key) && findSummaryKind(label.text) === 'shipping') ||
     isMaskedCardNumber(remark.text);
   const isDropped =
     isRemark &&

@@ -14,3 +14,10 @@ test.each([
 ])('%s', (_, text, expectedTexts) => {
   expect(readPlainText(text).map((line) => line.text)).toEqual(expectedTexts);
 });
+
+test('separates an image from the text beside it', () => {
+  expect(readPlainText('[image: Photo] Desk lamp')).toMatchObject([
+    { text: 'Photo', style: 'image' },
+    { text: 'Desk lamp', style: 'plain' },
+  ]);
+});

@@ -6,6 +6,7 @@ const LINK_PATTERN = /(?:[<([] ?)?(?:https?:\/\/|mailto:|cid:)[^\s<>)\]]*(?: ?[>
 const BULLET_PATTERN = /^\s*(?:[*•·]|-(?! ?\p{Sc}| ?\d+[.,]\d\d))\s+/u;
 const BOLD_MARKER_PATTERN = /(?<!\S)\*([^*]+)\*/g;
 const CELL_SEPARATOR_PATTERN = /\t| {2,}|\.{5,}|[-_=]{4,}/;
+const INLINE_IMAGE_PATTERN = /(\[image: [^[\]]*\])/;
 const IMAGE_PATTERN = /^\[(?:image: )?([^\]]*)\]$/;
 
 /** Text is wrapped before 80 characters, so a line in this range may continue. */
@@ -43,7 +44,8 @@ function removeMarkup(text: string): string {
 function splitIntoCells(text: string): string[] {
   // Outside a table, a vertical bar is part of a product name.
   const isTableRow = text.startsWith('|') || (text.includes('|') && findAmounts(text).length > 0);
-  return text.split(isTableRow ? '|' : CELL_SEPARATOR_PATTERN);
+  const cells = text.split(isTableRow ? '|' : CELL_SEPARATOR_PATTERN);
+  return cells.flatMap((cell) => cell.split(INLINE_IMAGE_PATTERN));
 }
 
 /** Splits text into lines and aligned columns. "[Name]" is how mail programs write an image. */

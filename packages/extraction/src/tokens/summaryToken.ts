@@ -43,7 +43,7 @@ export function findSummaryToken(line: Line, currency: string): Token | null {
   const isWaived = FREE_WORDS.matchesWhole(createKey(text.slice(amount.endIndex)));
   return {
     kind: 'summary',
-    summaryKind: amount.isNegative ? 'discount' : summaryKind,
+    summaryKind: amount.isNegative && summaryKind !== 'payment' ? 'discount' : summaryKind,
     amountMinor: isWaived ? 0 : amountMinor,
     line,
   };

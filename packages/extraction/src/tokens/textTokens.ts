@@ -35,7 +35,7 @@ function isDateField(text: string): boolean {
 
 /** Matches "Art. No. 10442", which has no colon after its label. */
 function isCodeAfterLabel(text: string): boolean {
-  const label = /^(\D{2,20}) [A-Z-]{0,6}\d{3}\S*$/.exec(text)?.[1];
+  const label = /^(\D{2,20}) [A-Z-]{0,10}\d{3}\S*$/.exec(text)?.[1];
   return label !== undefined && PRODUCT_CODE_LABELS.matchesWhole(createKey(label));
 }
 

@@ -82,6 +82,7 @@ export const SPANISH: Language = {
     garantía extendida, extensión de garantía, donación`,
   serviceNoun: `garantía, licencia, instalación, montaje`,
   serviceWord: `seguro, servicio, entrada, entradas, billete`,
+  serviceRequest: `retirada de, retirada del, puesta en marcha, instalación de`,
   durationUnit: `año, años, mes, meses`,
   container: `funda, caja, estuche`,
   preposition: `con, para, sin`,

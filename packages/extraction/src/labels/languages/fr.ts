@@ -88,6 +88,7 @@ export const FRENCH: Language = {
     garantie panne, garantie casse`,
   serviceNoun: `garantie, assurance, téléchargement, prestation, reprise, adhésion`,
   serviceWord: `billet, billets, trajet, frais`,
+  serviceRequest: `mise en service, reprise de, installation et`,
   durationUnit: `an, ans, mois`,
   container: `étui, boîte, pochette`,
   preposition: `avec, pour, sans`,
