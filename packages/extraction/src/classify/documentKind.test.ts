@@ -85,3 +85,22 @@ test('a tracking button makes a stated purchase unknown', () => {
 test('a headline that contradicts a one-word subject makes the message unknown', () => {
   expect(classifyDocument('Confirmation', readPlainText('You made a sale!'))).toBe('unknown');
 });
+
+test('ignores a shipping confirmation that a purchase announces', () => {
+  expect(classifyBody('Thanks for your order. A shipping confirmation follows.')).toBe('purchase');
+});
+
+test('classifies a message that opens with "Shipping confirmation" as other', () => {
+  expect(classifyBody('Shipping confirmation\nThanks for your order.')).toBe('other');
+});
+
+test.each(['An update on order 1042', 'Happy with it?'])(
+  'the subject "%s" makes a stated purchase unknown',
+  (subject) => {
+    expect(classifyDocument(subject, readPlainText('Thanks for your order'))).toBe('unknown');
+  },
+);
+
+test('classifies an update that states nothing as other', () => {
+  expect(classifyDocument('Order status', readPlainText('Desk lamp $30.00'))).toBe('other');
+});

@@ -8,19 +8,24 @@ export type DocumentKind = 'purchase' | 'reversal' | 'other' | 'unknown';
 
 type Rule = { kind: DocumentKind; phrases: PhraseSet };
 
+const REVERSAL_RULE: Rule = { kind: 'reversal', phrases: compileLabels('reversalStatement') };
+const OTHER_RULE: Rule = { kind: 'other', phrases: compileLabels('otherStatement', 'otherTitle') };
+const PURCHASE_RULE: Rule = { kind: 'purchase', phrases: compileLabels('purchaseStatement') };
+
 // Within one clause the first matching rule wins: "Your receipt for a refund" is a reversal.
 const SUBJECT_RULES: Rule[] = [
   { kind: 'reversal', phrases: compileLabels('reversalStatement', 'reversalSubject') },
-  { kind: 'other', phrases: compileLabels('otherStatement') },
-  { kind: 'purchase', phrases: compileLabels('purchaseStatement') },
+  OTHER_RULE,
+  PURCHASE_RULE,
   { kind: 'other', phrases: compileLabels('otherSubject') },
   { kind: 'purchase', phrases: compileLabels('purchaseSubject') },
 ];
-const BODY_RULES: Rule[] = [
-  { kind: 'reversal', phrases: compileLabels('reversalStatement') },
+const BODY_RULES: Rule[] = [REVERSAL_RULE, OTHER_RULE, PURCHASE_RULE];
+const LATER_EVENT_RULES: Rule[] = [
+  REVERSAL_RULE,
   { kind: 'other', phrases: compileLabels('otherStatement') },
-  { kind: 'purchase', phrases: compileLabels('purchaseStatement') },
 ];
+const UPDATE_SUBJECTS = compileLabels('updateSubject');
 const TRACKING_LINKS = compileLabels('trackingLink');
 const ADVERBS = compileLabels('adverb');
 const CONDITIONS = compileLabels('condition');
@@ -57,16 +62,18 @@ function listStatedKinds(text: string, rules: Rule[]): DocumentKind[] {
 }
 
 function classifyBody(lines: Line[]): DocumentKind {
-  const kindsByLine = lines
-    .slice(0, OPENING_LINE_COUNT)
-    .map(({ text }) => listStatedKinds(text, BODY_RULES));
+  const texts = lines.slice(0, OPENING_LINE_COUNT).map(({ text }) => text);
+  const kindsByLine = texts.map((text) => listStatedKinds(text, BODY_RULES));
   const firstIndex = kindsByLine.findIndex((kinds) => kinds.length > 0);
-  if (firstIndex === -1) {
-    return 'unknown';
+  const firstKind = kindsByLine[firstIndex]?.[0] ?? 'unknown';
+  if (firstKind !== 'purchase') {
+    return firstKind;
   }
   // A shipping notice may thank for the order before it says that the order has shipped.
-  const kinds = kindsByLine.slice(firstIndex, firstIndex + STATEMENT_LINE_COUNT).flat();
-  return kinds.find((kind) => kind !== 'purchase') ?? 'purchase';
+  const [laterKind = 'purchase'] = texts
+    .slice(firstIndex, firstIndex + STATEMENT_LINE_COUNT)
+    .flatMap((text) => listStatedKinds(text, LATER_EVENT_RULES));
+  return laterKind;
 }
 
 /** The headline is above the first amount, where no return policy is printed. */
@@ -91,15 +98,23 @@ function verifyPurchaseSubject(subject: string, lines: Line[]): DocumentKind {
   return kind === 'other' && !isStatedPurchase ? 'unknown' : 'purchase';
 }
 
-/** A tracking number shows a shipment. A tracking button only puts a stated purchase in doubt. */
-function verifyBodyKind(kind: DocumentKind, lines: Line[]): DocumentKind {
+function resemblesUpdate(subject: string, lines: Line[]): boolean {
+  return (
+    subject.endsWith('?') ||
+    UPDATE_SUBJECTS.matchesPart(createKey(subject)) ||
+    lines.some(({ key }) => TRACKING_LINKS.matchesWhole(key))
+  );
+}
+
+/** A tracking number shows a shipment. Other signs of an update put a stated purchase in doubt. */
+function verifyBodyKind(kind: DocumentKind, subject: string, lines: Line[]): DocumentKind {
   if (kind === 'reversal') {
     return kind;
   }
   if (hasTrackingNumber(lines)) {
     return 'other';
   }
-  if (lines.some(({ key }) => TRACKING_LINKS.matchesWhole(key))) {
+  if (resemblesUpdate(subject, lines)) {
     return kind === 'purchase' ? 'unknown' : 'other';
   }
   return kind;
@@ -112,5 +127,5 @@ export function classifyDocument(subject: string, documentLines: Line[]): Docume
   if (subjectKind) {
     return subjectKind === 'purchase' ? verifyPurchaseSubject(subject, lines) : subjectKind;
   }
-  return verifyBodyKind(classifyBody(lines), lines);
+  return verifyBodyKind(classifyBody(lines), subject, lines);
 }

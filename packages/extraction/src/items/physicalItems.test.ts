@@ -38,9 +38,12 @@ test('an unknown name is not physical in a likely service receipt', () => {
   expect(isPhysicalItem('Zephyrix', 'likelyServices')).toBe(false);
 });
 
-test('a known product is physical in a likely service receipt', () => {
-  expect(isPhysicalItem('Tour hoodie', 'likelyServices')).toBe(true);
-});
+test.each(['Tour hoodie', 'Sony Zephyrix'])(
+  '"%s" is physical in a likely service receipt',
+  (name) => {
+    expect(isPhysicalItem(name, 'likelyServices')).toBe(true);
+  },
+);
 
 test.each(['Zephyrix (monthly)', 'Zephyrix, 1 year'])(
   '"%s" is not physical in an order that mentions no shipping',

@@ -1,12 +1,12 @@
-import { isFoodName, isProductName } from '@inventory/core';
+import { findBrand, isFoodName, isProductName } from '@inventory/core';
 
 import { findDate } from '../dates/dates';
 import { compileLabels } from '../labels/labels';
 import { countWords, createKey } from '../labels/phraseSet';
 
 /**
- * What the document as a whole sells. With `likelyServices`, only a name that is a known product
- * counts as physical.
+ * What the document as a whole sells. With `likelyServices`, only a name with a known product or
+ * brand counts as physical.
  */
 export type OrderNature = 'shippedGoods' | 'unknown' | 'likelyServices' | 'services';
 
@@ -82,7 +82,7 @@ export function isPhysicalItem(name: string, orderNature: OrderNature): boolean 
   }
   const hasServiceEvidence =
     orderNature === 'likelyServices' || (orderNature === 'unknown' && hasServiceWording(name));
-  return !hasServiceEvidence || isProductName(name);
+  return !hasServiceEvidence || isProductName(name) || findBrand(name) !== null;
 }
 
 /** Returns true when only the user can tell whether "Camera (annual)" is physical. */

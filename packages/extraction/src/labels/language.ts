@@ -18,10 +18,14 @@ export type Language = {
   reversalStatement: string;
   /** Shipping, delivery, review, marketing and account mail. */
   otherStatement: string;
+  /** Titles of such mail, which a confirmation also mentions after stating its purpose. */
+  otherTitle: string;
   /** The `...Subject` phrases decide only in a subject. In a body they also name links. */
   purchaseSubject: string;
   reversalSubject: string;
   otherSubject: string;
+  /** Announces news of an earlier order without saying what happened. */
+  updateSubject: string;
   /** The whole text of a button that shipping notices have. */
   trackingLink: string;
   /** Words that make a statement hypothetical, future or negated. */
