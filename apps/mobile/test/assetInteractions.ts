@@ -8,7 +8,7 @@ export async function openInventoryItem(name) {
   await screen.findByText('Proof of purchase');
 }
 
-/** Opens the form from an empty Home and fills its required fields. */
+/** Opens the form from an empty Home and fills it for an item that was bought a year ago. */
 export async function fillNewItem({ name = 'Laptop', price = '1000' } = {}) {
   await pressButton(/^Add manually/);
   await fillField('Name', name);

@@ -31,7 +31,7 @@ function buildSaleOfOne(assetId) {
 describe.each([1, 2])('with every role in %d processes', (processCount) => {
   let server;
   let serverProcess;
-  /** Two entries each. With one process, both lead to it. */
+  /** Always two. When `processCount` is 1, both are the same server. */
   let endpoints;
   let clients;
 

@@ -3,7 +3,7 @@ import { readCredentials, saveCredentials } from '@inventory/mobile/src/session/
 import { openOrCreateReplica } from '@inventory/mobile/src/session/userSession';
 import { getDeviceState } from './deviceState';
 
-/** Leaves the device as a sign-in does, so that a scenario can skip the sign-in screens. */
+/** Stores the replica and credentials of `initialSession`, so that a scenario can skip sign-in. */
 export async function storeInitialSession(services: DeviceServices): Promise<void> {
   const { initialSession } = getDeviceState();
   if (!initialSession || (await readCredentials(services.secureStore))) {

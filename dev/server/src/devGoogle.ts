@@ -1,5 +1,5 @@
 import { DEMO_MAILBOX_ADDRESS } from '@inventory/fakes/google/demoEmails';
-import { fillDemoMailbox } from '@inventory/fakes/google/demoMailbox';
+import { seedDemoMailbox } from '@inventory/fakes/google/demoMailbox';
 import { createDemoMailboxRouter } from '@inventory/fakes/google/demoMailboxPage';
 import {
   startFakeGoogleServer,
@@ -21,7 +21,7 @@ export async function startDevGoogleServer(host: string | undefined): Promise<Fa
   const publicHost = host === ALL_INTERFACES_HOST ? findNetworkAddress() : host;
   const googleServer = await startFakeGoogleServer({ host, publicHost });
   const mailbox = googleServer.createMailbox(DEMO_MAILBOX_ADDRESS);
-  await fillDemoMailbox(mailbox, new Date());
+  await seedDemoMailbox(mailbox, new Date());
   googleServer.addRouter(createDemoMailboxRouter(mailbox));
   return googleServer;
 }

@@ -111,8 +111,9 @@ function listExpectedItems({ items = [] }: ExpectedResult, currency: string): Sc
 /** Compares the fields of the first order, and the physical items of all orders. */
 export function scoreCase(expected: ExpectedResult, results: ExtractionResult[]): CaseScore {
   const purchases = results.filter(({ isPurchase }) => isPurchase);
+  const hasPurchase = purchases.length > 0;
   const score: CaseScore = {
-    isClassifiedCorrectly: expected.isPurchase === purchases.length > 0,
+    isClassifiedCorrectly: expected.isPurchase === hasPurchase,
     fields: scoreFields(expected, purchases[0]),
     matchedItems: [],
     unexpectedItems: [],

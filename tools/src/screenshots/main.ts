@@ -32,7 +32,7 @@ const abortController = new AbortController();
 process.on('SIGINT', () => abortController.abort());
 
 /** Resolves to true when the scenario passes. */
-async function runAndReport(scenario: Scenario, index: number): Promise<boolean> {
+async function runAndReportScenario(scenario: Scenario, index: number): Promise<boolean> {
   const errors = await runScenario(environment, scenario, `sam${index + 1}@example.com`);
   const hasPassed = errors.length === 0;
   console.log([`${hasPassed ? 'PASS' : 'FAIL'} ${scenario.name}`, ...errors].join('\n  '));
@@ -40,7 +40,7 @@ async function runAndReport(scenario: Scenario, index: number): Promise<boolean>
 }
 
 try {
-  const results = await pMap(scenarios, runAndReport, {
+  const results = await pMap(scenarios, runAndReportScenario, {
     concurrency: CONCURRENT_SCENARIO_COUNT,
     signal: abortController.signal,
   });

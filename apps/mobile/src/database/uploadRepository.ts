@@ -9,7 +9,7 @@ export type RefusedUpload = { attachment: Attachment; refusalCode: ApiFailureCod
 const IS_MUTATION_PUSHED =
   'not exists (select 1 from outbox where mutationId = uploads.mutationId)';
 
-/** The `+` removes the column's affinity, with which SQLite would not use the expression index. */
+/** The `+` removes the column's affinity, so that SQLite uses the expression index. */
 const LINKS_TO_UPLOAD = "attachments.document ->> 'fileId' = +uploads.fileId";
 
 export async function insertUpload(

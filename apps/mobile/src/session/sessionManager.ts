@@ -94,7 +94,7 @@ export function createSessionManager(services: DeviceServices): SessionManager {
         startSession(credentials, replica);
         return;
       }
-      // The iOS keychain survives uninstalling the app, so a token can outlive its database.
+      // The iOS keychain persists after an uninstall, so a token can outlive its database.
       await deleteUserData(services, credentials.userId);
       await deleteCredentials(services.secureStore);
     }
@@ -131,7 +131,7 @@ export function createSessionManager(services: DeviceServices): SessionManager {
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     await findSession()?.close();
     setState({ status: 'loading' });
   }
@@ -142,6 +142,6 @@ export function createSessionManager(services: DeviceServices): SessionManager {
     signIn: (response) => mutex.runExclusive(() => signIn(response)),
     signOut: () => mutex.runExclusive(signOut),
     deleteAccount: () => mutex.runExclusive(deleteAccount),
-    close: () => mutex.runExclusive(close),
+    close: () => mutex.runExclusive(closeSession),
   };
 }

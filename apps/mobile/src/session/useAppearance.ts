@@ -5,10 +5,10 @@ import type { SessionState } from './sessionManager';
 /** Returns the appearance setting of the signed-in user, and `system` when there is none. */
 export function useAppearance(sessionState: SessionState): Appearance {
   const store = sessionState.status === 'signedIn' ? sessionState.session.replica.stateStore : null;
-  const subscribe = useCallback(
+  const subscribeToStore = useCallback(
     (listener: () => void) => store?.subscribe(listener) ?? (() => undefined),
     [store],
   );
   const getAppearance = (): Appearance => store?.getState().account.settings.appearance ?? 'system';
-  return useSyncExternalStore(subscribe, getAppearance);
+  return useSyncExternalStore(subscribeToStore, getAppearance);
 }

@@ -58,7 +58,7 @@ export function createUserSession(
   const localFiles = createLocalFiles(services, { replica, fileStore, apiClient });
   const uploader = createUploader(replica, apiClient, localFiles);
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     await Promise.all([syncEngine.stop(), uploader.stop()]);
     await replica.close();
     await localFiles.waitForWrites();
@@ -72,7 +72,7 @@ export function createUserSession(
     syncEngine,
     localFiles,
     uploader,
-    close,
+    close: closeSession,
   };
 }
 

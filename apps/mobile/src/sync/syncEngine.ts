@@ -6,9 +6,9 @@ import { pushNextBatch } from './pushMutations';
 import type { Replica } from './replica';
 
 /** `offline` means that the server was unreachable; `failed` is any other error. */
-export type SyncOutcome = 'synced' | 'offline' | 'failed';
+type SyncOutcome = 'synced' | 'offline' | 'failed';
 
-export type SyncEngineState = {
+type SyncEngineState = {
   /** Null until the first attempt after launch has ended. */
   lastOutcome: SyncOutcome | null;
   /** The number of attempts since the last successful one. */
@@ -95,11 +95,11 @@ export function createSyncEngine(replica: Replica, apiClient: ApiClient): SyncEn
     abortController.abort();
   }
 
-  async function stop(): Promise<void> {
+  async function stopEngine(): Promise<void> {
     isStopped = true;
     abortSync();
     await mutex.waitForUnlock();
   }
 
-  return { stateStore, runSync, abortSync, stop };
+  return { stateStore, runSync, abortSync, stop: stopEngine };
 }

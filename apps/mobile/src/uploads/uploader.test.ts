@@ -92,7 +92,7 @@ describe('an upload', () => {
     expect(await pullAttachment(tablet)).toMatchObject({ isUploaded: true });
   });
 
-  test('survives a revoked session', async () => {
+  test('is retained when the session is revoked', async () => {
     await phone.runSync();
     await tablet.getSession().apiClient.sendRequest({ method: 'DELETE', path: '/sessions/others' });
     await Promise.all([phone.waitForSessionChange(), phone.runUploads()]);

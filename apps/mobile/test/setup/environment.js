@@ -4,7 +4,7 @@ function setProcessTimeZone(timeZone) {
   process.env.TZ = timeZone;
 }
 
-/** Exposes to the fake device two things that code inside Jest's sandbox cannot reach. */
+/** Exposes to the fake device two Node APIs that code inside Jest's sandbox cannot reach. */
 module.exports = class AppTestEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();

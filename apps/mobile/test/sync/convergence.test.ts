@@ -15,7 +15,7 @@ import {
   runBeforeResponse,
 } from './faultInjection';
 import { buildMutationInput, editArbitrary } from './mutationArbitraries';
-import { listReceivedEvents, readContent, replayEvents, tryCommit } from './syncModel';
+import { listReceivedEvents, readContent, replayEvents, tryCommitMutation } from './syncModel';
 
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 10);
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 1);
@@ -28,7 +28,7 @@ async function commitEdit({ client, edit, committedIds }) {
   const attachments = await client.listRows('attachments');
   const { localFiles } = client.getSession();
   await localFiles.addFiles([await takePhoto(client.device)], ([newFile]) =>
-    tryCommit(client, buildMutationInput(edit, { assets, attachments, newFile })),
+    tryCommitMutation(client, buildMutationInput(edit, { assets, attachments, newFile })),
   );
   (await client.listOutbox()).forEach(({ mutation }) => committedIds.add(mutation.id));
 }

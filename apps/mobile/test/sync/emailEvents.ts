@@ -2,7 +2,7 @@ import { writeRowChanges } from '../../src/database/rowRepository';
 import { buildOrderEmail, buildRefundEmail, forwardEmail } from '../forwardEmail';
 import { callTestServer } from '../server/callTestServer';
 
-/** So few that a run often repeats an order, also after a device has edited or deleted it. */
+/** With only two orders, a run often repeats one after a device has edited or deleted it. */
 const ORDERS = [
   { transactionId: 'NW-1000001', items: [{ name: 'Wireless Headphones', price: 120 }] },
   { transactionId: 'NW-1000002', items: [{ name: 'Desk Lamp', price: 40 }] },

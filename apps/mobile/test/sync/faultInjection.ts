@@ -3,7 +3,7 @@ import { callTestServer } from '../server/callTestServer';
 
 export const PUSH_PATH = '/sync/push';
 export const PULL_PATH = '/sync/pull';
-/** Stands for the path of any file. */
+/** The interceptor key for the path of any file. */
 export const FILES_PATH = '/files';
 
 export async function loseRequest() {

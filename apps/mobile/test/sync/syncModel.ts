@@ -2,7 +2,7 @@ import { SYNCED_TABLES, ValidationError } from '@inventory/core';
 import { replayEmail } from './emailEvents';
 
 /** Returns the code of the ValidationError that refused `input`, or null if it was committed. */
-export async function tryCommit(client, input) {
+export async function tryCommitMutation(client, input) {
   try {
     await client.commitMutations(input);
     return null;
@@ -43,7 +43,7 @@ export async function replayEvents(modelClient, events) {
       await replayEmail(modelClient, event);
       continue;
     }
-    const code = await tryCommit(modelClient, event);
+    const code = await tryCommitMutation(modelClient, event);
     if (code) {
       rejectionCodeById[event.id] = code;
     }

@@ -39,6 +39,15 @@ function listPushSizes({ device }) {
   return pushes.map(({ request }) => request.mutations.length);
 }
 
+test('an edit is saved without control characters and lone surrogates', async () => {
+  const { phone } = await signInTwoClients();
+
+  await phone.commitMutations(buildEdit({ serialNumber: 'A1\u0000-\ud83d🎧' }));
+  await phone.runSync();
+
+  expect(await phone.listRows('assets')).toMatchObject([{ serialNumber: 'A1-🎧' }]);
+});
+
 describe('conflicts', () => {
   test('two devices that edit different fields offline both end with both edits', async () => {
     const { phone, tablet } = await signInTwoClients();
@@ -52,15 +61,6 @@ describe('conflicts', () => {
     const expectedAssets = [{ name: 'Work laptop', room: 'Office' }];
     expect(await phone.listRows('assets')).toMatchObject(expectedAssets);
     expect(await tablet.listRows('assets')).toMatchObject(expectedAssets);
-  });
-
-  test('an edit with invisible pasted characters is saved without them', async () => {
-    const { phone } = await signInTwoClients();
-
-    await phone.commitMutations(buildEdit({ serialNumber: 'A1\u0000-\ud83d🎧' }));
-    await phone.runSync();
-
-    expect(await phone.listRows('assets')).toMatchObject([{ serialNumber: 'A1-🎧' }]);
   });
 
   test('a deletion wins over a later edit', async () => {

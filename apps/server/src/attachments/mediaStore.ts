@@ -38,7 +38,7 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   return null;
 }
 
-/** Makes a new or renamed entry of `directory` survive a power failure. */
+/** Makes a new or renamed entry of `directory` durable across a power failure. */
 async function flushDirectory(directory: string): Promise<void> {
   const handle = await open(directory);
   try {

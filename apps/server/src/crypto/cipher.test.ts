@@ -12,9 +12,9 @@ test('decrypts what it encrypted', () => {
 test('decrypts what it encrypted in chunks', async () => {
   const chunks = Readable.from([Buffer.from('Order '), Buffer.from('1042')]);
 
-  const encrypted = await buffer(cipher.encryptChunks(chunks));
+  const ciphertext = await buffer(cipher.encryptChunks(chunks));
 
-  expect(cipher.decrypt(encrypted).toString()).toBe('Order 1042');
+  expect(cipher.decrypt(ciphertext).toString()).toBe('Order 1042');
 });
 
 test('encrypts equal plaintexts differently', () => {
@@ -22,14 +22,14 @@ test('encrypts equal plaintexts differently', () => {
 });
 
 test('refuses modified ciphertext', () => {
-  const encrypted = cipher.encrypt(plaintext);
-  encrypted[14] ^= 1;
+  const ciphertext = cipher.encrypt(plaintext);
+  ciphertext[14] ^= 1;
 
-  expect(() => cipher.decrypt(encrypted)).toThrow('unable to authenticate data');
+  expect(() => cipher.decrypt(ciphertext)).toThrow('unable to authenticate data');
 });
 
 test('refuses ciphertext of another secret', () => {
-  const encrypted = createCipher('second secret').encrypt(plaintext);
+  const ciphertext = createCipher('second secret').encrypt(plaintext);
 
-  expect(() => cipher.decrypt(encrypted)).toThrow('unable to authenticate data');
+  expect(() => cipher.decrypt(ciphertext)).toThrow('unable to authenticate data');
 });

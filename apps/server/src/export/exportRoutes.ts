@@ -16,15 +16,15 @@ import { getAuthenticatedUserId } from '../auth/authentication';
 import { parseInput } from '../http/parseInput';
 import { createExport, type ExportDependencies } from './exportService';
 
-function requireForScope(type: ExportScope['type'], schema: Joi.Schema): Joi.Schema {
+function requireFieldForScope(type: ExportScope['type'], schema: Joi.Schema): Joi.Schema {
   return schema.when('type', { is: type, then: Joi.required(), otherwise: Joi.forbidden() });
 }
 
 const scopeSchema = Joi.object({
   type: Joi.valid('all', 'losses', 'room', 'category', 'selection').required(),
-  room: requireForScope('room', nameSchema),
-  category: requireForScope('category', Joi.valid(...CATEGORIES)),
-  assetIds: requireForScope('selection', Joi.array().items(uuidSchema)),
+  room: requireFieldForScope('room', nameSchema),
+  category: requireFieldForScope('category', Joi.valid(...CATEGORIES)),
+  assetIds: requireFieldForScope('selection', Joi.array().items(uuidSchema)),
 });
 
 // Intl.Locale throws for a malformed tag, which joi reports as a validation error.

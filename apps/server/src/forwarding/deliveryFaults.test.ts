@@ -133,7 +133,7 @@ describe('each of 200 messages in flight becomes exactly one purchase', () => {
   test.each([
     ['Redis', 'REDIS_URL'],
     ['PostgreSQL', 'DATABASE_URL'],
-  ])('when every connection to %s is cut', async (_serviceName, variableName) => {
+  ])('when every connection to %s is closed', async (_serviceName, variableName) => {
     const proxy = await startTcpProxy(apiServer.storage.environment[variableName]);
     cleanupSteps.push(proxy.disconnect);
     const receiver = await startRole('smtp', { [variableName]: proxy.url });

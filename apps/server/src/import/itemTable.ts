@@ -15,12 +15,12 @@ import { isPrivateColumn } from './privateColumns';
 const MAX_CELL_LENGTH = 2000;
 const MIN_RECOGNIZED_HEADER_COUNT = 2;
 const NUMERIC_CELL_PATTERN = /^\P{L}*\d\P{L}*$/u;
-/** A delimiter and then a line break: a stray quote has joined several rows into one name. */
+/** A delimiter and then a line break: an unmatched quote has joined several rows into one name. */
 const JOINED_ROWS_PATTERN = /[,;\t|]\S.*\n/;
 
 export type ItemRow = TableRow & {
   sheetName: string | null;
-  /** True when a stray delimiter or quote has shifted the row's cells. `cells` is then empty. */
+  /** True when an extra delimiter or quote has shifted the row's cells. `cells` is then empty. */
   hasExtraCells: boolean;
   /** Valid only while the name and merchant columns are the guessed ones. */
   classification?: NameClassification;

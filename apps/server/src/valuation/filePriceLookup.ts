@@ -45,7 +45,7 @@ export function createFilePriceLookup(
     logger.info({ path, ...counts }, 'Loaded the price file');
   }
 
-  async function reloadIfChanged(path: string): Promise<void> {
+  async function reloadFileIfChanged(path: string): Promise<void> {
     const version = await getFileVersion(path);
     if (version === loadedVersion) {
       return;
@@ -63,7 +63,7 @@ export function createFilePriceLookup(
       if (filePath === undefined) {
         return [];
       }
-      await runExclusively(reloadIfChanged, filePath);
+      await runExclusively(reloadFileIfChanged, filePath);
       return queries.flatMap((query) => {
         const prices = pricesByProductKey.get(createProductKey(query)) ?? [];
         return prices.map((price) => ({ query, ...price }));

@@ -117,7 +117,7 @@ describe('nightly revaluation', () => {
     expect(calculateAssetValue(laptop, '2027-02-08').basis).toBe('depreciation');
   });
 
-  test('a manual value survives', async () => {
+  test('a manual value is retained', async () => {
     const owner = await createLaptopOwner({ manualValueMinor: 90_000 });
 
     await runRevaluation();

@@ -55,10 +55,10 @@ export async function startRemoteServer() {
     },
   };
 
-  async function stop() {
+  async function stopServers() {
     await smallPageServer.stop();
     await server.stop();
   }
 
-  return { commands, stop };
+  return { commands, stop: stopServers };
 }

@@ -67,7 +67,7 @@ export async function addDemoEmail(
 }
 
 /** Adds five years of orders, with a refund, a PayPal duplicate and mail that is not a purchase. */
-export async function fillDemoMailbox(mailbox: FakeMailbox, now: Date): Promise<void> {
+export async function seedDemoMailbox(mailbox: FakeMailbox, now: Date): Promise<void> {
   for (const { ageDays, email } of DEMO_MESSAGES) {
     await addDemoEmail(mailbox, email, new Date(now.getTime() - ageDays * MS_PER_DAY));
   }

@@ -18,8 +18,10 @@ export function convertDecimalToMinor(decimal: string, currency: string): number
     return null;
   }
   // The exponent shifts the digits exactly; 1.005 * 100 would give 100.49999999999999.
-  const scaled = Number(`0${integerDigits}.${fractionDigits}e${getMinorUnitDigits(currency)}`);
-  const magnitude = Math.round(scaled);
+  const unroundedMinor = Number(
+    `0${integerDigits}.${fractionDigits}e${getMinorUnitDigits(currency)}`,
+  );
+  const magnitude = Math.round(unroundedMinor);
   return sign === '-' && magnitude > 0 ? -magnitude : magnitude;
 }
 

@@ -13,10 +13,13 @@ const COUNTRY_LAST_PATTERN = new RegExp(`${DOLLARS} ?${COUNTRY}`, 'g');
 
 /** Rewrites a book's "$18.00 US $24.00 CAN" or "U.S. $18.00 Canada $24.00" with currency codes. */
 export function normalizeCountryPrices(text: string): string {
-  const prefixed = [...text.matchAll(COUNTRY_FIRST_PATTERN)];
-  const suffixed = [...text.matchAll(COUNTRY_LAST_PATTERN)];
+  const countryFirstMatches = [...text.matchAll(COUNTRY_FIRST_PATTERN)];
+  const countryLastMatches = [...text.matchAll(COUNTRY_LAST_PATTERN)];
   // A country between two prices matches both patterns, so the pattern with more matches applies.
-  const matches = prefixed.length > suffixed.length ? prefixed : suffixed;
+  const matches =
+    countryFirstMatches.length > countryLastMatches.length
+      ? countryFirstMatches
+      : countryLastMatches;
   return matches.reduce((result, { 0: printedPrice, groups }) => {
     const { country = '', digits = '' } = groups ?? {};
     const currency = CURRENCY_BY_COUNTRY_INITIAL[country.charAt(0)] ?? '';

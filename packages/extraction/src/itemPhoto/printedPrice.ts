@@ -15,7 +15,7 @@ import { isMostlyTexture } from './texture';
 type Candidate = Money & { height: number };
 
 /** The text on either side of an amount, up to the next amount. */
-type AmountContext = { before: string; after: string };
+type AmountContext = { textBefore: string; textAfter: string };
 
 const PRICE_LABELS = compileLabels('priceLabel');
 const OTHER_AMOUNT_LABELS = extendLabels(
@@ -48,11 +48,11 @@ function joinAdjacentWords(box: OcrLine, wordBoxes: OcrLine[]): string {
 
 function isSellingPrice(
   { mark, digits }: PrintedAmount,
-  { before, after }: AmountContext,
+  { textBefore, textAfter }: AmountContext,
   isPriceTag: boolean,
 ): boolean {
-  const labelKey = createKey(before);
-  if (OTHER_AMOUNT_LABELS.matchesPart(labelKey) || OTHER_AMOUNT_SUFFIX_PATTERN.test(after)) {
+  const labelKey = createKey(textBefore);
+  if (OTHER_AMOUNT_LABELS.matchesPart(labelKey) || OTHER_AMOUNT_SUFFIX_PATTERN.test(textAfter)) {
     return false;
   }
   const hasSeparator = SEPARATOR_PATTERN.test(digits);
@@ -61,18 +61,18 @@ function isSellingPrice(
   }
   // OCR reads textures as digits and symbols, so an amount without a mark or cents needs context.
   const hasContext =
-    PRICE_LABELS.matchesEnd(labelKey) || (isPriceTag && !hasLetter(before + after));
+    PRICE_LABELS.matchesEnd(labelKey) || (isPriceTag && !hasLetter(textBefore + textAfter));
   return hasContext && !AMBIGUOUS_AMOUNT_PATTERN.test(`${mark ?? ''}${digits}`);
 }
 
 function listPrices(line: Line, homeCurrency: string, isPriceTag: boolean): Money[] {
   const { text, amounts } = line;
   return amounts.flatMap((amount, index) => {
-    const before = text.slice(amounts[index - 1]?.endIndex, amount.startIndex);
-    const after = text.slice(amount.endIndex, amounts[index + 1]?.startIndex);
+    const textBefore = text.slice(amounts[index - 1]?.endIndex, amount.startIndex);
+    const textAfter = text.slice(amount.endIndex, amounts[index + 1]?.startIndex);
     const currency = resolveCurrency([{ ...line, amounts: [amount] }], { homeCurrency });
     const amountMinor = convertToMinor(amount, currency);
-    return amountMinor && isSellingPrice(amount, { before, after }, isPriceTag)
+    return amountMinor && isSellingPrice(amount, { textBefore, textAfter }, isPriceTag)
       ? { amountMinor, currency }
       : [];
   });

@@ -2,7 +2,7 @@ import { findBrand, isFoodName, isProductName } from '@inventory/core';
 
 import { compileLabels } from '../labels/labels';
 import { countWords } from '../labels/phraseSet';
-import { isCode, isInclusionNote, isVariant, namesKnownProduct, type NameToken } from './itemName';
+import { isCode, isInclusionNote, isKnownProductName, isVariant, type NameToken } from './itemName';
 
 const DIGITAL_FORMATS = compileLabels('digitalFormat');
 
@@ -11,7 +11,7 @@ const MAX_MODEL_WORD_COUNT = 4;
 
 function isDescription(token: NameToken): boolean {
   const isDetail = isVariant(token) || isCode(token) || isInclusionNote(token);
-  return !isDetail && namesKnownProduct(token) && !isFoodName(token.name);
+  return !isDetail && isKnownProductName(token) && !isFoodName(token.name);
 }
 
 /** Matches a brand or series such as "BILLY", and a part number such as "AB 12 345". */
@@ -45,7 +45,7 @@ export function completeName(selected: NameToken, candidates: NameToken[]): stri
   return hasModelAbove ? `${previous.name} ${selected.name}` : selected.name;
 }
 
-/** Removes a leading unit price or barcode, enclosing quotes and leftover separators. */
+/** Removes a leading unit price or barcode, enclosing quotes and remaining separators. */
 export function cleanName(name: string): string {
   return name
     .replace(/^\(\p{Sc}[\d.,]+\) |^\d{8,14} /u, '')

@@ -72,7 +72,7 @@ export function isCode({ name }: NameToken): boolean {
   return !name.includes(' ') && /\d/.test(name);
 }
 
-export function namesKnownProduct(candidate: NameToken): boolean {
+export function isKnownProductName(candidate: NameToken): boolean {
   return !isSentence(candidate) && categorizeItem({ name: candidate.name }).isMatched;
 }
 
@@ -80,7 +80,7 @@ const NAME_SIGNALS: NameSignal[] = [
   { weight: 6, isPresent: ({ isLabelled }) => isLabelled },
   { weight: 5, isPresent: ({ multiplied }) => multiplied !== null },
   { weight: 4, isPresent: repeatsImageText },
-  { weight: 2, isPresent: namesKnownProduct },
+  { weight: 2, isPresent: isKnownProductName },
   { weight: 2, isPresent: isTruncated },
   { weight: 2, isPresent: sharesRowWithPrice },
   { weight: 1.5, isPresent: isFirstInRow },

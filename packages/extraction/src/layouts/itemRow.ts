@@ -8,6 +8,6 @@ export type ItemRow = {
   prices: Price[];
   /** Discounts printed with the item, which its prices may or may not include. */
   discountMinor: number;
-  /** True when the name or the quantity is in doubt, which a matching sum cannot settle. */
+  /** True when the name or the quantity is ambiguous, which a matching sum cannot resolve. */
   isAmbiguous?: boolean;
 };

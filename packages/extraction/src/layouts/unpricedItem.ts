@@ -14,7 +14,9 @@ function findNameBelowHeading(tokens: Token[]): string | undefined {
 
 /** Names one item of an order without a list: below "Your item", or quoted in the subject. */
 export function findUnpricedItem(subject: string, tokens: Token[]): ItemRow | null {
-  const quoted = QUOTED_ITEM_PATTERN.exec(subject)?.groups;
-  const name = findNameBelowHeading(tokens) ?? quoted?.name?.trim();
-  return name ? { name, quantity: Number(quoted?.count ?? 1), prices: [], discountMinor: 0 } : null;
+  const quotedItem = QUOTED_ITEM_PATTERN.exec(subject)?.groups;
+  const name = findNameBelowHeading(tokens) ?? quotedItem?.name?.trim();
+  return name
+    ? { name, quantity: Number(quotedItem?.count ?? 1), prices: [], discountMinor: 0 }
+    : null;
 }

@@ -31,7 +31,7 @@ function joinNumberAndSign(number: Line, sign: Line): string | null {
 }
 
 /** Drops a remark such as "(2 items)", "Ground" or "****1234" between a label and its amount. */
-function dropLabelRemark(label: Line, remark: Line): string | null {
+function removeLabelRemark(label: Line, remark: Line): string | null {
   const isRemark =
     remark.text.startsWith('(') ||
     INCLUSIONS.matchesStart(remark.key) ||
@@ -97,6 +97,6 @@ function applyJoinRule(lines: Line[], joinRule: JoinRule): Line[] {
 
 /** Gives each known label and its value one line, "Label: value", however the layout split them. */
 export function joinLabelledValues(lines: Line[]): Line[] {
-  const joinRules = [joinSignAndNumber, joinNumberAndSign, dropLabelRemark, joinLabelAndValue];
+  const joinRules = [joinSignAndNumber, joinNumberAndSign, removeLabelRemark, joinLabelAndValue];
   return joinRules.reduce(applyJoinRule, lines);
 }

@@ -25,7 +25,7 @@ export function getRightX({ x, width }: OcrLine): number {
   return x + width;
 }
 
-export function overlapHorizontally(first: OcrLine, second: OcrLine): boolean {
+export function haveHorizontalOverlap(first: OcrLine, second: OcrLine): boolean {
   const overlap = Math.min(getRightX(first), getRightX(second)) - Math.max(first.x, second.x);
   return overlap >= Math.min(first.width, second.width) * MAX_OVERLAP_FRACTION;
 }

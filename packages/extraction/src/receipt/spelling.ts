@@ -6,7 +6,7 @@ const MIN_CORRECTED_WORD_LENGTH = 4;
 const SPACED_LETTERS_PATTERN = /\b(?:[a-z] ){3,}[a-z]\b/g;
 const MISREAD_LETTER_PATTERN = /[05](?<=\b[a-z]+.)(?=[a-z]*\b)/g;
 
-const LETTER_BY_LOOKALIKE: Record<string, string> = {
+const LETTER_BY_HOMOGLYPH: Record<string, string> = {
   0: 'o',
   1: 'i',
   2: 'z',
@@ -38,15 +38,15 @@ function correctWord(word: string): string {
   return STRUCTURAL_WORDS.find((label) => isWithinOneEdit(word, label)) ?? word;
 }
 
-function replaceLookalike(character: string): string {
-  return LETTER_BY_LOOKALIKE[character] ?? character;
+function replaceHomoglyph(character: string): string {
+  return LETTER_BY_HOMOGLYPH[character] ?? character;
 }
 
 /** Restores the labels in `key`: "tctal" and "t o t a l" become "total", and "ca5h" "cash". */
 export function correctLabelSpelling(key: string): string {
   return key
     .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replaceAll(' ', ''))
-    .replace(MISREAD_LETTER_PATTERN, replaceLookalike)
+    .replace(MISREAD_LETTER_PATTERN, replaceHomoglyph)
     .split(' ')
     .map(correctWord)
     .join(' ');
@@ -54,7 +54,7 @@ export function correctLabelSpelling(key: string): string {
 
 /** Returns a key that is equal for words whose characters look alike, such as "food" and "f00d". */
 export function createShapeKey(key: string): string {
-  return key.replace(/\b\p{L}\S*/gu, (word) => word.replace(/./g, replaceLookalike));
+  return key.replace(/\b\p{L}\S*/gu, (word) => word.replace(/./g, replaceHomoglyph));
 }
 
 /** Restores the letters of words in capitals: "F00D MlXER" becomes "FOOD MIXER". */

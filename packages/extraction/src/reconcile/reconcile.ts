@@ -85,7 +85,7 @@ function isAdvertising(interpretation: Interpretation, expectedSumMinor = Infini
   );
 }
 
-function judgeAgreement(interpretation: Interpretation, totals: Totals): Agreement {
+function classifyAgreement(interpretation: Interpretation, totals: Totals): Agreement {
   const [expectedSumMinor] = totals.expectedSumsMinor;
   if (expectedSumMinor === undefined) {
     return 'unverified';
@@ -111,10 +111,17 @@ export function reconcileItems(itemLists: ItemRow[][], totals: Totals): Reconcil
   }
   const [expectedSumMinor] = totals.expectedSumsMinor;
   const rows = findMaximum(itemLists, scoreList);
-  const nearest = findMaximum(listInterpretations(rows ? [rows] : []), (interpretation) =>
-    expectedSumMinor === undefined ? 0 : -Math.abs(calculateSum(interpretation) - expectedSumMinor),
+  const nearestInterpretation = findMaximum(
+    listInterpretations(rows ? [rows] : []),
+    (interpretation) =>
+      expectedSumMinor === undefined
+        ? 0
+        : -Math.abs(calculateSum(interpretation) - expectedSumMinor),
   );
-  return nearest && !isAdvertising(nearest, expectedSumMinor)
-    ? { agreement: judgeAgreement(nearest, totals), items: listItems(nearest) }
+  return nearestInterpretation && !isAdvertising(nearestInterpretation, expectedSumMinor)
+    ? {
+        agreement: classifyAgreement(nearestInterpretation, totals),
+        items: listItems(nearestInterpretation),
+      }
     : { agreement: 'unverified', items: [] };
 }

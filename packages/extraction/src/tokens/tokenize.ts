@@ -55,11 +55,15 @@ function tokenizeItemLine(line: Line, amountFormat: AmountFormat): Token[] {
   if (parseCount(line.text)?.isMarked) {
     return tokenizeText(line.text, line);
   }
-  const labelled = findLabelledQuantity(line.text);
-  const quantityTokens: Token[] = labelled
-    ? [{ kind: 'quantity', quantity: labelled.quantity, line }]
+  const labelledQuantity = findLabelledQuantity(line.text);
+  const quantityTokens: Token[] = labelledQuantity
+    ? [{ kind: 'quantity', quantity: labelledQuantity.quantity, line }]
     : [];
-  const prices = splitTrailingPrices(labelled?.rest ?? removePriceRemark(line), line, amountFormat);
+  const prices = splitTrailingPrices(
+    labelledQuantity?.rest ?? removePriceRemark(line),
+    line,
+    amountFormat,
+  );
   // The one word before a negative amount is a coupon code.
   const isCouponCode = prices.tokens[0]?.kind === 'summary' && /^\S+(?: \()?$/.test(prices.rest);
   const textTokens = isCouponCode ? [] : tokenizeText(prices.rest, line);

@@ -21,7 +21,7 @@ const HEADPHONES = buildItem('Sony WH-1000XM5 headphones', {
   modelNumber: 'WH-1000XM5',
 });
 
-/** Fixes what is read, so that each state is independent of text recognition. */
+/** Stubs the extraction result, so that each state is independent of text recognition. */
 function stubExtraction(
   overrides: Partial<ExtractionResult> = {},
   suggestedPrice: ExtractionResponse['suggestedPrice'] = null,

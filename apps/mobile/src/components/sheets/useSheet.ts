@@ -6,6 +6,6 @@ type SheetState = { open: () => void; close: () => void; props: SheetVisibilityP
 /** Holds the state of one sheet: `<ConfirmSheet {...sheet.props} />`. */
 export function useSheet(): SheetState {
   const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
-  return { open: () => setIsOpen(true), close, props: { isOpen, onClose: close } };
+  const closeSheet = (): void => setIsOpen(false);
+  return { open: () => setIsOpen(true), close: closeSheet, props: { isOpen, onClose: closeSheet } };
 }

@@ -3,7 +3,7 @@ import { rankEntries, selectSuggestedCategory } from './suggestions';
 const EMPTY_FORM = { name: '', category: 'other' };
 const EXTRACTED_BOOK = { name: 'The Sofa', category: 'books' };
 
-function suggestForName(name, initialValues, categoryByNameKey = new Map()) {
+function suggestCategoryForName(name, initialValues, categoryByNameKey = new Map()) {
   return selectSuggestedCategory({ name, merchant: '' }, initialValues, categoryByNameKey);
 }
 
@@ -19,18 +19,20 @@ describe('rankEntries', () => {
 
 describe('selectSuggestedCategory', () => {
   test('prefers the category that the user selected earlier for the name', () => {
-    expect(suggestForName('Laptop', EMPTY_FORM, new Map([['laptop', 'office']]))).toBe('office');
+    expect(suggestCategoryForName('Laptop', EMPTY_FORM, new Map([['laptop', 'office']]))).toBe(
+      'office',
+    );
   });
 
   test('retains an extracted category while the name is unchanged', () => {
-    expect(suggestForName('The Sofa', EXTRACTED_BOOK)).toBe('books');
+    expect(suggestCategoryForName('The Sofa', EXTRACTED_BOOK)).toBe('books');
   });
 
   test('replaces an extracted category when the new name matches another', () => {
-    expect(suggestForName('Laptop', EXTRACTED_BOOK)).toBe('electronics');
+    expect(suggestCategoryForName('Laptop', EXTRACTED_BOOK)).toBe('electronics');
   });
 
   test('retains an extracted category when the new name matches none', () => {
-    expect(suggestForName('Middlemarch', EXTRACTED_BOOK)).toBe('books');
+    expect(suggestCategoryForName('Middlemarch', EXTRACTED_BOOK)).toBe('books');
   });
 });

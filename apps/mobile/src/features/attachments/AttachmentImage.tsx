@@ -24,7 +24,7 @@ export function AttachmentImage({
       {...imageProps}
       source={{ uri }}
       recyclingKey={uri}
-      // A disk cache would be a second copy that survives signing out.
+      // A disk cache would be a second copy that persists after signing out.
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}
     />

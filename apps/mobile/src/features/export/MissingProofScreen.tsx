@@ -24,8 +24,8 @@ function sortByAmountPaid(
 ): PricedAsset[] {
   return assets
     .map((asset) => {
-      const paid = { amountMinor: calculateAmountPaid(asset), currency: asset.currency };
-      return { asset, paidMinor: convertCurrency(paid, homeCurrency, exchangeRates) ?? 0 };
+      const amountPaid = { amountMinor: calculateAmountPaid(asset), currency: asset.currency };
+      return { asset, paidMinor: convertCurrency(amountPaid, homeCurrency, exchangeRates) ?? 0 };
     })
     .sort((first, second) => second.paidMinor - first.paidMinor)
     .map(({ asset }) => asset);

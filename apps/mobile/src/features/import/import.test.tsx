@@ -14,7 +14,7 @@ async function openImportScreen() {
 }
 
 async function chooseFile(content, overrides = {}) {
-  device.queueDocument({ name: 'things.csv', mimeType: 'text/csv', content, ...overrides });
+  device.queueDocument({ name: 'items.csv', mimeType: 'text/csv', content, ...overrides });
   await pressButton('Choose a file');
 }
 
@@ -38,7 +38,7 @@ test('undoes an import after leaving its screen', async () => {
   await pressButton('See your inventory');
   await openImportScreen();
 
-  await pressButton(/^things.csv, 1 item/);
+  await pressButton(/^items.csv, 1 item/);
   await pressButton('Delete items');
   await screen.findByText('Import undone');
   await pressButton('Back');

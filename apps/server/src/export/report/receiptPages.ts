@@ -82,7 +82,7 @@ function createFrame(
   page: PdfPage,
   height: number,
 ): Block {
-  function draw(top: number): void {
+  function drawFrame(top: number): void {
     const frame: Rectangle = {
       left: PAGE_MARGIN + CELL_PADDING,
       top: top + CELL_PADDING,
@@ -99,7 +99,7 @@ function createFrame(
       UNAVAILABLE_PAGE.draw(document, frame);
     }
   }
-  return { height, draw };
+  return { height, draw: drawFrame };
 }
 
 export async function countReceiptPages(context: ReportContext): Promise<number> {

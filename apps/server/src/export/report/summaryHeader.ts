@@ -7,7 +7,7 @@ import { COLORS, PAGE_MARGIN, TEXT_STYLES } from './reportTheme';
 import { layOutText, type Paragraph } from './typesetter';
 
 const HERO_GAP = 24;
-const FACT_WIDTH = 96;
+const FIELD_WIDTH = 96;
 const TILE_GAP = 8;
 const TILE_PADDING = 13;
 const TILE_RADIUS = 12;
@@ -23,36 +23,36 @@ export function createHero({ document, claim, title, locale, contentWidth }: Rep
     { text: subtitle, style: TEXT_STYLES.heroSubtitle },
   ];
   const heading = layOutText(document, headingParagraphs, contentWidth);
-  const facts = [
-    { label: 'Owner', value: claim.email, width: contentWidth - 3 * FACT_WIDTH },
+  const fields = [
+    { label: 'Owner', value: claim.email, width: contentWidth - 3 * FIELD_WIDTH },
     {
       label: lossDate === null ? 'Values as of' : 'Date of loss',
       value: formatDate(claim.date, locale),
     },
     { label: 'Prepared on', value: formatDate(claim.today, locale) },
     { label: 'Totals in', value: claim.conversion.homeCurrency },
-  ].map(({ label, value, width = FACT_WIDTH }) => {
+  ].map(({ label, value, width = FIELD_WIDTH }) => {
     const paragraphs = [
       { text: label, style: TEXT_STYLES.heroCaption },
       { text: value, style: TEXT_STYLES.heroBody },
     ];
     return { width, box: layOutText(document, paragraphs, width - TILE_GAP) };
   });
-  const height = heading.height + Math.max(...facts.map(({ box }) => box.height)) + 2 * HERO_GAP;
+  const height = heading.height + Math.max(...fields.map(({ box }) => box.height)) + 2 * HERO_GAP;
 
-  function draw(top: number): void {
+  function drawHero(top: number): void {
     const gradient = document.linearGradient(0, 0, document.page.width, top + height);
     gradient.stop(0, COLORS.heroStart).stop(1, COLORS.heroEnd);
     document.rect(0, 0, document.page.width, top + height).fill(gradient);
     heading.draw(PAGE_MARGIN, top);
     let left = PAGE_MARGIN;
-    for (const { width, box } of facts) {
+    for (const { width, box } of fields) {
       box.draw(left, top + heading.height + HERO_GAP);
       left += width;
     }
   }
 
-  return { height, draw };
+  return { height, draw: drawHero };
 }
 
 function listTileContents({ claim, locale }: ReportContext): Paragraph[][] {
@@ -90,7 +90,7 @@ export function createTotalTiles(context: ReportContext): Block {
   );
   const height = Math.max(...boxes.map((box) => box.height)) + 2 * TILE_PADDING;
 
-  function draw(top: number): void {
+  function drawTiles(top: number): void {
     boxes.forEach((box, index) => {
       const left = PAGE_MARGIN + index * (tileWidth + TILE_GAP);
       document.roundedRect(left, top, tileWidth, height, TILE_RADIUS).fill(COLORS.background);
@@ -98,5 +98,5 @@ export function createTotalTiles(context: ReportContext): Block {
     });
   }
 
-  return { height, draw };
+  return { height, draw: drawTiles };
 }

@@ -58,7 +58,7 @@ const SIGNS_BY_CURRENCY: Record<string, RegExp[]> = {
 };
 /** Where these are the currency, a decimal comma shows that a receipt is from abroad. */
 const DECIMAL_POINT_CURRENCIES = ['USD', 'GBP', 'AUD', 'NZD', 'INR', 'MYR', 'SGD', 'JPY', 'CNY'];
-/** OCR reads a stray 5, S or 8 as a currency symbol, but not this many. */
+/** OCR misreads an occasional 5, S or 8 as a currency symbol, but not this many. */
 const MIN_RELIABLE_SYMBOL_COUNT = 3;
 const MIN_CONCLUSIVE_SIGN_COUNT = 2;
 
@@ -86,18 +86,19 @@ export function findReceiptCurrency(lines: Line[], homeCurrency: string): string
   const priceLines = lines.map((line) => ({ ...line, amounts: line.amounts.filter(isPrice) }));
   const amounts = priceLines.flatMap((line) => line.amounts);
   const marks = amounts.flatMap(({ mark }) => mark ?? []);
-  const local = findLocalCurrency(lines, homeCurrency);
-  const isMalaysian = local?.currency === 'MYR' && local.signCount >= MIN_CONCLUSIVE_SIGN_COUNT;
+  const localCurrency = findLocalCurrency(lines, homeCurrency);
+  const isMalaysian =
+    localCurrency?.currency === 'MYR' && localCurrency.signCount >= MIN_CONCLUSIVE_SIGN_COUNT;
   // "$" is the ringgit's former symbol, which some tills still print.
   if (isMalaysian && marks.every((mark) => mark === '$')) {
-    return local.currency;
+    return localCurrency.currency;
   }
   const hasDecimalComma =
     amounts.filter(({ digits }) => /,\d\d$/.test(digits)).length > amounts.length / 2;
   const isFromAbroad = hasDecimalComma && DECIMAL_POINT_CURRENCIES.includes(homeCurrency);
   const likelyCurrency =
     marks.find((mark) => CURRENCY_CODES.includes(mark)) ??
-    local?.currency ??
+    localCurrency?.currency ??
     (isFromAbroad ? 'EUR' : undefined);
   const areMarksReliable = marks.length >= Math.min(MIN_RELIABLE_SYMBOL_COUNT, amounts.length / 2);
   return likelyCurrency !== undefined && (marks.length === 0 || !areMarksReliable)

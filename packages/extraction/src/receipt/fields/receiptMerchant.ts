@@ -42,7 +42,7 @@ function selectName(
     const name = readLetterheadName(row);
     return name === null ? [] : { name, row };
   });
-  const best = findMaximum(
+  const bestCandidate = findMaximum(
     candidates,
     ({ name, row }, index) =>
       (mentions.some((mention) => mention.includes(createCompactKey(name))) ? SCORES.mention : 0) +
@@ -51,7 +51,7 @@ function selectName(
       (getTextHeight(row) > minLargeHeight ? SCORES.largeText : 0) -
       index,
   );
-  return best && capitalizeName(best.name).slice(0, MAX_SHORT_TEXT_LENGTH);
+  return bestCandidate && capitalizeName(bestCandidate.name).slice(0, MAX_SHORT_TEXT_LENGTH);
 }
 
 function findWebsiteName(rows: ReceiptRow[]): string | undefined {

@@ -98,9 +98,11 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
   const hasQuantityLabel =
     QUANTITY_LABELS.matchesPart(createKey(label).replace(/\d/g, ' ')) &&
     !COUNTED_UNIT_PATTERN.test(label);
-  const labelled = hasQuantityLabel ? findLabelledQuantity(label) : null;
-  const multiplied = MULTIPLIED_NAME_PATTERN.exec(label);
-  const words = (labelled?.rest ?? label.slice(multiplied?.[0].length)).split(' ').filter(Boolean);
+  const labelledQuantity = hasQuantityLabel ? findLabelledQuantity(label) : null;
+  const multipliedNameMatch = MULTIPLIED_NAME_PATTERN.exec(label);
+  const words = (labelledQuantity?.rest ?? label.slice(multipliedNameMatch?.[0].length))
+    .split(' ')
+    .filter(Boolean);
   const columnsIndex = findColumnsIndex(words, cellStarts);
   const nameIndex = words.findIndex(
     (word, index) => index >= columnsIndex || !isPrefix(word, words[index + 1] ?? ''),
@@ -113,7 +115,8 @@ export function parseDescription(label: string, cellStarts: Set<string>): Descri
     hasName: NAME_WORD_PATTERN.test(name),
     hasLeadingCode: leadingWords.some(isLeadingCode),
     leadingNumber: leadingNumber === undefined ? null : parseInt(leadingNumber, 10),
-    statedQuantity: labelled?.quantity ?? (multiplied && Number(multiplied[1])),
+    statedQuantity:
+      labelledQuantity?.quantity ?? (multipliedNameMatch && Number(multipliedNameMatch[1])),
     columns: words
       .slice(columnsIndex)
       .filter((word) => !isProductCode(word))

@@ -6,7 +6,7 @@ import {
   getCenterX,
   getCenterY,
   listNeighbors,
-  overlapHorizontally,
+  haveHorizontalOverlap,
 } from '../boxes';
 
 /** Rows have `slope` at the page's middle. Perspective adds `slopeChange` from top to bottom. */
@@ -46,7 +46,7 @@ function estimateRotation(neighbors: Neighbors): number {
 /** Returns, for each box, its pairs with the boxes to its left. */
 function listRowPairs(neighbors: Neighbors, getPosition: GetPosition): BoxPair[][] {
   const pairs = neighbors
-    .filter(([upper, lower]) => !overlapHorizontally(upper, lower))
+    .filter(([upper, lower]) => !haveHorizontalOverlap(upper, lower))
     .map(([upper, lower]) => ({
       rightBox: upper.x > lower.x ? upper : lower,
       deltaX: getCenterX(lower) - getCenterX(upper),

@@ -1,7 +1,7 @@
 import type { OcrLine } from '@inventory/core';
 
 import { sumValues } from '../../collections';
-import { calculateMedian, getCenterY, listNeighbors, overlapHorizontally } from '../boxes';
+import { calculateMedian, getCenterY, listNeighbors, haveHorizontalOverlap } from '../boxes';
 
 /** The boxes of one row, from left to right. */
 export type PrintedRow = OcrLine[];
@@ -21,7 +21,7 @@ function canMerge(first: PrintedRow, second: PrintedRow): boolean {
   return (
     boxes.length <= MAX_CELL_COUNT &&
     Math.abs(calculateRowY(first) - calculateRowY(second)) <= maxOffset &&
-    !first.some((box) => second.some((other) => overlapHorizontally(box, other)))
+    !first.some((box) => second.some((other) => haveHorizontalOverlap(box, other)))
   );
 }
 
@@ -29,7 +29,7 @@ function canMerge(first: PrintedRow, second: PrintedRow): boolean {
 export function buildPrintedRows(boxes: OcrLine[]): PrintedRow[] {
   const pairs = listNeighbors(boxes, NEIGHBOR_COUNT)
     .map(([upper, lower]) => ({ upper, lower, offset: getCenterY(lower) - getCenterY(upper) }))
-    .filter(({ upper, lower }) => !overlapHorizontally(upper, lower))
+    .filter(({ upper, lower }) => !haveHorizontalOverlap(upper, lower))
     .sort((first, second) => first.offset - second.offset);
   const rowByBox = new Map(boxes.map((box) => [box, [box]]));
   for (const { upper, lower } of pairs) {
@@ -51,7 +51,7 @@ export function listColumnFields(labelRow: PrintedRow, valueRow: PrintedRow = []
     return [];
   }
   return labelRow.flatMap((label) => {
-    const value = valueRow.find((cell) => overlapHorizontally(label, cell));
+    const value = valueRow.find((cell) => haveHorizontalOverlap(label, cell));
     return value ? `${label.text}: ${value.text}` : [];
   });
 }

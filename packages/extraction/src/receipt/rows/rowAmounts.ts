@@ -39,28 +39,28 @@ export function parseDecimal(text: string): number {
 
 function matchCountBefore(text: string, amount: PrintedAmount): MultiplierMatch | null {
   const textBefore = text.slice(0, amount.startIndex).slice(-MAX_MULTIPLIER_LENGTH);
-  const before = COUNT_BEFORE_PATTERN.exec(textBefore);
+  const countMatch = COUNT_BEFORE_PATTERN.exec(textBefore);
   const perUnit = PER_UNIT_PATTERN.exec(text.slice(amount.endIndex));
   const atSign = / ?@ ?$/.exec(textBefore);
-  if (!before && !perUnit && !atSign) {
+  if (!countMatch && !perUnit && !atSign) {
     return null;
   }
   return {
-    count: before ? parseDecimal(before.groups?.count ?? '') : null,
+    count: countMatch ? parseDecimal(countMatch.groups?.count ?? '') : null,
     amount,
-    startIndex: amount.startIndex - ((before ?? atSign)?.[0].length ?? 0),
+    startIndex: amount.startIndex - ((countMatch ?? atSign)?.[0].length ?? 0),
     endIndex: amount.endIndex + (perUnit?.[0].length ?? 0),
   };
 }
 
 function matchCountAfter(text: string, amount: PrintedAmount): MultiplierMatch | null {
-  const after = COUNT_AFTER_PATTERN.exec(text.slice(amount.endIndex));
+  const countMatch = COUNT_AFTER_PATTERN.exec(text.slice(amount.endIndex));
   return (
-    after && {
-      count: parseDecimal(after.groups?.count ?? ''),
+    countMatch && {
+      count: parseDecimal(countMatch.groups?.count ?? ''),
       amount,
       startIndex: amount.startIndex,
-      endIndex: amount.endIndex + after[0].length,
+      endIndex: amount.endIndex + countMatch[0].length,
     }
   );
 }
