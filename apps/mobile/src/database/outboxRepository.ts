@@ -1,6 +1,7 @@
 import type { Mutation } from '@inventory/core';
 import type { SqlDatabase } from '../device/deviceServices';
 import { selectDocuments } from './selectDocuments';
+import { selectRowCount } from './selectRowCount';
 
 export type PendingMutation = {
   mutation: Mutation;
@@ -27,10 +28,8 @@ export function listPendingMutations(
   return selectDocuments(connection, sql, [limit]);
 }
 
-export async function countPendingMutations(connection: SqlDatabase): Promise<number> {
-  const sql = 'select count(*) as rowCount from outbox';
-  const [row] = await connection.getAllAsync<{ rowCount: number }>(sql, []);
-  return row?.rowCount ?? 0;
+export function countPendingMutations(connection: SqlDatabase): Promise<number> {
+  return selectRowCount(connection, 'select 1 from outbox');
 }
 
 export async function deletePendingMutations(

@@ -2,6 +2,7 @@ import type { Attachment } from '@inventory/core';
 import type { ApiFailureCode } from '../api';
 import type { SqlDatabase } from '../device/deviceServices';
 import { selectDocuments } from './selectDocuments';
+import { selectRowCount } from './selectRowCount';
 
 /** The server will refuse the same request again, so only the user retries it. */
 export type RefusedUpload = { attachment: Attachment; refusalCode: ApiFailureCode };
@@ -29,10 +30,8 @@ export async function enqueueStoredFiles(connection: SqlDatabase): Promise<void>
 }
 
 /** An upload whose mutation is in the outbox is counted with that mutation. */
-export async function countUploads(connection: SqlDatabase): Promise<number> {
-  const sql = `select count(*) as rowCount from uploads where ${IS_MUTATION_PUSHED}`;
-  const [row] = await connection.getAllAsync<{ rowCount: number }>(sql, []);
-  return row?.rowCount ?? 0;
+export function countUploads(connection: SqlDatabase): Promise<number> {
+  return selectRowCount(connection, `select 1 from uploads where ${IS_MUTATION_PUSHED}`);
 }
 
 /** Returns one attachment of each file that can be sent now, in commit order. */
