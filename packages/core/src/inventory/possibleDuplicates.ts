@@ -28,3 +28,21 @@ export function hasSimilarPayment(paymentIndex: ReadonlySet<string>, payment: Pa
     return key !== null && paymentIndex.has(key);
   });
 }
+
+/**
+ * Returns a purchase with the same total and currency within 3 days of `payment`.
+ * @param payment - Has an `id` when it is itself one of `purchases`.
+ */
+export function findSimilarPurchase(
+  purchases: Iterable<Purchase>,
+  payment: Payment & { id?: string },
+): Purchase | undefined {
+  const paymentIndex = createPaymentIndex([payment]);
+  return [...purchases].find(
+    (purchase) =>
+      // Comparing the totals first avoids creating keys for every purchase.
+      purchase.totalMinor === payment.totalMinor &&
+      purchase.id !== payment.id &&
+      hasSimilarPayment(paymentIndex, purchase),
+  );
+}

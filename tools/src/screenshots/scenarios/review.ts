@@ -19,6 +19,7 @@ const QUESTION_ORDERS = [
     unitPriceMinor: 20_995,
     reviewReason: 'possible_return',
   }),
+  createOrder('REI', 'gmail', { name: 'Floor pump', category: 'sports', unitPriceMinor: 5_400 }),
   createOrder('PayPal', 'gmail', {
     name: 'Bike floor pump',
     category: 'sports',

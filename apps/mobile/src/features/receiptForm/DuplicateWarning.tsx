@@ -1,4 +1,4 @@
-import { createPaymentIndex, hasSimilarPayment, type ExtractionResult } from '@inventory/core';
+import { findSimilarPurchase, type ExtractionResult } from '@inventory/core';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,10 +18,7 @@ export function DuplicateWarning({ form, result }: DuplicateWarningProps): React
     name: ['orderDate', 'currency'],
   });
   const totalMinor = getPrintedTotalMinor(result, currency);
-  const receiptIndex = createPaymentIndex([{ totalMinor, currency, orderDate }]);
-  const duplicate = [...purchases].find(
-    (purchase) => purchase.totalMinor === totalMinor && hasSimilarPayment(receiptIndex, purchase),
-  );
+  const duplicate = findSimilarPurchase(purchases, { totalMinor, currency, orderDate });
 
   if (!duplicate?.orderDate) {
     return null;

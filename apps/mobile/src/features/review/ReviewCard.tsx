@@ -1,6 +1,7 @@
 import {
   calculateAmountPaid,
   countDaysBetween,
+  findSimilarPurchase,
   PURCHASE_SOURCE_LABELS,
   type Asset,
   type CalendarDate,
@@ -43,16 +44,29 @@ function AmountPaid({ asset }: { asset: Asset }): ReactElement | null {
   );
 }
 
-type ReviewCardProps = { asset: Asset; purchase: Purchase | undefined; today: CalendarDate };
+type ReviewCardProps = {
+  asset: Asset;
+  purchaseById: ReadonlyMap<string, Purchase>;
+  today: CalendarDate;
+};
 
-function UnmemoizedReviewCard({ asset, purchase, today }: ReviewCardProps): ReactElement {
+function UnmemoizedReviewCard({ asset, purchaseById, today }: ReviewCardProps): ReactElement {
   const styles = useStyles();
-  const { formatDate } = useFormatters();
-  const { label, explanation } = describeReviewReason(asset.reviewReason, purchase?.source);
+  const formatters = useFormatters();
+  const purchase = purchaseById.get(asset.purchaseId);
+  const similarPurchase =
+    purchase && asset.reviewReason === 'possible_duplicate'
+      ? findSimilarPurchase(purchaseById.values(), purchase)
+      : undefined;
+  const { label, explanation } = describeReviewReason(
+    asset.reviewReason,
+    { source: purchase?.source, similarPurchase },
+    formatters,
+  );
   const subtitle = joinDetails(
     purchase?.merchant,
     asset.purchaseDate &&
-      formatDate(asset.purchaseDate, selectDateStyle(asset.purchaseDate, today)),
+      formatters.formatDate(asset.purchaseDate, selectDateStyle(asset.purchaseDate, today)),
     purchase && PURCHASE_SOURCE_LABELS[purchase.source],
   );
 

@@ -79,7 +79,7 @@ function ReviewContent({ assets, purchaseById }: ReviewContentProps): ReactEleme
         data={reviewAssets}
         keyExtractor={({ id }) => id}
         renderItem={({ item: asset }) => (
-          <ReviewCard asset={asset} purchase={purchaseById.get(asset.purchaseId)} today={today} />
+          <ReviewCard asset={asset} purchaseById={purchaseById} today={today} />
         )}
         ListHeaderComponent={<ReviewListHeader assetCount={reviewAssets.length} />}
         // The default would leave a card that Undo restores at the top outside the viewport.

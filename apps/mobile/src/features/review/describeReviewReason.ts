@@ -1,10 +1,30 @@
-import type { PurchaseSource, ReviewReason } from '@inventory/core';
+import type { Purchase, PurchaseSource, ReviewReason } from '@inventory/core';
+import type { Formatters } from '../../formatting';
 
 type ReasonDescription = { label: string; explanation?: string };
 
+type ReasonContext = {
+  source: PurchaseSource | undefined;
+  /** The purchase that a `possible_duplicate` resembles. Undefined once it is deleted. */
+  similarPurchase: Purchase | undefined;
+};
+
+function describeSimilarPurchase(
+  purchase: Purchase | undefined,
+  { formatDate, formatPrice }: Formatters,
+): string {
+  if (!purchase?.orderDate || purchase.totalMinor === null) {
+    return 'Another order from around that day had the same total.';
+  }
+  const orderText = purchase.merchant ? `Your order from ${purchase.merchant}` : 'Another order';
+  const totalText = formatPrice({ amountMinor: purchase.totalMinor, currency: purchase.currency });
+  return `${orderText} on ${formatDate(purchase.orderDate)} also came to ${totalText}.`;
+}
+
 export function describeReviewReason(
   reason: ReviewReason | null,
-  source: PurchaseSource | undefined,
+  { source, similarPurchase }: ReasonContext,
+  formatters: Formatters,
 ): ReasonDescription {
   const documentName = source === 'file_import' ? 'file' : 'email';
   switch (reason) {
@@ -24,7 +44,7 @@ export function describeReviewReason(
     case 'possible_duplicate':
       return {
         label: 'You may already have this',
-        explanation: 'Another order from around that day has the same total.',
+        explanation: describeSimilarPurchase(similarPurchase, formatters),
       };
     case 'possible_return':
       return {
