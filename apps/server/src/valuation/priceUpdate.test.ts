@@ -55,3 +55,14 @@ test('retains the user’s price of a renamed asset', () => {
 
   expect(selectPriceUpdate(asset, undefined, TODAY)).toBeNull();
 });
+
+test('retains the unlisted price of a split or imported asset under its current name', () => {
+  const asset = { ...PRICED_LAPTOP, marketPriceQuery: null };
+
+  expect(selectPriceUpdate(asset, undefined, TODAY)).toEqual({
+    marketPriceMinor: 60_000,
+    marketPriceDate: '2027-01-25',
+    marketPriceSource: 'price_file',
+    marketPriceQuery: 'Laptop',
+  });
+});

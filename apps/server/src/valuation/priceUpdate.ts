@@ -40,11 +40,17 @@ function isStoredPriceCurrent(
   );
 }
 
-function hasPriceOfAnotherName(asset: AssetPriceState): boolean {
-  return (
-    asset.marketPriceSource === 'price_file' &&
-    listPriceQueries(asset).every((query) => query !== asset.marketPriceQuery)
-  );
+/** Clears a price from the file only when the asset was renamed after the price was stored. */
+function selectUnlistedAssetUpdate(asset: AssetPriceState): MarketPriceColumns | null {
+  const { marketPriceMinor, marketPriceDate, marketPriceSource, marketPriceQuery } = asset;
+  if (marketPriceSource !== 'price_file') {
+    return null;
+  }
+  if (marketPriceQuery === null) {
+    // A split or imported asset has no query. Storing its name makes a later rename detectable.
+    return { marketPriceMinor, marketPriceDate, marketPriceSource, marketPriceQuery: asset.name };
+  }
+  return listPriceQueries(asset).includes(marketPriceQuery) ? null : NO_MARKET_PRICE;
 }
 
 /**
@@ -58,7 +64,7 @@ export function selectPriceUpdate(
   today: CalendarDate,
 ): MarketPriceColumns | null {
   if (!price) {
-    return hasPriceOfAnotherName(asset) ? NO_MARKET_PRICE : null;
+    return selectUnlistedAssetUpdate(asset);
   }
   if (isStoredPriceCurrent(asset, price, today)) {
     return null;
