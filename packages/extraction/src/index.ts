@@ -1,4 +1,4 @@
-export { listCurrencies } from './amounts/currencyMarks';
+export { CURRENCY_CODES, listCurrencies } from './amounts/currencyMarks';
 export { findDate } from './dates/dates';
 export { extractFromText } from './email/extractFromText';
 export {

@@ -11,6 +11,7 @@ import type { ColumnField } from '../headerSynonyms';
 import type { ItemRow, ItemTable } from '../itemTable';
 import { summarizeCell } from '../selectableTables';
 import { findCurrencyCandidates } from './currencyMarks';
+import { normalizeAmountCell } from './normalizeAmountCell';
 import type { ValueParser } from './valueParser';
 
 /** What programs and people write for "no value". "0001-01-01" is Homebox's empty date. */
@@ -59,7 +60,7 @@ export function createRowReader(table: ItemTable, row: ItemRow, parser: ValuePar
     if (currencyCell !== '' && !statedCandidates) {
       reportProblem('invalid_currency', 'currency');
     }
-    const candidates = statedCandidates ?? findCurrencyCandidates(priceCell);
+    const candidates = statedCandidates ?? findCurrencyCandidates(normalizeAmountCell(priceCell));
     return parser.selectCurrency(candidates, priceCell !== '' && !problem);
   }
 

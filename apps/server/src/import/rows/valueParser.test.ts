@@ -41,6 +41,34 @@ describe('dates', () => {
 });
 
 describe('amounts', () => {
+  test.each([
+    ['30 eur', 3_000, 'EUR'],
+    ['chf30', 3_000, 'CHF'],
+    ['~$80', 8_000, 'USD'],
+    ['ca. 40', 4_000, 'GBP'],
+    ['CA$40', 4_000, 'CAD'],
+    ['40 dollars', 4_000, 'USD'],
+    ['About 1,200 yen', 1_200, 'JPY'],
+    ['25,-', 2_500, 'GBP'],
+    ['25,- EURO', 2_500, 'EUR'],
+  ])('reads "%s" as %i minor units of %s', async (cell, unitPriceMinor, currency) => {
+    const { items } = await convertFile(`Name;Price\nDesk;${cell}`, { homeCurrency: 'GBP' });
+
+    expect(items).toMatchObject([{ unitPriceMinor, currency }]);
+  });
+
+  test('reads "25,-" in a column with decimal points', async () => {
+    const { items } = await convertFile('Name;Price\nDesk;25,-\nLamp;19.90\nRug;80.50');
+
+    expect(items.map(({ unitPriceMinor }) => unitPriceMinor)).toEqual([2_500, 1_990, 8_050]);
+  });
+
+  test.each(['30 all', '40 Canadian dollars', '~30-40'])('does not guess at "%s"', async (cell) => {
+    const { items } = await convertFile(`Name;Price\nDesk;${cell}\nLamp;20`);
+
+    expect(items).toMatchObject([{ unitPriceMinor: 2_000 }]);
+  });
+
   test('reports both readings of 1.234', async () => {
     const { ambiguities } = await convertFile('Name,Price\nDesk,1.234');
 

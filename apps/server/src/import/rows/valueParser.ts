@@ -6,6 +6,7 @@ import { getCell } from '../../tabular/table';
 import type { ColumnField } from '../headerSynonyms';
 import type { ItemTable } from '../itemTable';
 import { findColumnCurrencies, findCurrencyCandidates } from './currencyMarks';
+import { normalizeAmountCell } from './normalizeAmountCell';
 
 const DATE_FIELDS: ColumnField[] = [
   'purchaseDate',
@@ -47,11 +48,17 @@ function listCells({ rows, columnIndexes }: ItemTable, fields: readonly ColumnFi
     .flatMap((field) => rows.map((row) => getCell(row, columnIndexes[field])));
 }
 
+function listAmountCells(table: ItemTable, fields: readonly ColumnField[]): string[] {
+  return listCells(table, fields).map(normalizeAmountCell);
+}
+
 /** Returns the currencies that the price column names in its header, or else in its cells. */
 function findTableCurrencies(table: ItemTable): string[] | undefined {
   const priceField = 'unitPrice' in table.columnIndexes ? 'unitPrice' : 'totalPrice';
   const header = table.headers[table.columnIndexes[priceField] ?? -1] ?? '';
-  return findCurrencyCandidates(header) ?? findColumnCurrencies(listCells(table, [priceField]));
+  return (
+    findCurrencyCandidates(header) ?? findColumnCurrencies(listAmountCells(table, [priceField]))
+  );
 }
 
 /** Under the header "Price (CAD)", a row's "$" stands only for CAD. */
@@ -72,7 +79,8 @@ export function createValueParser(table: ItemTable, options: ConversionOptions):
   const dateOrder =
     detectDateOrder(listCells(table, DATE_FIELDS)) ?? (isMonthFirstFormat ? 'month_first' : null);
   const decimalMark =
-    detectDecimalMark(listCells(table, AMOUNT_FIELDS)) ?? (table.format === 'amazon' ? '.' : null);
+    detectDecimalMark(listAmountCells(table, AMOUNT_FIELDS)) ??
+    (table.format === 'amazon' ? '.' : null);
   const tableCurrencies = findTableCurrencies(table);
   const ambiguities: ImportAmbiguities = {};
 
@@ -99,9 +107,10 @@ export function createValueParser(table: ItemTable, options: ConversionOptions):
   }
 
   function parseAmount(cell: string, currency: string): number | null {
-    const result = parseAmountCell(cell, currency, decimalMark);
+    const amountText = normalizeAmountCell(cell);
+    const result = parseAmountCell(amountText, currency, decimalMark);
     return result.status === 'ambiguous'
-      ? getValue(parseAmountCell(String(parseNumber(cell)), currency, '.'))
+      ? getValue(parseAmountCell(String(parseNumber(amountText)), currency, '.'))
       : getValue(result);
   }
 
