@@ -4,7 +4,7 @@ import { completeMessage, startAttempt } from '../inboundMessages/inboundMessage
 import { processInboundMessage } from '../inboundMessages/processInboundMessage';
 import {
   deleteGmailMessage,
-  setReceivedAt,
+  setMessageTimestamps,
   type QueuedGmailMessage,
 } from './gmailMessageRepository';
 import type { GmailClient } from './google/gmailClient';
@@ -38,9 +38,9 @@ export async function importMessage(
   const { database, clock } = dependencies;
   const scope = { database, userId: message.userId };
   try {
-    const rawMessage = await client.fetchRawMessage(message.externalId);
-    // Sorts the message above those that are still queued in the user's email activity.
-    await setReceivedAt(scope, message.id, clock.getNow().toISOString());
+    const { rawMessage, gmailReceivedAt } = await client.fetchMessage(message.externalId);
+    const receivedAt = clock.getNow().toISOString();
+    await setMessageTimestamps(scope, message.id, { receivedAt, gmailReceivedAt });
     await limitProcessing(() => processInboundMessage(dependencies, message.id, () => rawMessage));
   } catch (error) {
     if (hasGoogleErrorKind(error, 'not_found')) {

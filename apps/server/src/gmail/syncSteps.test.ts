@@ -19,6 +19,7 @@ import {
 } from '../../test/gmail';
 import { IN_THREAD_EXTRACTION } from '../../test/inThreadExtraction';
 import { findRedisKeysContaining } from '../../test/redisScan';
+import { emailActivityExpiryJob } from '../inboundMessages/emailActivityExpiryJob';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -80,6 +81,28 @@ describe('the first import', () => {
     releaseFetch();
 
     expect(body.entries).toMatchObject([{ outcome: 'items_added' }, { outcome: 'queued' }]);
+  });
+
+  describe('of a message that arrived 100 days ago', () => {
+    const receivedAt = new Date(Date.now() - 100 * MS_PER_DAY);
+
+    beforeEach(async () => {
+      await mailbox.addMessage(TENT_EMAIL, { receivedAt });
+      await user.importMailbox(mailbox);
+    });
+
+    test('lists its arrival time in the email activity', async () => {
+      const { body } = await user.sendRequest('GET', '/email-activity');
+
+      expect(body.entries).toMatchObject([{ receivedAt: receivedAt.toISOString() }]);
+    });
+
+    test('counts the retention of its entry from the import', async () => {
+      await emailActivityExpiryJob.run(server.dependencies);
+
+      const { body } = await user.sendRequest('GET', '/email-activity');
+      expect(body.entries).toHaveLength(1);
+    });
   });
 
   test('reports its progress over every page of the search', async () => {

@@ -10,7 +10,10 @@ export type InboundMessageTables = {
     externalId: string | null;
     gmailMailboxAddress: string | null;
     gmailThreadId: string | null;
+    /** When the server accepted, found or last fetched the message. Retention counts from it. */
     receivedAt: Timestamp;
+    /** When the message reached the Gmail mailbox. Null until it is fetched. */
+    gmailReceivedAt: Timestamp | null;
     /** The raw MIME message. Only a queued forward has one. */
     encryptedBody: Buffer | null;
     attemptCount: Generated<number>;

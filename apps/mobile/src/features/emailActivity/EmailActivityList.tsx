@@ -81,7 +81,7 @@ export function EmailActivityList({
         ListFooterComponent={
           <View style={styles.footer}>
             <Footnote>
-              Up to {MAX_EMAIL_ACTIVITY_ENTRIES} emails from the last{' '}
+              Up to {MAX_EMAIL_ACTIVITY_ENTRIES} emails read in the last{' '}
               {EMAIL_ACTIVITY_RETENTION_DAYS} days. We don’t keep their subjects or text.
             </Footnote>
           </View>

@@ -9,7 +9,7 @@ export type ActivityListItem =
   | { type: 'day'; key: string; date: CalendarDate }
   | { type: 'entry'; key: string; entry: EmailActivityEntry; isFirst: boolean; isLast: boolean };
 
-/** Puts a heading before the entries of each day in `timeZone`. `entries` are sorted by time. */
+/** Puts a heading before the entries of each day in `timeZone`. Days retain the order of `entries`. */
 export function createActivityListItems(
   entries: readonly EmailActivityEntry[],
   timeZone: string,

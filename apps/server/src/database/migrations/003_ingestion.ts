@@ -7,6 +7,7 @@ export const INGESTION_MIGRATION = `
     gmail_mailbox_address text,
     gmail_thread_id text,
     received_at timestamptz NOT NULL,
+    gmail_received_at timestamptz,
     encrypted_body bytea,
     attempt_count integer NOT NULL DEFAULT 0,
     last_attempt_at timestamptz,

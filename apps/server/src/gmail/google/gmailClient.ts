@@ -1,4 +1,5 @@
 import { gmail } from '@googleapis/gmail';
+import type { Timestamp } from '@inventory/core';
 import { GoogleError, throwGoogleError } from './googleError';
 import { createOAuthClient, type GoogleDependencies, type GoogleTokens } from './oauthClient';
 
@@ -13,13 +14,15 @@ export type MessageReference = { id: string; threadId: string };
 
 type MessagePage = { messages: MessageReference[]; nextPageToken: string | null };
 
+type FetchedMessage = { rawMessage: Buffer; gmailReceivedAt: Timestamp | null };
+
 /** Each request rejects with a GoogleError. */
 export type GmailClient = {
   getProfile: () => Promise<{ emailAddress: string; historyId: string }>;
   /** Rejects with `not_found` when `startHistoryId` has expired. */
   checkHistory: (startHistoryId: string) => Promise<{ hasNewMessages: boolean; historyId: string }>;
   searchMessages: (query: string, pageToken: string | null) => Promise<MessagePage>;
-  fetchRawMessage: (messageId: string) => Promise<Buffer>;
+  fetchMessage: (messageId: string) => Promise<FetchedMessage>;
   /** Returns the tokens with the latest access token. */
   getTokens: () => GoogleTokens;
 };
@@ -77,11 +80,14 @@ export function createGmailClient(
       );
       return { messages: messages as MessageReference[], nextPageToken };
     },
-    async fetchRawMessage(id) {
-      const { raw } = await sendRequest(() =>
+    async fetchMessage(id) {
+      const { raw, internalDate } = await sendRequest(() =>
         users.messages.get({ userId: 'me', id, format: 'raw' }),
       );
-      return Buffer.from(raw ?? '', 'base64url');
+      return {
+        rawMessage: Buffer.from(raw ?? '', 'base64url'),
+        gmailReceivedAt: internalDate ? new Date(Number(internalDate)).toISOString() : null,
+      };
     },
     getTokens: () => oauthClient.credentials,
   };
