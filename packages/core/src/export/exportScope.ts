@@ -35,10 +35,15 @@ function isLostAsset(asset: Asset): asset is RemovedAsset {
   return isRemovedAsset(asset) && isLossReason(asset.removalReason);
 }
 
+/** Returns the removal date of each stolen, lost or damaged asset, the latest first. */
+export function listLossDates(assets: readonly Asset[]): CalendarDate[] {
+  const lossDates = assets.filter(isLostAsset).map(({ removalDate }) => removalDate);
+  return lossDates.sort().reverse();
+}
+
 /** Returns null when no asset is marked as stolen, lost or damaged. */
 export function findLatestLossDate(assets: readonly Asset[]): CalendarDate | null {
-  const lossDates = assets.filter(isLostAsset).map(({ removalDate }) => removalDate);
-  return lossDates.sort().at(-1) ?? null;
+  return listLossDates(assets)[0] ?? null;
 }
 
 /** An asset that was lost on `date` counts as owned, because it is what the claim is for. */
@@ -77,11 +82,16 @@ export function listScopeAssets(assets: readonly Asset[], scope: ExportScope): P
   return assets.filter(isAcceptedAsset).filter(createScopePredicate(scope));
 }
 
-/** Returns the assets in `scope` that were owned on `date`. */
+/**
+ * Returns the assets in `scope` that were owned on `date`. A claim is for one incident, so the
+ * `losses` scope selects only the assets that were lost on `date`.
+ */
 export function selectExportAssets(
   assets: readonly Asset[],
   scope: ExportScope,
   date: CalendarDate,
 ): PricedAsset[] {
-  return listScopeAssets(assets, scope).filter((asset) => isOwnedOnDate(asset, date));
+  return listScopeAssets(assets, scope).filter((asset) =>
+    scope.type === 'losses' ? asset.removalDate === date : isOwnedOnDate(asset, date),
+  );
 }

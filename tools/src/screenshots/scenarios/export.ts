@@ -1,3 +1,4 @@
+import type { DemoOrder } from '@inventory/dev-server/demo/demoOrder';
 import { OVERSIZED_ITEM, OVERSIZED_ORDER } from '../edgeCaseOrders';
 import type { Scenario } from '../scenario';
 
@@ -9,6 +10,22 @@ const MARK_STOLEN_TAPS = [
   'Mark as, selected items',
   'Stolen',
 ];
+const CLAIM_TAPS = [...OPEN_TAPS, /^Items, All/, /^Stolen, lost or damaged/];
+
+// The demo inventory has a later theft.
+const EARLIER_LOSS_ORDER: DemoOrder = {
+  merchant: 'IKEA',
+  source: 'gmail',
+  daysAgo: 400,
+  items: [
+    {
+      name: 'Wool rug',
+      category: 'home',
+      unitPriceMinor: 24_900,
+      removal: { daysAgo: 150, reason: 'damaged' },
+    },
+  ],
+};
 
 const demoScenarios: Scenario[] = [
   { name: 'export', isMain: true, taps: OPEN_TAPS, expectedText: 'has proof' },
@@ -39,6 +56,18 @@ const demoScenarios: Scenario[] = [
     name: 'export-claim',
     taps: [...MARK_STOLEN_TAPS, 'Save and start a claim'],
     expectedText: 'Date of loss',
+  },
+  {
+    name: 'export-incident',
+    orders: [EARLIER_LOSS_ORDER],
+    taps: CLAIM_TAPS,
+    expectedText: 'on another date',
+  },
+  {
+    name: 'export-incident-dates',
+    orders: [EARLIER_LOSS_ORDER],
+    taps: [...CLAIM_TAPS, /^Date of loss/],
+    expectedText: 'A claim covers one incident',
   },
   {
     name: 'export-progress',

@@ -1,6 +1,6 @@
 import {
-  findLatestLossDate,
   getScopeLabel,
+  listLossDates,
   listScopeAssets,
   type Asset,
   type CalendarDate,
@@ -20,6 +20,7 @@ import {
   useSheet,
 } from '../../components';
 import { joinDetails, useFormatters } from '../../formatting';
+import { LossDateSheet } from './LossDateSheet';
 import { ScopeSheet } from './ScopeSheet';
 
 const GROUPING_OPTIONS: { value: ExportGrouping; label: string }[] = [
@@ -36,13 +37,27 @@ type ContentOptionsProps = {
   onChange: (changes: Partial<ExportRequest>) => void;
 };
 
+/** Returns `preferredDate` if an asset was lost on it, and otherwise the date of the latest loss. */
+function selectLossDate(
+  assets: readonly Asset[],
+  preferredDate: CalendarDate | null,
+): CalendarDate | null {
+  const lossDates = listLossDates(assets);
+  return lossDates.find((date) => date === preferredDate) ?? lossDates[0] ?? null;
+}
+
 /** Says so when the date excludes items that the user selected or marked. */
 function DateNote({ assets, itemCount, request: { scope } }: ContentOptionsProps): ReactElement {
   const { formatCount } = useFormatters();
   const scopeItemCount = useMemo(() => listScopeAssets(assets, scope).length, [assets, scope]);
   const excludedCount = scopeItemCount - itemCount;
-  if (excludedCount > 0 && (scope.type === 'selection' || scope.type === 'losses')) {
-    const countText = formatCount(excludedCount, 'item');
+  const countText = formatCount(excludedCount, 'item');
+  if (excludedCount > 0 && scope.type === 'losses') {
+    return (
+      <Footnote>{`Leaves out ${countText} stolen, lost or damaged on another date.`}</Footnote>
+    );
+  }
+  if (excludedCount > 0 && scope.type === 'selection') {
     return <Footnote>{`Leaves out ${countText} that you didn’t own on that date.`}</Footnote>;
   }
   return <Footnote>For a claim, pick the date of the loss.</Footnote>;
@@ -56,10 +71,16 @@ export function ContentOptions(props: ContentOptionsProps): ReactElement {
   const dateSheet = useSheet();
   const groupingSheet = useSheet();
   const countText = formatNumber(itemCount);
+  const dateSheetProps = {
+    ...dateSheet.props,
+    title: 'Date of loss',
+    value: lossDate ?? today,
+    onChange: (date: CalendarDate) => onChange({ lossDate: date }),
+  };
 
   function changeScope(newScope: ExportScope): void {
-    const defaultDate = newScope.type === 'losses' ? findLatestLossDate(assets) : null;
-    onChange({ scope: newScope, lossDate: lossDate ?? defaultDate });
+    const newLossDate = newScope.type === 'losses' ? selectLossDate(assets, lossDate) : lossDate;
+    onChange({ scope: newScope, lossDate: newLossDate });
   }
 
   return (
@@ -99,13 +120,11 @@ export function ContentOptions(props: ContentOptionsProps): ReactElement {
         </ListGroup>
       )}
       <ScopeSheet {...scopeSheet.props} assets={assets} value={scope} onChange={changeScope} />
-      <DateSheet
-        {...dateSheet.props}
-        title="Date of loss"
-        value={lossDate ?? today}
-        maxDate={today}
-        onChange={(date) => onChange({ lossDate: date })}
-      />
+      {scope.type === 'losses' ? (
+        <LossDateSheet {...dateSheetProps} assets={assets} />
+      ) : (
+        <DateSheet {...dateSheetProps} maxDate={today} />
+      )}
       <OptionSheet
         {...groupingSheet.props}
         title="Group by"

@@ -145,3 +145,28 @@ test('signing out deletes the exported file', async () => {
 
   expect(device.listTemporaryUris()).toEqual([]);
 });
+
+describe('the losses of two incidents', () => {
+  beforeEach(async () => {
+    const assets = ['2026-03-01', '2026-03-01', '2026-07-01'].map((removalDate) =>
+      buildAsset({ status: 'removed', removalReason: 'stolen', removalDate }),
+    );
+    await openExport({ assets });
+    await pressButton(/^Items, All/);
+    await pressControl('radio', /^Stolen, lost or damaged/);
+  });
+
+  test('default to the latest incident and count the excluded items', async () => {
+    await screen.findByLabelText('Date of loss, Jul 1, 2026');
+
+    expect(screen.getByText(/^Leaves out 2 items stolen, lost or damaged/)).toBeOnTheScreen();
+  });
+
+  test('are limited to the earlier incident when its date is selected', async () => {
+    await pressButton(/^Date of loss/);
+
+    await pressControl('radio', /^Mar 1, 2026/);
+
+    expect(await screen.findByLabelText(/^Items, Stolen, lost or damaged.+2$/)).toBeOnTheScreen();
+  });
+});
