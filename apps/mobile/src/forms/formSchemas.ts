@@ -2,6 +2,7 @@ import {
   calendarDateSchema,
   emailSchema,
   formatAmountInput,
+  getMaxDisposalDate,
   getMinorUnitDigits,
   MAX_AMOUNT_MINOR,
   nameSchema,
@@ -58,20 +59,24 @@ export const newPasswordSchema = passwordSchema
   .required()
   .messages({ 'string.empty': 'Choose a password.' });
 
-/** A required date that is today or earlier. */
-export const pastDateSchema = calendarDateSchema
-  .required()
-  .custom((date: CalendarDate, helpers) =>
-    date > getSchemaContext(helpers).getToday() ? helpers.error('date.future') : date,
-  )
-  .messages({
-    'string.base': 'Pick a date.',
-    'date.future': USER_MESSAGE_BY_ERROR_CODE.date_in_future,
-  });
+function createDateSchema(getMaxDate: (today: CalendarDate) => CalendarDate): Joi.StringSchema {
+  return calendarDateSchema
+    .required()
+    .custom((date: CalendarDate, helpers) =>
+      date > getMaxDate(getSchemaContext(helpers).getToday()) ? helpers.error('date.future') : date,
+    )
+    .messages({
+      'string.base': 'Pick a date.',
+      'date.future': USER_MESSAGE_BY_ERROR_CODE.date_in_future,
+    });
+}
 
-/** Returns the schema of a sale or removal date, which is from `purchaseDate` to today. */
+/** A required date that is today or earlier. */
+export const pastDateSchema = createDateSchema((today) => today);
+
+/** Returns the schema of a sale or removal date, from `purchaseDate` to `getMaxDisposalDate`. */
 export function createDisposalDateSchema(purchaseDate: CalendarDate): Joi.StringSchema {
-  return pastDateSchema
+  return createDateSchema((today) => getMaxDisposalDate(purchaseDate, today))
     .custom((date: CalendarDate, helpers) =>
       date < purchaseDate ? helpers.error('date.beforePurchase') : date,
     )

@@ -7,7 +7,12 @@ import {
   type PricedAsset,
 } from '../inventory';
 import type { RowChanges } from '../sync';
-import { validateNotBeforePurchase, validateNotInFuture, ValidationError } from '../validation';
+import {
+  getMaxDisposalDate,
+  validateNotBeforePurchase,
+  validateNotInFuture,
+  ValidationError,
+} from '../validation';
 import { getAsset, validateCurrency, type EffectContext } from './effectContext';
 import type { Disposal, RemoveAsset, RestoreAsset, SellAsset } from './mutation';
 import type { ScopedRows } from './mutationScope';
@@ -70,7 +75,7 @@ export function sellAsset(mutation: SellAsset, { rows, maxDate }: EffectContext)
   const { saleTotal, saleDate, buyerNote } = mutation;
   const asset = getOwnedAsset(rows, mutation.assetId);
   validateCurrency(asset, saleTotal.currency);
-  validateNotInFuture('saleDate', saleDate, maxDate);
+  validateNotInFuture('saleDate', saleDate, getMaxDisposalDate(asset.purchaseDate, maxDate));
   validateNotBeforePurchase('saleDate', saleDate, asset.purchaseDate);
   return disposeOfAsset(
     asset,
@@ -83,7 +88,7 @@ export function sellAsset(mutation: SellAsset, { rows, maxDate }: EffectContext)
 export function removeAsset(mutation: RemoveAsset, { rows, maxDate }: EffectContext): RowChanges {
   const { removalReason, removalDate } = mutation;
   const asset = getOwnedAsset(rows, mutation.assetId);
-  validateNotInFuture('removalDate', removalDate, maxDate);
+  validateNotInFuture('removalDate', removalDate, getMaxDisposalDate(asset.purchaseDate, maxDate));
   validateNotBeforePurchase('removalDate', removalDate, asset.purchaseDate);
   return disposeOfAsset(asset, mutation, { status: 'removed', removalReason, removalDate }, rows);
 }

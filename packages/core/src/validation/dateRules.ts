@@ -12,6 +12,14 @@ export function validateNotInFuture(
   }
 }
 
+/**
+ * Returns the latest valid date of a sale or removal. An order from a time zone that is ahead can
+ * have a `purchaseDate` after `today`, and its disposal cannot precede that date.
+ */
+export function getMaxDisposalDate(purchaseDate: CalendarDate, today: CalendarDate): CalendarDate {
+  return purchaseDate > today ? purchaseDate : today;
+}
+
 export function validateNotBeforePurchase(
   field: string,
   date: CalendarDate,

@@ -1,4 +1,10 @@
-import { isLossReason, MIN_CALENDAR_DATE, type Asset, type RemoveAsset } from '@inventory/core';
+import {
+  getMaxDisposalDate,
+  isLossReason,
+  MIN_CALENDAR_DATE,
+  type Asset,
+  type RemoveAsset,
+} from '@inventory/core';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,19 +30,19 @@ export function BulkRemovalSheet({
   const navigation = useRootNavigation();
   const { createUuid } = useDeviceServices();
   const { formatCount, getToday } = useFormatters();
-  const today = getToday();
   const countText = formatCount(assets.length, 'item');
   const latestPurchaseDate = assets.reduce(
     (latestDate, { purchaseDate }) =>
       purchaseDate !== null && purchaseDate > latestDate ? purchaseDate : latestDate,
     MIN_CALENDAR_DATE,
   );
+  const maxDate = getMaxDisposalDate(latestPurchaseDate, getToday());
   const form = useSheetForm<RemovalValues, RemovalOutput>(
     Joi.object<RemovalOutput>({
       removalReason: removalReasonSchema,
       removalDate: createDisposalDateSchema(latestPurchaseDate),
     }),
-    { removalReason: null, removalDate: today },
+    { removalReason: null, removalDate: maxDate },
     sheetProps.isOpen,
   );
   const isLoss = isLossReason(useWatch({ control: form.control, name: 'removalReason' }));
@@ -82,7 +88,7 @@ export function BulkRemovalSheet({
         form={form}
         name="removalDate"
         render={(field) => (
-          <DateField {...field} label="When" minDate={latestPurchaseDate} maxDate={today} />
+          <DateField {...field} label="When" minDate={latestPurchaseDate} maxDate={maxDate} />
         )}
       />
     </MutationSheet>

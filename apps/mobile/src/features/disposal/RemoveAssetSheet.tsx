@@ -1,4 +1,10 @@
-import { quantitySchema, type Asset, type PricedAsset, type RemoveAsset } from '@inventory/core';
+import {
+  getMaxDisposalDate,
+  quantitySchema,
+  type Asset,
+  type PricedAsset,
+  type RemoveAsset,
+} from '@inventory/core';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { DateField, FieldRow, QuantityStepper, type SheetVisibilityProps } from '../../components';
@@ -23,10 +29,10 @@ type RemoveAssetSheetProps = SheetVisibilityProps & { asset: PricedAsset };
 
 export function RemoveAssetSheet({ asset, ...sheetProps }: RemoveAssetSheetProps): ReactElement {
   const { createUuid } = useDeviceServices();
-  const today = useFormatters().getToday();
+  const maxDate = getMaxDisposalDate(asset.purchaseDate, useFormatters().getToday());
   const form = useSheetForm<RemovalValues, RemovalOutput>(
     createRemovalSchema(asset),
-    { removalReason: null, removalDate: today, quantity: asset.quantity },
+    { removalReason: null, removalDate: maxDate, quantity: asset.quantity },
     sheetProps.isOpen,
   );
 
@@ -39,7 +45,7 @@ export function RemoveAssetSheet({ asset, ...sheetProps }: RemoveAssetSheetProps
       form={form}
       name="removalDate"
       render={(field) => (
-        <DateField {...field} label="When" minDate={asset.purchaseDate} maxDate={today} />
+        <DateField {...field} label="When" minDate={asset.purchaseDate} maxDate={maxDate} />
       )}
     />
   );

@@ -1,4 +1,9 @@
-import { calculateAssetValue, type PricedAsset, type SellAsset } from '@inventory/core';
+import {
+  calculateAssetValue,
+  getMaxDisposalDate,
+  type PricedAsset,
+  type SellAsset,
+} from '@inventory/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -22,7 +27,8 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
   const { createUuid } = useDeviceServices();
   const { formatEstimate, getToday } = useFormatters();
   const today = getToday();
-  const form = useSaleForm(asset, today, sheetProps.isOpen);
+  const maxDate = getMaxDisposalDate(asset.purchaseDate, today);
+  const form = useSaleForm(asset, maxDate, sheetProps.isOpen);
   const soldQuantity = useWatch({ control: form.control, name: 'quantity' });
   const { unitValueMinor } = calculateAssetValue(asset, today);
   const estimate = formatEstimate({ amountMinor: unitValueMinor, currency: asset.currency });
@@ -79,7 +85,12 @@ export function SellAssetSheet({ asset, ...sheetProps }: SellAssetSheetProps): R
           form={form}
           name="saleDate"
           render={(field) => (
-            <DateField {...field} label="Sale date" minDate={asset.purchaseDate} maxDate={today} />
+            <DateField
+              {...field}
+              label="Sale date"
+              minDate={asset.purchaseDate}
+              maxDate={maxDate}
+            />
           )}
         />
       </FieldRow>

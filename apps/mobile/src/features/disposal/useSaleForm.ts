@@ -29,7 +29,7 @@ export type SaleForm = SchemaForm<SaleValues, SaleOutput>;
 
 export function useSaleForm(
   { currency, quantity, purchaseDate }: PricedAsset,
-  today: CalendarDate,
+  initialDate: CalendarDate,
   isOpen: boolean,
 ): SaleForm {
   const schema = Joi.object<SaleOutput>({
@@ -38,6 +38,6 @@ export function useSaleForm(
     quantity: quantitySchema.max(quantity),
     buyerNote: optionalNotesSchema,
   });
-  const initialValues = { saleTotal: '', currency, saleDate: today, quantity, buyerNote: '' };
+  const initialValues = { saleTotal: '', currency, saleDate: initialDate, quantity, buyerNote: '' };
   return useSheetForm<SaleValues, SaleOutput>(schema, initialValues, isOpen);
 }
