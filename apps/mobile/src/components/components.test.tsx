@@ -23,6 +23,7 @@ import {
 import { createFakeDevice } from '../../test/fakes/fakeDevice';
 import { DeviceServicesContext } from '../device/DeviceServicesContext';
 import { ControlledField, itemNameSchema, useSaveHandler, useSchemaForm } from '../forms';
+import { LIGHT_COLORS } from '../theme/colors';
 
 function renderComponent(element) {
   const { services } = createFakeDevice({ currentTime: '2027-01-08T12:00:00Z' });
@@ -244,4 +245,14 @@ test('a toast runs its action when that is pressed', () => {
   pressButton('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('a disabled button uses an opaque color pair that has a contrast of 4.5', () => {
+  renderComponent(<Button label="Needs connection" isDisabled onPress={jest.fn()} />);
+
+  expect(screen.getByText('Needs connection')).toHaveStyle({ color: LIGHT_COLORS.textSecondary });
+  expect(screen.getByRole('button')).toHaveStyle({
+    backgroundColor: LIGHT_COLORS.surfaceMuted,
+    opacity: undefined,
+  });
 });

@@ -5,7 +5,7 @@ import type { ColorPair } from '../feedback/tone';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import type { Action } from './action';
-import { DISABLED_STYLE, PressableSurface } from './PressableSurface';
+import { PressableSurface } from './PressableSurface';
 
 const COLORS_BY_VARIANT = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -14,6 +14,9 @@ const COLORS_BY_VARIANT = {
   destructive: { background: 'negative', foreground: 'onNegative' },
   text: { background: 'transparent', foreground: 'primary' },
 } satisfies Record<string, ColorPair>;
+
+/** The label of a disabled button can state the reason, so it retains a contrast of 4.5. */
+const DISABLED_COLORS: ColorPair = { background: 'surfaceMuted', foreground: 'textSecondary' };
 
 type ButtonProps = Action & {
   variant?: keyof typeof COLORS_BY_VARIANT;
@@ -38,7 +41,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const { background, foreground } = COLORS_BY_VARIANT[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : COLORS_BY_VARIANT[variant];
   const fillStyle = { backgroundColor: colors[background] };
 
   return (
@@ -47,7 +50,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, fillStyle, isDisabled && DISABLED_STYLE, style]}
+      style={[styles.button, fillStyle, style]}
     >
       <View style={[styles.content, isCompact && styles.compactContent]}>
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}

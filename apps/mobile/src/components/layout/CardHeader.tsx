@@ -39,6 +39,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, minWidth: '52%' },
   trailing: { maxWidth: '100%' },
 }));

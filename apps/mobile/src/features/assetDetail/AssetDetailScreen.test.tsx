@@ -1,4 +1,4 @@
-import { buildAsset } from '@inventory/core/test';
+import { buildAsset, buildAttachment } from '@inventory/core/test';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { confirmSale, openInventoryItem, sellOpenItem } from '../../../test/assetInteractions';
 import { signInHeadlessClient } from '../../../test/headlessClient';
@@ -19,6 +19,45 @@ test('shows an estimated purchase date as approximate', async () => {
   await renderDetail({ purchaseDate: '2022-01-08', isPurchaseDateEstimated: true });
 
   expect(screen.getByText('About 5 years ago')).toBeOnTheScreen();
+});
+
+describe('photos', () => {
+  test('offers no Share for a photo that is still on another device', async () => {
+    const asset = buildAsset();
+    const photo = buildAttachment({ parentId: asset.id, isUploaded: false });
+    await renderSignedInApp({ assets: [asset], attachments: [photo] });
+    await openInventoryItem(asset.name);
+
+    await pressButton(/^Photo 1 of 1/);
+
+    await screen.findByText('Photo');
+    expect(screen.queryByText('Share')).not.toBeOnTheScreen();
+  });
+
+  test('offers Share for a photo that this phone has not uploaded', async () => {
+    const { device } = await renderDetail();
+    device.goOffline();
+    device.queuePhoto();
+    await pressButton(/^Add a photo/);
+    await pressButton('Choose from library');
+
+    await pressButton(/^Photo 1 of 1/);
+
+    expect(await screen.findByText('Share')).toBeOnTheScreen();
+  });
+
+  test('closes the camera when its picker fails, so that the error is visible', async () => {
+    const { device } = await renderDetail();
+    device.services.imageLibrary.pickImages = () => Promise.reject(new Error('Picker failed'));
+    await pressButton(/^Add a photo/);
+    await pressButton('Take a photo');
+    await screen.findByLabelText('Take photo');
+
+    await pressButton('Choose from library');
+
+    await screen.findByText('That file couldn’t be opened. Try again.');
+    expect(screen.queryByLabelText('Take photo')).not.toBeOnTheScreen();
+  });
 });
 
 describe('valuing', () => {
@@ -133,6 +172,25 @@ describe('selling', () => {
     await pressButton('Put it back');
 
     expect(await screen.findByLabelText(/^Worth today, \$750/)).toBeOnTheScreen();
+  });
+});
+
+describe('an item whose purchase date is tomorrow on this phone', () => {
+  beforeEach(() => renderDetail({ purchaseDate: '2027-01-09' }));
+
+  test('can be sold', async () => {
+    await sellOpenItem('500');
+
+    expect(await screen.findByText('Undo sale')).toBeOnTheScreen();
+  });
+
+  test('is removed on its purchase date', async () => {
+    await pressButton(/^I no longer have it/);
+    await pressControl('radio', 'Stolen');
+
+    await pressButton('Move to History');
+
+    expect(await screen.findByLabelText('Stolen on, Jan 9, 2027')).toBeOnTheScreen();
   });
 });
 

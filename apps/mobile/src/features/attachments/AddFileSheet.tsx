@@ -44,6 +44,8 @@ export function AddFileSheet({
     maxImageCount: remainingCount,
     onPreparationStart: closeCamera,
     onFile,
+    // On Android, a Modal is a separate window that covers the toast.
+    onError: closeCamera,
   });
   const title = `Add a ${kind}`;
 

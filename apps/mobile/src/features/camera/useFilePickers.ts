@@ -23,6 +23,8 @@ type FilePickerOptions = {
   onPreparationStart: () => void;
   /** Called for one file at a time, in the order of selection. */
   onFile: (file: PreparedFile) => Promise<void> | void;
+  /** Called before the toast that reports a failure. */
+  onError?: () => void;
   /** Called last, also after a cancellation or a failure. */
   onSettled?: () => void;
 };
@@ -32,6 +34,7 @@ export function useFilePickers({
   maxImageCount,
   onPreparationStart,
   onFile,
+  onError,
   onSettled,
 }: FilePickerOptions): FilePickers {
   const { documentPicker, imageEncoder, imageLibrary } = useDeviceServices();
@@ -59,10 +62,13 @@ export function useFilePickers({
     }
   }
 
+  function handleError(): void {
+    onError?.();
+    showErrorToast('That file couldn’t be opened. Try again.');
+  }
+
   function handleCompletion(operation: Promise<void>): void {
-    void operation
-      .catch(() => showErrorToast('That file couldn’t be opened. Try again.'))
-      .finally(onSettled);
+    void operation.catch(handleError).finally(onSettled);
   }
 
   return {

@@ -1,28 +1,19 @@
 import type { Attachment } from '@inventory/core';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Banner, TextLink } from '../../../components';
+import { Badge, Banner } from '../../../components';
 import { createThemedStyles } from '../../../theme';
 import { useRefusedUpload, useRetryRefusedUploads } from '../../../uploads';
 import { describeRefusal } from '../describeRefusal';
 import { useUploadStatus } from '../useUploadStatus';
-import { useShareAttachment } from './useShareAttachment';
-
-const SHARE_LINK_BY_CONTENT_TYPE = {
-  'image/jpeg': { label: 'Share', icon: Share },
-  'application/pdf': { label: 'Open PDF', icon: ExternalLink },
-};
+import { LocalShareLink, ShareLink } from './ShareLink';
 
 export function ViewerFooter({ attachment }: { attachment: Attachment }): ReactElement {
   const styles = useStyles();
   const uploadStatus = useUploadStatus(attachment);
   const refusedUpload = useRefusedUpload(attachment);
   const retryUploads = useRetryRefusedUploads();
-  const share = useShareAttachment();
-  const shareLink = SHARE_LINK_BY_CONTENT_TYPE[attachment.contentType];
 
   return (
     <View style={styles.footer}>
@@ -40,12 +31,11 @@ export function ViewerFooter({ attachment }: { attachment: Attachment }): ReactE
             <Badge {...uploadStatus} tone="onHero" />
           </View>
         )}
-        <TextLink
-          label={share.isPending ? 'Opening…' : shareLink.label}
-          icon={shareLink.icon}
-          color="heroAccent"
-          onPress={() => share.isPending || share.mutate(attachment)}
-        />
+        {attachment.isUploaded ? (
+          <ShareLink attachment={attachment} />
+        ) : (
+          <LocalShareLink attachment={attachment} />
+        )}
       </View>
     </View>
   );
