@@ -13,6 +13,15 @@ test('starts with a byte order mark and the header', () => {
   expect(createInventoryCsv([], '2027-01-08')).toMatch(/^\uFEFFName,Category,Status,/);
 });
 
+test('writes every row of a large inventory in order', () => {
+  const names = Array.from({ length: 250 }, (_, index) => `Item ${index}`);
+  const entries = names.map((name) => ({ asset: buildAsset({ name }), purchase: buildPurchase() }));
+
+  const records = parse(createInventoryCsv(entries, '2027-01-08'), { bom: true, columns: true });
+
+  expect(records.map((record) => record.Name)).toEqual(names);
+});
+
 test('writes the estimated value with full precision', () => {
   expect(exportRecord(LAPTOP)['Estimated value each']).toBe('750.15');
 });

@@ -7,11 +7,12 @@ import {
   isPricedAsset,
   PURCHASE_SOURCE_LABELS,
   REMOVAL_REASON_LABELS,
+  splitIntoBatches,
   VALUE_BASIS_LABELS,
   type Asset,
   type CalendarDate,
 } from '@inventory/core';
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type Options } from 'csv-stringify/sync';
 import { escapeTextCell } from '../tabular/textCell';
 import type { ExportEntry } from './exportEntries';
 import {
@@ -21,6 +22,14 @@ import {
   REVIEW_REASON_LABELS,
   STATUS_LABELS,
 } from './inventoryCsvLabels';
+
+/** `stringify` retains its intermediate strings until it returns, which slows garbage collection. */
+const ROWS_PER_CHUNK = 100;
+const CSV_OPTIONS: Options = {
+  record_delimiter: 'windows',
+  // Some locales split an unquoted cell at a semicolon, and the part after it could be a formula.
+  quoted_match: /[\n\r\t;]/,
+};
 
 /** The importer ignores the columns that are added here, because it derives their values. */
 const HEADERS = {
@@ -134,6 +143,14 @@ function createRecord({ asset, purchase }: ExportEntry<Asset>, date: CalendarDat
   };
 }
 
+function formatRows(entries: readonly ExportEntry<Asset>[], valuationDate: CalendarDate): string {
+  const rows = entries.map((entry) => {
+    const record = createRecord(entry, valuationDate);
+    return COLUMN_KEYS.map((key) => record[key]);
+  });
+  return stringify(rows, CSV_OPTIONS);
+}
+
 /**
  * Returns one row per entry, with a byte order mark so that Excel reads the text as UTF-8.
  * @param valuationDate - An asset that was sold or removed earlier is valued on that date instead.
@@ -142,14 +159,9 @@ export function createInventoryCsv(
   entries: readonly ExportEntry<Asset>[],
   valuationDate: CalendarDate,
 ): string {
-  const rows = entries.map((entry) => {
-    const record = createRecord(entry, valuationDate);
-    return COLUMN_KEYS.map((key) => record[key]);
-  });
-  return stringify([COLUMN_KEYS.map((key) => HEADERS[key]), ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    // Some locales split an unquoted cell at a semicolon, and the part after it could be a formula.
-    quoted_match: /[\n\r\t;]/,
-  });
+  const headerRow = COLUMN_KEYS.map((key) => HEADERS[key]);
+  const chunks = splitIntoBatches(entries, ROWS_PER_CHUNK).map((chunkEntries) =>
+    formatRows(chunkEntries, valuationDate),
+  );
+  return [stringify([headerRow], { ...CSV_OPTIONS, bom: true }), ...chunks].join('');
 }
