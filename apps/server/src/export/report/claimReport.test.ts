@@ -142,6 +142,15 @@ describe('items', () => {
     expect(countJpegImages(await owner.exportFile({ format: 'pdf' }))).toBe(1);
   });
 
+  test('a photo is resized to its printed resolution', async () => {
+    const owner = await createOwner(server);
+    await owner.attachPhoto(await createImage().jpeg().toBuffer());
+
+    const pdfBytes = await owner.exportFile({ format: 'pdf' });
+
+    expect(pdfBytes.toString('latin1').match(/\/Width \d+/g)).toEqual(['/Width 240']);
+  });
+
   test('a damaged photo is labelled as unavailable', async () => {
     const owner = await createOwner(server);
     const fileKey = await owner.attachPhoto(await createImage().jpeg().toBuffer());

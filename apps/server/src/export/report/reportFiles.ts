@@ -3,24 +3,23 @@ import sharp from 'sharp';
 import type { MediaStore } from '../../attachments/mediaStore';
 import { parsePdfPages, type PdfPage } from './pdfPages';
 
-// About 200 dots per inch, which keeps a report small enough to email.
+// About 300 dots per inch for a photo and 200 for a receipt, so that a report can be emailed.
+const PHOTO_EDGE_PIXELS = 240;
 const RECEIPT_SIZE_PIXELS = { width: 1500, height: 2000 };
 const JPEG_OPTIONS = { quality: 72 };
 
 export type UserMedia = { mediaStore: MediaStore; userId: string };
 
-/** Resolves to the stored thumbnail, or to null when it is missing or damaged. */
-export async function readPhoto(
+/** Resolves to a square JPEG, or to null when the file is missing or damaged. */
+export function readPhoto(
   { mediaStore, userId }: UserMedia,
   { fileId }: Attachment,
 ): Promise<Buffer | null> {
-  const thumbnail = await mediaStore.readFile({ userId, fileId }, 'thumbnail');
-  const metadata =
-    thumbnail &&
-    (await sharp(thumbnail)
-      .metadata()
-      .catch(() => null));
-  return metadata ? thumbnail : null;
+  return sharp(mediaStore.getFilePath({ userId, fileId }, 'thumbnail'))
+    .resize(PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS)
+    .jpeg(JPEG_OPTIONS)
+    .toBuffer()
+    .catch(() => null);
 }
 
 /** Resolves to a JPEG, or to null when the file is missing or damaged. */
