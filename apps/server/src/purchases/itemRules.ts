@@ -51,6 +51,9 @@ export function applyCategoryCorrection(
   item: IncomingItem,
   categoryByNameKey: ReadonlyMap<string, Category>,
 ): IncomingItem {
+  if (categoryByNameKey.size === 0) {
+    return item;
+  }
   const category = categoryByNameKey.get(createNameKey(item.name));
   if (!category) {
     return item;

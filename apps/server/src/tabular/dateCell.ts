@@ -56,7 +56,8 @@ function readWrittenDate(cell: string, dateOrder: DateOrder): CalendarDate | nul
   return year >= TWO_DIGIT_YEAR_PIVOT && !cell.includes(year) ? date.replace('20', '19') : date;
 }
 
-function readDate(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
+/** Reads the formats that do not depend on a DateOrder: ISO 8601 and serial dates. */
+function readUnambiguousDate(cell: string, timeZone: string): CalendarDate | null {
   if (isCalendarDate(cell)) {
     return cell;
   }
@@ -64,12 +65,14 @@ function readDate(cell: string, dateOrder: DateOrder, timeZone: string): Calenda
     return addDays(SERIAL_DATE_EPOCH, parseInt(cell, 10));
   }
   const instantMs = Date.parse(INSTANT_PATTERN.exec(cell)?.[0] ?? '');
-  if (!Number.isNaN(instantMs)) {
-    return formatInstant(instantMs, timeZone);
-  }
+  return Number.isNaN(instantMs) ? null : formatInstant(instantMs, timeZone);
+}
+
+function readDate(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
   const date = readWrittenDate(cell, dateOrder);
   const utcTime = UTC_TIME_PATTERN.exec(cell)?.[1];
-  return date && utcTime ? readDate(`${date}T${utcTime}Z`, dateOrder, timeZone) : date;
+  const localDate = date && utcTime ? readUnambiguousDate(`${date}T${utcTime}Z`, timeZone) : null;
+  return localDate ?? date;
 }
 
 /**
@@ -82,7 +85,11 @@ export function parseDateCell(
   columnOrder: DateOrder | null,
   timeZone: string,
 ): CellResult<CalendarDate> {
-  const dateOrders = columnOrder ? [columnOrder] : DATE_ORDERS;
   const text = cell.replace(UTC_MIDNIGHT_PATTERN, '');
+  const date = readUnambiguousDate(text, timeZone);
+  if (date !== null) {
+    return { status: 'parsed', value: date };
+  }
+  const dateOrders = columnOrder ? [columnOrder] : DATE_ORDERS;
   return resolveReadings(dateOrders.map((dateOrder) => readDate(text, dateOrder, timeZone)));
 }

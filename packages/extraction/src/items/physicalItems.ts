@@ -36,9 +36,8 @@ function removeDuration(key: string): string {
 /** Matches "Laptop warranty", "Warranty 3 years", "Labor - 2 hours" and "Installation of oven". */
 function isServiceName(name: string): boolean {
   // In "Lifetime guarantee - steel pan", the words before the dash advertise a product.
-  const [firstPart = ''] = name.split(
-    isProductName(name) ? /(?<=^\S+)(?: -|:) | of / : / - |: | of /,
-  );
+  const hasSlogan = / - |: /.test(name) && isProductName(name);
+  const [firstPart = ''] = name.split(hasSlogan ? /(?<=^\S+)(?: -|:) | of / : / - |: | of /);
   const headKey = getHeadKey(firstPart);
   return (
     SERVICE_NOUNS.matchesEnd(removeDuration(headKey)) &&
