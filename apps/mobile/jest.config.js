@@ -19,12 +19,18 @@ const TRANSFORMED_PACKAGES = [
   'color',
 ];
 
+// Screens have no platform branches, so their own tests run on one platform only.
+const TEST_MATCH_BY_PLATFORM = {
+  ios: ['**/*.test.tsx'],
+  android: ['**/*.test.tsx', '!**/src/features/**'],
+};
+
 /** Runs `*.test.tsx` with the React Native modules of `platform`. */
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.tsx'],
+    testMatch: TEST_MATCH_BY_PLATFORM[platform],
     testEnvironment: '<rootDir>/test/setup/environment.js',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',

@@ -1,20 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-// Each function waits for its element, so a test needs no explicit wait after navigating.
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+// Each function waits for its element, so a test needs no explicit wait after navigating. It fires
+// the event in the same tick as the query, because a render in between could unmount the element.
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
+}
+
+export async function pressButton(name) {
+  await pressControl('button', name);
 }
 
 /** Matches by prefix, because the name of a tab with a badge includes the badge's count. */
 export async function pressTab(label) {
-  fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${label}`) }));
+  await pressControl('tab', new RegExp(`^${label}`));
 }
 
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitFor(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 import { App } from '../src/App';
@@ -6,8 +7,13 @@ import { signInHeadlessClient } from './headlessClient';
 import { callTestServer } from './server/callTestServer';
 import { createTestUser } from './testUser';
 
-// Longer than the sync interval, so that `findBy` queries also find what the next sync pulls.
-configure({ asyncUtilTimeout: 20_000 });
+const TOAST_OVERLAY_DURATION_MS = 300;
+
+// Covers the sync interval, and Jest transforming the modules that a screen loads on first use.
+configure({ asyncUtilTimeout: 60_000 });
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 beforeEach(() => {
   // The app updates on real timers and real responses, which no `act` scope can enclose.
@@ -18,6 +24,9 @@ afterEach(() => {
   // The timer of a visible toast would keep Jest from exiting.
   act(() => void toast.dismiss());
 });
+
+// Dismissing starts one more timer, which cannot be cancelled.
+afterAll(() => setTimeout(TOAST_OVERLAY_DURATION_MS));
 
 /** Returns a fake device that reaches the test server. `options` are those of `createFakeDevice`. */
 export async function createTestDevice(options = {}) {
