@@ -31,9 +31,23 @@ function selectRows<Row>(rowById: RowById<Row>): Row[] {
   return [...rowById.values()];
 }
 
-function selectReviewCount(assetById: RowById<Asset>): number {
-  return selectRows(assetById).filter(({ status }) => status === 'pending_review').length;
+/** Runs `select` once per version of a table, however many components subscribe to it. */
+function memoizeSelector<Row, Data>(
+  select: (rowById: RowById<Row>) => Data,
+): (rowById: RowById<Row>) => Data {
+  const dataByTableVersion = new WeakMap<RowById<Row>, Data>();
+  return (rowById) => {
+    const data = dataByTableVersion.get(rowById) ?? select(rowById);
+    dataByTableVersion.set(rowById, data);
+    return data;
+  };
 }
+
+const selectAssets = memoizeSelector<Asset, readonly Asset[]>(selectRows);
+
+const selectReviewCount = memoizeSelector<Asset, number>(
+  (assetById) => selectAssets(assetById).filter(({ status }) => status === 'pending_review').length,
+);
 
 function groupAttachmentsByParentId(
   attachmentById: RowById<Attachment>,
@@ -48,17 +62,7 @@ function groupAttachmentsByParentId(
   return groups;
 }
 
-// Every row of a list selects from the groups, so they are built once per version of the table.
-const attachmentGroupsCache = new WeakMap<RowById<Attachment>, Map<string, Attachment[]>>();
-
-function selectAttachmentsByParentId(
-  attachmentById: RowById<Attachment>,
-): Map<string, Attachment[]> {
-  const groups =
-    attachmentGroupsCache.get(attachmentById) ?? groupAttachmentsByParentId(attachmentById);
-  attachmentGroupsCache.set(attachmentById, groups);
-  return groups;
-}
+const selectAttachmentsByParentId = memoizeSelector(groupAttachmentsByParentId);
 
 function selectCategoryByNameKey(
   correctionById: RowById<CategoryCorrection>,
@@ -72,7 +76,7 @@ function selectRecapsNewestFirst(recapById: RowById<Recap>): Recap[] {
 
 /** Returns the assets of every status, in no particular order. */
 export function useAssets(): QueryResult<readonly Asset[]> {
-  return useTable('assets', selectRows);
+  return useTable('assets', selectAssets);
 }
 
 /** `data` is null when `assetId` does not exist, such as after a deletion on another device. */
