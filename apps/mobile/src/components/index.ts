@@ -57,6 +57,7 @@ export { ItemRow } from './lists/ItemRow';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { StatRow } from './lists/StatRow';
+export { MIN_TALL_ROW_HEIGHT } from './lists/useRowStyles';
 
 export { LargeTitleHeader } from './navigation/LargeTitleHeader';
 export { NavigationHeader } from './navigation/NavigationHeader';

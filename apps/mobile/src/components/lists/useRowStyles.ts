@@ -1,6 +1,7 @@
 import { createThemedStyles } from '../../theme';
 
 export const DIVIDER_WIDTH = 1;
+export const MIN_TALL_ROW_HEIGHT = 66;
 
 /** The layout of every row: a leading element, then a body whose top border is the divider. */
 export const useRowStyles = createThemedStyles(({ colors, spacing }) => ({
@@ -17,6 +18,6 @@ export const useRowStyles = createThemedStyles(({ colors, spacing }) => ({
     borderTopWidth: DIVIDER_WIDTH,
     borderColor: colors.outline,
   },
-  tallBody: { minHeight: 66 },
+  tallBody: { minHeight: MIN_TALL_ROW_HEIGHT },
   texts: { flex: 1 },
 }));

@@ -78,6 +78,7 @@ export function InventoryContent(props: InventoryContentProps): ReactElement {
         key={sortOrder}
         ref={listRef}
         entries={matchingEntries}
+        filter={filter}
         selection={selection}
         emptyState={<NoResultsState filter={filter} onChange={changeFilter} />}
       />

@@ -3,21 +3,22 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useListContentStyle, useRefreshControl } from '../../components';
+import { Freeze, useListContentStyle, useRefreshControl } from '../../components';
 import { useCurrencyConversion, useSyncNow } from '../../sync';
 import { DeleteAssetsSheet } from '../disposal/DeleteAssetsSheet';
 import type { InventoryEntry } from './inventoryEntries';
+import type { InventoryFilter } from './inventoryFilter';
 import { InventoryListFooter } from './InventoryListFooter';
 import { InventoryListHeader } from './InventoryListHeader';
 import { InventoryRow } from './InventoryRow';
 import type { Selection } from './useSelection';
-
-// A keystroke can replace every mounted row, so few are mounted beyond the viewport.
-const DRAW_DISTANCE = 200;
+import { useVisibleRowsFirst } from './useVisibleRowsFirst';
 
 type InventoryListProps = {
   ref: Ref<FlashListRef<InventoryEntry>>;
   entries: readonly InventoryEntry[];
+  /** The filter that `entries` match. */
+  filter: InventoryFilter;
   selection: Selection;
   emptyState: ReactElement;
 };
@@ -25,11 +26,13 @@ type InventoryListProps = {
 export function InventoryList({
   ref,
   entries,
+  filter,
   selection: { selectedIds, toggleId },
   emptyState,
 }: InventoryListProps): ReactElement {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(useSyncNow());
+  const { listProps, isRowDeferred } = useVisibleRowsFirst(filter);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
   const [assetToDelete, setAssetToDelete] = useState<Asset | null>(null);
   const conversion = useCurrencyConversion();
@@ -42,19 +45,22 @@ export function InventoryList({
   return (
     <>
       <FlashList
+        {...listProps}
         ref={ref}
         data={entries}
         keyExtractor={({ asset }) => asset.id}
         renderItem={({ item: entry, index }) => (
-          <InventoryRow
-            entry={entry}
-            isFirst={index === 0}
-            isLast={index === entries.length - 1}
-            isSelected={selectedIds?.has(entry.asset.id)}
-            openSwipeableRef={openSwipeableRef}
-            onToggle={toggleId}
-            onDelete={setAssetToDelete}
-          />
+          <Freeze isFrozen={isRowDeferred(index)}>
+            <InventoryRow
+              entry={entry}
+              isFirst={index === 0}
+              isLast={index === entries.length - 1}
+              isSelected={selectedIds?.has(entry.asset.id)}
+              openSwipeableRef={openSwipeableRef}
+              onToggle={toggleId}
+              onDelete={setAssetToDelete}
+            />
+          </Freeze>
         )}
         ListHeaderComponent={
           hasEntries ? (
@@ -67,7 +73,6 @@ export function InventoryList({
         ListEmptyComponent={emptyState}
         // The default would scroll to follow the top row when the sort order changes.
         maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
