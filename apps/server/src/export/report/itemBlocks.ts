@@ -31,13 +31,11 @@ async function drawPhoto(
   const image = photo && (await readPhoto(media, photo));
   document.save().roundedRect(PAGE_MARGIN, top, PHOTO_SIZE, PHOTO_SIZE, CORNER_RADIUS);
   if (image) {
-    document
-      .clip()
-      .image(image, PAGE_MARGIN, top, {
-        cover: [PHOTO_SIZE, PHOTO_SIZE],
-        align: 'center',
-        valign: 'center',
-      });
+    document.clip().image(image, PAGE_MARGIN, top, {
+      cover: [PHOTO_SIZE, PHOTO_SIZE],
+      align: 'center',
+      valign: 'center',
+    });
   } else {
     document.fill(COLORS.background);
     const paragraph = {
