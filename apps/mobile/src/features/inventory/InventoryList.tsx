@@ -1,7 +1,7 @@
 import { sumMoney, type Asset } from '@inventory/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Freeze, useListContentStyle, useRefreshControl } from '../../components';
 import { useCurrencyConversion, useSyncNow } from '../../sync';
@@ -73,7 +73,7 @@ export function InventoryList({
         ListEmptyComponent={emptyState}
         // The default would scroll to follow the top row when the sort order changes.
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[contentStyle, styles.content]}
