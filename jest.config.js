@@ -10,6 +10,8 @@ export default {
   testTimeout: 120_000,
   // Jest's default, one less than the core count, would run the suites serially on 2 cores.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A worker's heap grows with each test file that loads the server, and a large one exits slowly.
+  workerIdleMemoryLimit: '400MB',
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'] }] },
 };

@@ -20,6 +20,7 @@ async function renderOfflineAppWithUnsentEdit() {
   await client.close();
   device.goOffline();
   await renderApp(device);
+  await screen.findByText('Laptop');
   return { device, otherClient: await signInHeadlessClient(account) };
 }
 
@@ -28,6 +29,8 @@ async function renderAppWithRejectedEdit() {
   await otherClient.commitMutations({ type: 'deleteAssets', assetIds: [laptop.id] });
   await otherClient.runSync();
   device.goOnline();
+  // Home mounts new banners when the deletion arrives.
+  await screen.findByText('No items yet');
 }
 
 describe('launch', () => {
